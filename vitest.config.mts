@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+const NEEDS_PLAY_BY_PLAY = '{src,tools}/**/*.mlb.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{src,tools,dev}/**/*.test.ts'],
+          exclude: [NEEDS_PLAY_BY_PLAY],
+          isolate: false,
+          testTimeout: 60_000,
+        },
+      },
+      { test: { name: 'mlb', include: [NEEDS_PLAY_BY_PLAY], testTimeout: 900_000 } },
+    ],
+  },
+});
