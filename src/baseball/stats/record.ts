@@ -90,7 +90,7 @@ export function addCounts<Count extends string>(
   total: Record<Count, number>,
   part: Partial<Record<NoInfer<Count>, number>> = {},
 ): void {
-  for (const count in part) total[count] += part[count] ?? 0;
+  for (const count of Object.keys(part) as Count[]) total[count] += part[count] ?? 0;
 }
 
 /** Adds `part` into `total`, in place, and returns `total`. */
