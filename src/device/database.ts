@@ -8,15 +8,16 @@ export interface Connection {
     config: DpcTabular,
     onIgnoredError: (error: unknown) => void,
   ): Pick<Persister, 'load' | 'save' | 'destroy'>;
-  /** For what a persister cannot say: pragmas, VACUUM. Resolves to the statement's rows. */
+  /** Runs one statement, a read or a migration. Rejects with SQLite's own message. */
   query(sql: string, params?: (string | number)[]): Promise<Record<string, unknown>[]>;
 }
 
 /** The app's one SQLite file. */
 export interface Database {
+  /** May be called again, whether or not it has failed before. */
   open(): Promise<Connection>;
   /** Closes the file and keeps it under another name, so that the next `open` starts empty. */
   setAside(): Promise<void>;
-  /** Deletes every file that `setAside` has kept. */
-  eraseSetAside(): Promise<void>;
+  /** Closes and deletes the file, its write-ahead log, and every file that `setAside` has kept. */
+  erase(): Promise<void>;
 }
