@@ -1,0 +1,23 @@
+import type { Device } from '../src/device/device';
+import { randomId } from '../src/device/random-id';
+import { DayPicker } from './DayPicker';
+import { download, pickFile } from './files';
+import { keepAwake } from './keep-awake';
+import { printPage, removePrintedPage } from './print';
+import { createDatabase } from './sqlite/database';
+import { createToaster } from './toast';
+
+export function createBrowserDevice(): Device {
+  return {
+    database: createDatabase(),
+    share: download,
+    sharePdf: printPage,
+    eraseTemporaryFiles: removePrintedPage,
+    pickFile,
+    toast: createToaster(),
+    keepAwake,
+    now: () => new Date(),
+    newId: () => randomId((count) => crypto.getRandomValues(new Uint8Array(count))),
+    DayPicker,
+  };
+}

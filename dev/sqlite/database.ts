@@ -1,0 +1,36 @@
+import { wrap } from 'comlink';
+import { createCustomPersister } from 'tinybase/persisters';
+import type { Connection, Database } from '../../src/device/database';
+import type { SqliteWorker } from './worker';
+
+const neverChanges = () => undefined;
+
+/** Real SQLite in a worker, on a file in the origin's private file system. */
+export function createDatabase(): Database {
+  const worker = wrap<SqliteWorker>(
+    new Worker(new URL('./worker.ts', import.meta.url), { type: 'module' }),
+  );
+
+  const connection: Connection = {
+    query: (sql, params) => worker.query(sql, params),
+    // The SQLite persister runs beside SQLite, so a commit's five statements cost one round trip.
+    createPersister: (store, config, onIgnoredError) =>
+      createCustomPersister(
+        store,
+        () => worker.load(config),
+        () => worker.save(config, store.getContent()),
+        neverChanges,
+        neverChanges,
+        onIgnoredError,
+      ),
+  };
+
+  return {
+    async open() {
+      await worker.open();
+      return connection;
+    },
+    setAside: () => worker.setAside(),
+    erase: () => worker.erase(),
+  };
+}

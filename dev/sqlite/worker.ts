@@ -1,0 +1,55 @@
+import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { DpcTabular } from 'tinybase/persisters';
+import { createStore, type Content, type Store } from 'tinybase/store';
+import type { Connection } from '../../src/device/database';
+import { connect } from './connect';
+import { openNewestFile, startNewFile } from './files';
+
+const pool = initSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs({}));
+let database: Database | undefined;
+
+function connection(): Connection {
+  if (!database) throw new Error('The database is not open.');
+  return connect(database);
+}
+
+function close() {
+  database?.close();
+  database = undefined;
+}
+
+async function persist(action: 'load' | 'save', store: Store, config: DpcTabular) {
+  const failures: unknown[] = [];
+  const persister = connection().createPersister(store, config, (error) => failures.push(error));
+  await persister[action]();
+  await persister.destroy();
+  if (failures.length > 0) throw failures[0];
+}
+
+const sqliteWorker = {
+  async open() {
+    const files = await pool;
+    database ??= openNewestFile(files);
+  },
+  query: (...statement: Parameters<Connection['query']>) => connection().query(...statement),
+  async load(config: DpcTabular) {
+    const store = createStore();
+    await persist('load', store, config);
+    return store.getContent();
+  },
+  save: (config: DpcTabular, content: Content) =>
+    persist('save', createStore().setContent(content), config),
+  async setAside() {
+    close();
+    await startNewFile(await pool);
+  },
+  async erase() {
+    close();
+    await (await pool).wipeFiles();
+  },
+};
+
+export type SqliteWorker = typeof sqliteWorker;
+
+expose(sqliteWorker);

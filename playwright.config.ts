@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { systemChromium } from './tools/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL,
+    viewport: { width: 1024, height: 768 },
+    locale: 'en-US',
+    launchOptions: systemChromium(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testDir: 'e2e', testIgnore: '**/e2e/mlb/**', timeout: 90_000 },
+    { name: 'mlb', testDir: 'e2e/mlb', timeout: 900_000 },
+  ],
+  webServer: {
+    command: `npx vite build --logLevel warn && npx vite preview --port ${port} --strictPort`,
+    url: baseURL,
+    timeout: 180_000,
+  },
+});
