@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ActionBar } from './ActionBar';
+import { Box } from './Box';
+import { Header, type HeaderProps } from './Header';
+import { lightTheme } from './theme';
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 1240,
+    alignSelf: 'center',
+    padding: lightTheme.spacing.l,
+  },
+});
+
+/** A page's margins, as the `contentContainerStyle` of a screen that brings its own list. */
+export const pageStyle = styles.page;
+
+interface ScreenProps extends HeaderProps {
+  /** False for a screen that fits the window, or brings its own list. */
+  scrolls?: boolean;
+  /** True where no tab bar keeps the content off the home bar. */
+  isFullScreen?: boolean;
+  /** Buttons that stay in reach below the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Owns the header, the insets and the keyboard, so that no screen has to. */
+export function Screen({ scrolls = true, isFullScreen, footer, children, ...header }: ScreenProps) {
+  return (
+    <Box flex={1} backgroundColor="ground">
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Header {...header} />
+        <SafeAreaView
+          edges={isFullScreen ? ['left', 'right', 'bottom'] : ['left', 'right']}
+          style={styles.fill}
+        >
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.page}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Box flexGrow={1} gap="l">
+                {children}
+              </Box>
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <ActionBar>{footer}</ActionBar>}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Box>
+  );
+}

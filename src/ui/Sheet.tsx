@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBar } from './ActionBar';
+import { Box, Row } from './Box';
+import { IconButton } from './Button';
+import { useLayout } from './layout';
+import { Text } from './Text';
+
+const WIDTHS = { small: 460, medium: 640, large: 940 };
+const MARGIN = 8;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  size?: keyof typeof WIDTHS;
+  /** False for a sheet that brings its own list. */
+  scrolls?: boolean;
+  footer?: ReactNode;
+  /** Asked for by Close, a tap outside, or Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A dialog over the screen, open while it is mounted. It does not animate: the coach has ten seconds.
+ * To open one sheet over another, render it among the other's children, as iOS requires.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  size = 'medium',
+  scrolls = true,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const { isNarrow } = useLayout();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Box
+          flex={1}
+          alignItems="center"
+          justifyContent={isNarrow ? 'flex-end' : 'center'}
+          style={{
+            paddingTop: insets.top + MARGIN,
+            paddingBottom: insets.bottom + MARGIN,
+            paddingHorizontal: Math.max(insets.left, insets.right) + MARGIN,
+          }}
+        >
+          <Box
+            aria-hidden
+            backgroundColor="scrim"
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <Box
+            flexShrink={1}
+            width="100%"
+            maxWidth={WIDTHS[size]}
+            overflow="hidden"
+            backgroundColor="surface"
+            borderRadius="l"
+            borderWidth={1}
+            borderColor="line"
+          >
+            <Row padding="xs" paddingLeft="l" borderBottomWidth={1} borderColor="line">
+              <Box flex={1} paddingVertical="xs">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {!!subtitle && <Text variant="small">{subtitle}</Text>}
+              </Box>
+              <IconButton label="Close" icon="close" onPress={onClose} />
+            </Row>
+            {scrolls ? (
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <Box padding="l" gap="l">
+                  {children}
+                </Box>
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <ActionBar>{footer}</ActionBar>}
+          </Box>
+        </Box>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

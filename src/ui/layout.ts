@@ -1,0 +1,20 @@
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_BELOW = 600;
+const WIDE_FROM = 900;
+const SHORT_BELOW = 500;
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    /** An upright phone, or a split view. */
+    isNarrow: width < NARROW_BELOW,
+    /** Room for two columns. */
+    isWide: width >= WIDE_FROM,
+    /** A phone on its side. */
+    isShort: height < SHORT_BELOW,
+  };
+}
