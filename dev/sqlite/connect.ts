@@ -2,6 +2,7 @@ import type { Database, SqlValue } from '@sqlite.org/sqlite-wasm';
 import { createCustomSqlitePersister, type Persists } from 'tinybase/persisters';
 import type { Connection } from '../../src/device/database';
 
+// eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- an ambient const enum
 const STORE_ONLY: Persists.StoreOnly = 1;
 
 // Nothing loads automatically, so a persister has no changes to listen for and nothing to release.

@@ -1,12 +1,13 @@
-import initSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
+import type { Database } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { DpcTabular } from 'tinybase/persisters';
 import { createStore, type Content, type Store } from 'tinybase/store';
 import type { Connection } from '../../src/device/database';
 import { connect } from './connect';
 import { openNewestFile, startNewFile } from './files';
+import { startPool } from './pool';
 
-const pool = initSqlite().then((sqlite) => sqlite.installOpfsSAHPoolVfs({}));
+const pool = startPool();
 let database: Database | undefined;
 
 function connection(): Connection {
