@@ -1,4 +1,4 @@
-import { shortDay } from '../day';
+import { shortDay, type Day } from '../day';
 import { counted } from '../format';
 import type { Allowance, Cap } from './allowance';
 import type { Bar, Readiness } from './rest';
@@ -28,10 +28,15 @@ export function restName(days: number): string {
   return days === 1 ? "1 day's rest" : `${days} days' rest`;
 }
 
-export function barReason(bar: Bar): string {
+export const pitchCount = (pitches: number) => counted(pitches, 'pitch', 'pitches');
+
+const outingNote = ({ day, pitches }: { day: Day; pitches: number }) =>
+  `${pitchCount(pitches)} on ${shortDay(day)}`;
+
+function barReason(bar: Bar): string {
   switch (bar.rule) {
     case 'rest':
-      return `${counted(bar.pitches, 'pitch', 'pitches')} on ${shortDay(bar.day)}`;
+      return outingNote(bar);
     case 'daysInARow':
       return bar.days === 1 ? 'Pitched the day before' : `Pitched ${bar.days} days in a row`;
     case 'daily':
@@ -40,10 +45,27 @@ export function barReason(bar: Bar): string {
   }
 }
 
+/** "Rested", "Rested from Apr 20" */
+export const restStatus = ({ resting, today }: Readiness) => {
+  if (resting) return `Rested from ${shortDay(resting.restedFrom)}`;
+  return today > 0 ? 'Pitched today' : 'Rested';
+};
+
+/** The work behind his status, if he has had any lately. */
+export function recentWork({ resting, today, last }: Readiness): string | null {
+  if (resting) return barReason(resting.bar);
+  if (today > 0) return pitchCount(today);
+  return last && outingNote(last);
+}
+
+/** "Rested from Apr 20 · 50 pitches on Apr 17" */
+export const readinessNote = (readiness: Readiness) =>
+  [restStatus(readiness), recentWork(readiness)].filter(Boolean).join(' · ');
+
 function capWarning({ rule, most, left }: Cap): PitchWarning | null {
   if (left > WARN_BEFORE_CAP) return null;
   const limit = `the ${CAP_NAMES[rule]} of ${most}`;
-  const pitches = counted(Math.abs(left), 'pitch', 'pitches');
+  const pitches = pitchCount(Math.abs(left));
   if (left > 0) {
     return { level: 'near', short: `${left} to the limit`, text: `${pitches} left to ${limit}.` };
   }
@@ -68,7 +90,7 @@ function thresholdWarning({ threshold, restDays }: Allowance): PitchWarning | nu
     : {
         level: 'near',
         short: `${left} before ${rest}`,
-        text: `${counted(left, 'pitch', 'pitches')} left before he needs ${rest}.`,
+        text: `${pitchCount(left)} left before he needs ${rest}.`,
       };
 }
 
