@@ -25,7 +25,7 @@ export const PRINT_STYLE = css`
   ${fontFace('Display', 700, fonts['BarlowCondensed-Bold'])}
 
   @page {
-    margin: 12mm;
+    margin: 10mm;
   }
   :root {
     --ink: #111f19;
