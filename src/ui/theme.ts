@@ -48,6 +48,13 @@ const lightColors = {
   onBoardMuted: '#C0D6CB',
   ballLamp: '#4ADE80',
   outLamp: '#FF7A66',
+
+  heat1: '#EEF6EF',
+  heat2: '#D3EADA',
+  heat3: '#AED8BC',
+  heat4: '#7FBF98',
+  heat5: '#23774E',
+  heat6: '#10482F',
 };
 
 const darkColors: typeof lightColors = {
@@ -77,6 +84,13 @@ const darkColors: typeof lightColors = {
 
   accentSoft: '#3A3010',
   accentInk: '#FFD877',
+
+  heat1: '#1A2C23',
+  heat2: '#193E2C',
+  heat3: '#1E5439',
+  heat4: '#286F4B',
+  heat5: '#52B981',
+  heat6: '#9BE6BC',
 };
 
 const typeStyle = (fontFamily: string, fontSize: number, lineHeight: number) => ({
