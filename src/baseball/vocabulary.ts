@@ -67,4 +67,6 @@ export interface Situation {
   strikes: number;
   /** Negative when the batting team trails. */
   lead: number;
+  /** How both halves of this inning begin, where a tiebreak places runners. */
+  tiebreak?: { outs: number; bases: BaseMask };
 }

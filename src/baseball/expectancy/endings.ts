@@ -1,0 +1,44 @@
+/** The ways that an appearance can end, as the models see them. A walk includes a hit batter. */
+export const ON_BASE_ENDINGS = ['walk', 'single', 'double', 'triple', 'homeRun', 'error'] as const;
+export const ENDINGS = [...ON_BASE_ENDINGS, 'strikeout', 'groundOut', 'airOut'] as const;
+export type Ending = (typeof ENDINGS)[number];
+
+export type ByEnding<Value = number> = Record<Ending, Value>;
+
+/** How much likelier than average each ending is. Only their proportions matter. */
+export type Weights = ByEnding;
+
+/** Spelled out, since building the object key by key is several times slower without a JIT. */
+export const byEnding = <Value>(valueOf: (ending: Ending) => Value): ByEnding<Value> => ({
+  walk: valueOf('walk'),
+  single: valueOf('single'),
+  double: valueOf('double'),
+  triple: valueOf('triple'),
+  homeRun: valueOf('homeRun'),
+  error: valueOf('error'),
+  strikeout: valueOf('strikeout'),
+  groundOut: valueOf('groundOut'),
+  airOut: valueOf('airOut'),
+});
+
+export const REACHES_BASE = byEnding((ending) => ON_BASE_ENDINGS.some((safe) => safe === ending));
+
+export const AVERAGE_WEIGHTS: Weights = byEnding(() => 1);
+
+/** Multiplies the odds of reaching base, and leaves the mix of ways to reach it alone. */
+export const onBaseWeights = (odds: number): Weights =>
+  byEnding((ending) => (REACHES_BASE[ending] ? odds : 1));
+
+export const weighted = (base: ByEnding, weights: Partial<Weights>): ByEnding =>
+  byEnding((ending) => base[ending] * (weights[ending] ?? 1));
+
+export function totalOf(amounts: ByEnding, endings: readonly Ending[] = ENDINGS): number {
+  let total = 0;
+  for (const ending of endings) total += amounts[ending];
+  return total;
+}
+
+export function asChances(amounts: ByEnding): ByEnding {
+  const total = totalOf(amounts);
+  return byEnding((ending) => amounts[ending] / total);
+}
