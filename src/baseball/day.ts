@@ -13,3 +13,6 @@ export const longDay = (day: Day) => format(parseISO(day), 'EEE, MMM d, yyyy');
 
 /** "Apr 17" */
 export const shortDay = (day: Day) => format(parseISO(day), 'MMM d');
+
+/** "Apr 17, 2027" */
+export const dayWithYear = (day: Day) => format(parseISO(day), 'MMM d, yyyy');

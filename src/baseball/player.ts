@@ -39,3 +39,16 @@ export const playerSchema = z.object({
   archived: z.boolean(),
 });
 export type Player = z.infer<typeof playerSchema>;
+
+export type PlayerDetails = Omit<Player, 'id' | 'teamId'>;
+
+/** A player of whom nothing is known yet. */
+export const BLANK_PLAYER: PlayerDetails = {
+  name: '',
+  number: null,
+  bats: null,
+  throws: null,
+  ratings: AVERAGE_RATINGS,
+  notes: '',
+  archived: false,
+};
