@@ -1,13 +1,23 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GamesScreen } from '../games/GamesScreen';
+import { CrashBoundary } from '../recovery/CrashBoundary';
+import { CrashedScreen } from '../recovery/Crashed';
+import { SettingsScreen } from '../settings/SettingsScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 export function TabStack({ root }: { root: keyof Routes }) {
   return (
-    <Stack.Navigator initialRouteName={root} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={root}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <CrashBoundary Fallback={CrashedScreen}>{children}</CrashBoundary>
+      )}
+    >
       <Stack.Screen name="Games" component={GamesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

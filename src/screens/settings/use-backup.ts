@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { longDay } from '../../baseball/day';
+import { counted } from '../../baseball/format';
+import type { GameHeader } from '../../baseball/game-header';
+import type { Anchor } from '../../device/device';
+import type { Progress } from '../../state/backup';
+import { useCommands } from '../../state/commands';
+import type { PreparedImport } from '../../state/commands/backup';
+import type { Failure } from '../../state/commands/outcome';
+import { useSuccessToast } from './use-success-toast';
+
+type Step =
+  | { name: 'idle' }
+  | { name: 'working'; label: string; progress: Progress }
+  | { name: 'confirming'; prepared: PreparedImport }
+  | { name: 'problem'; text: string };
+
+const IDLE: Step = { name: 'idle' };
+
+const failed = ({ message, detail }: Failure): Step => ({
+  name: 'problem',
+  text: detail ? `${message} ${detail}` : message,
+});
+
+function incomplete(leftOut: GameHeader[]): Step {
+  const days = leftOut.map(({ date }) => longDay(date)).join('; ');
+  const games = counted(leftOut.length, 'damaged game');
+  return { name: 'problem', text: `The backup holds everything but ${games}: ${days}.` };
+}
+
+/** Backing up and importing, as the steps that the coach sees. */
+export function useBackup() {
+  const commands = useCommands();
+  const withToast = useSuccessToast();
+  const [step, setStep] = useState(IDLE);
+  const showing = (label: string) => (progress: Progress) =>
+    setStep({ name: 'working', label, progress });
+
+  async function backUp(anchor?: Anchor) {
+    const outcome = await commands.exportBackup(showing('Making the backup'), anchor);
+    if (!outcome.ok) setStep(failed(outcome));
+    else setStep(outcome.value.length > 0 ? incomplete(outcome.value) : IDLE);
+  }
+
+  async function pickBackup() {
+    const outcome = await commands.prepareImport(showing('Checking the backup'));
+    if (!outcome.ok) setStep(failed(outcome));
+    else setStep(outcome.value ? { name: 'confirming', prepared: outcome.value } : IDLE);
+  }
+
+  function finishImport() {
+    setStep(IDLE);
+    return withToast(commands.finishImport(), 'Backup imported');
+  }
+
+  function cancelImport() {
+    setStep(IDLE);
+    void commands.cancelImport();
+  }
+
+  return { step, backUp, pickBackup, finishImport, cancelImport };
+}
