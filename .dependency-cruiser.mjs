@@ -5,7 +5,7 @@ const packages = (...names) => `node_modules/(${names.join('|')})/`;
 const MAY_IMPORT = {
   baseball: [],
   device: [],
-  native: ['device', 'baseball'],
+  native: ['ui', 'device', 'baseball'],
   files: ['device', 'baseball'],
   storage: ['files', 'device', 'baseball'],
   state: ['storage', 'files', 'device', 'baseball'],

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import type { DayPickerProps } from '../src/device/device';
+import { useTheme } from '../src/ui/theme';
 
 export function DayPicker({ label, value, scheme, onChange }: DayPickerProps) {
+  const { colors } = useTheme();
   // Typing passes through days that do not exist. They stay here, and never reach the form.
   const [unfinished, setUnfinished] = useState<string | null>(null);
 
@@ -9,7 +11,12 @@ export function DayPicker({ label, value, scheme, onChange }: DayPickerProps) {
     <input
       type="date"
       className="day-picker"
-      style={{ colorScheme: scheme }}
+      style={{
+        colorScheme: scheme,
+        color: colors.ink,
+        backgroundColor: colors.surface,
+        borderColor: colors.outline,
+      }}
       aria-label={label}
       required
       min="1900-01-01"

@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Baseball Strategy Analytics</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icons/icon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -73,11 +73,10 @@ body {
 
 .day-picker {
   box-sizing: border-box;
-  min-height: 48px;
+  min-height: 44px;
   padding: 0 12px;
-  border: 1px solid light-dark(#6f7f77, #7d948a);
-  border-radius: 6px;
-  background: transparent;
+  border: 1px solid;
+  border-radius: 8px;
   font: 17px 'Barlow-Medium';
 }
 

@@ -1,0 +1,3 @@
+<resources>
+  <color name="colorPrimary">#5CCB8F</color>
+</resources>
