@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { GameHeader, SummarizedGame } from '../baseball/game-header';
 import type { Player } from '../baseball/player';
 import type { Team } from '../baseball/team';
