@@ -11,7 +11,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
   return (
     <Stack.Navigator
       initialRouteName={root}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
       screenLayout={({ children }) => (
         <CrashBoundary Fallback={CrashedScreen}>{children}</CrashBoundary>
       )}
