@@ -62,12 +62,15 @@ export function recentWork({ resting, today, last }: Readiness): string | null {
 export const readinessNote = (readiness: Readiness) =>
   [restStatus(readiness), recentWork(readiness)].filter(Boolean).join(' · ');
 
+const toLimit = (left: number) => `${left} to the limit`;
+const beforeRest = (left: number, restDays: number) => `${left} before ${restName(restDays + 1)}`;
+
 function capWarning({ rule, most, left }: Cap): PitchWarning | null {
   if (left > WARN_BEFORE_CAP) return null;
   const limit = `the ${CAP_NAMES[rule]} of ${most}`;
   const pitches = pitchCount(Math.abs(left));
   if (left > 0) {
-    return { level: 'near', short: `${left} to the limit`, text: `${pitches} left to ${limit}.` };
+    return { level: 'near', short: toLimit(left), text: `${pitches} left to ${limit}.` };
   }
   return left === 0
     ? { level: 'stop', short: 'At the limit', text: `He has reached ${limit}.` }
@@ -89,7 +92,7 @@ function thresholdWarning({ threshold, restDays }: Allowance): PitchWarning | nu
     ? { level: 'near', short: `Next pitch: ${rest}`, text: `One more pitch means ${rest}.` }
     : {
         level: 'near',
-        short: `${left} before ${rest}`,
+        short: beforeRest(left, restDays),
         text: `${pitchCount(left)} left before he needs ${rest}.`,
       };
 }
@@ -102,4 +105,11 @@ export function pitchWarning(
   const atCap = allowance.cap && capWarning(allowance.cap);
   if (atCap?.level === 'stop') return atCap;
   return restingWarning(resting) ?? thresholdWarning(allowance) ?? atCap;
+}
+
+/** A few words for when there is nothing to warn of. Null where the rules set no limit. */
+export function countNote({ cap, threshold, restDays }: Allowance): string | null {
+  if (cap) return toLimit(cap.left);
+  if (threshold) return beforeRest(threshold.left, restDays);
+  return restDays > 0 ? `Needs ${restName(restDays)}` : null;
 }

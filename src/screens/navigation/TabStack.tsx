@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GamesScreen } from '../games/GamesScreen';
 import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
+import { ReferenceScreen } from '../reference/ReferenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import type { Routes } from './routes';
 
@@ -17,6 +18,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
       )}
     >
       <Stack.Screen name="Games" component={GamesScreen} />
+      <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
