@@ -52,3 +52,6 @@ export const BLANK_PLAYER: PlayerDetails = {
   notes: '',
   archived: false,
 };
+
+export const hasHittingEstimate = ({ ratings }: Pick<Player, 'ratings'>) =>
+  [ratings.contact, ratings.power, ratings.speed].some((rating) => rating !== AVERAGE_RATING);

@@ -1,4 +1,4 @@
-import { dayOf, type Day } from '../day';
+import { dayOf, dayWithYear, type Day } from '../day';
 
 /** A stretch of days, both ends included. */
 export interface DayRange {
@@ -32,3 +32,19 @@ export const seasonName = (season: Season, firstMonth: number) =>
 /** The seasons that hold any of these days, latest first. */
 export const seasonsOf = (days: readonly Day[], firstMonth: number): Season[] =>
   [...new Set(days.map((day) => seasonOf(day, firstMonth)))].sort((a, b) => b - a);
+
+/** What a season table covers. */
+export type Period =
+  { kind: 'season'; season: Season } | { kind: 'dates'; range: DayRange } | { kind: 'all' };
+
+/** Undefined where there is no bound. */
+export function periodRange(period: Period, firstMonth: number): DayRange | undefined {
+  if (period.kind === 'all') return undefined;
+  return period.kind === 'dates' ? period.range : seasonRange(period.season, firstMonth);
+}
+
+export function periodName(period: Period, firstMonth: number): string {
+  if (period.kind === 'all') return 'All seasons';
+  if (period.kind === 'season') return seasonName(period.season, firstMonth);
+  return `${dayWithYear(period.range.from)} to ${dayWithYear(period.range.to)}`;
+}

@@ -1,16 +1,14 @@
-import { AVERAGE_RATINGS, type Player } from '../../baseball/player';
+import { BLANK_PLAYER, type Player, type PlayerDetails } from '../../baseball/player';
 import type { TeamId } from '../../baseball/vocabulary';
 import { nameKey } from './names';
 import type { RosterEntry } from './roster';
 
-type Details = Omit<Player, 'id' | 'teamId'>;
-
 /** What importing one entry would do to the team. */
 export type RosterChange =
-  { kind: 'added'; player: Details } | { kind: 'updated' | 'unchanged'; player: Player };
+  { kind: 'added'; player: PlayerDetails } | { kind: 'updated' | 'unchanged'; player: Player };
 
 /** The entry fills what is blank. It never replaces what the coach has set. */
-function filledIn<Known extends Details>(player: Known, entry: RosterEntry): Known {
+function filledIn<Known extends PlayerDetails>(player: Known, entry: RosterEntry): Known {
   return {
     ...player,
     number: player.number ?? entry.number,
@@ -18,16 +16,6 @@ function filledIn<Known extends Details>(player: Known, entry: RosterEntry): Kno
     throws: player.throws ?? entry.throws,
   };
 }
-
-const blankPlayer = (name: string): Details => ({
-  name,
-  number: null,
-  bats: null,
-  throws: null,
-  ratings: AVERAGE_RATINGS,
-  notes: '',
-  archived: false,
-});
 
 /** Pairs entries with players of the same name, those that also share a number first. */
 function matchPlayers(entries: readonly RosterEntry[], players: readonly Player[]) {
@@ -55,7 +43,8 @@ export function mergeRoster(
   const matches = matchPlayers(entries, players);
   return entries.map((entry) => {
     const known = matches.get(entry);
-    if (!known) return { kind: 'added', player: filledIn(blankPlayer(entry.name), entry) };
+    if (!known)
+      return { kind: 'added', player: filledIn({ ...BLANK_PLAYER, name: entry.name }, entry) };
     const player = filledIn(known, entry);
     const isSame = JSON.stringify(player) === JSON.stringify(known);
     return { kind: isSame ? 'unchanged' : 'updated', player };

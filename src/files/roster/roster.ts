@@ -35,7 +35,7 @@ const QUOTED_LENGTH = 60;
 
 /** A piece of the input, short enough to show in a message. */
 export function quoted(text: string): string {
-  const characters = [...text];
+  const characters = Array.from(text);
   const ellipsis = characters.length > QUOTED_LENGTH ? '…' : '';
   return `“${characters.slice(0, QUOTED_LENGTH).join('')}${ellipsis}”`;
 }

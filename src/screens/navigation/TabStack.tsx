@@ -4,6 +4,11 @@ import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
 import { ReferenceScreen } from '../reference/ReferenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { TeamsScreen } from '../teams/list/TeamsScreen';
+import { PlayerScreen } from '../teams/player/PlayerScreen';
+import { ImportRosterScreen } from '../teams/roster/ImportRosterScreen';
+import { NewTeamScreen } from '../teams/team/NewTeamScreen';
+import { TeamScreen } from '../teams/team/TeamScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -20,6 +25,11 @@ export function TabStack({ root }: { root: keyof Routes }) {
       <Stack.Screen name="Games" component={GamesScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Teams" component={TeamsScreen} />
+      <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
     </Stack.Navigator>
   );
 }

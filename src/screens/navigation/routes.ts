@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Period } from '../../baseball/season/period';
 import type { GameId, PlayerId, TeamId } from '../../baseball/vocabulary';
 
 /** Every tab has its own stack of the same screens, so Back always retraces the coach's steps. */
@@ -20,7 +21,8 @@ export type Routes = {
 
   NewTeam: { isOwn: boolean };
   Team: { teamId: TeamId };
-  Player: { playerId: PlayerId };
+  ImportRoster: { teamId: TeamId };
+  Player: { playerId: PlayerId; period?: Period };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,34 @@
+import type { Day } from '../day';
+import type { SummarizedGame } from '../game-header';
+import type { Rate } from '../stats/rates';
+import { addRecord, emptyRecord, sumRecords, type PlayerRecord } from '../stats/record';
+import { SIDES, type PlayerId } from '../vocabulary';
+import type { Statistic } from './statistics';
+
+/** A game, and what one player did in it. */
+export interface LoggedGame extends SummarizedGame {
+  record: PlayerRecord;
+}
+
+/** Those of the games that the player played in. */
+export const gameLog = (games: readonly SummarizedGame[], player: PlayerId): LoggedGame[] =>
+  games.flatMap((game) => {
+    const lines = SIDES.flatMap((side) => game.summary.players[side][player] ?? []);
+    return lines.length > 0 ? [{ ...game, record: sumRecords(lines) }] : [];
+  });
+
+export const RECENT_GAMES = 5;
+
+/** After each game, oldest first: the figure so far, and over the last few games. */
+export function trendOf(
+  log: readonly LoggedGame[],
+  { value }: Statistic,
+): { date: Day; toDate: Rate; recent: Rate }[] {
+  const records = log.map(({ record }) => record);
+  const total = emptyRecord();
+  return log.map(({ header, record }, index) => ({
+    date: header.date,
+    toDate: value(addRecord(total, record)),
+    recent: value(sumRecords(records.slice(Math.max(0, index + 1 - RECENT_GAMES), index + 1))),
+  }));
+}

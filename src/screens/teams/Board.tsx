@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Row } from '../../ui/Box';
+import { Stat } from '../../ui/Stat';
+
+interface BoardProps {
+  figures: readonly { label: string; value: string; note?: string }[];
+  /** Whose figures they are, before them. */
+  subject?: ReactNode;
+  /** A button after them. */
+  action?: ReactNode;
+}
+
+/** Four bare figures, or two with notes, fill a row on a phone. */
+const WIDTH = { bare: 66, withNote: 150 };
+
+/** Headline figures on the scoreboard's green. */
+export function Board({ figures, subject, action }: BoardProps) {
+  return (
+    <Row flexWrap="wrap" gap="m" padding="l" borderRadius="m" backgroundColor="board">
+      {subject}
+      {figures.map((figure) => (
+        <Stat
+          key={figure.label}
+          {...figure}
+          isOnBoard
+          flexGrow={1}
+          minWidth={figure.note ? WIDTH.withNote : WIDTH.bare}
+        />
+      ))}
+      {action}
+    </Row>
+  );
+}

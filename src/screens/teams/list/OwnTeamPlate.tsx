@@ -1,0 +1,54 @@
+import { standingOf, winsAndLosses } from '../../../baseball/season/results';
+import type { TeamGames } from '../../../baseball/season/team-games';
+import type { Team } from '../../../baseball/team';
+import { Badge } from '../../../ui/Badge';
+import { Box, Row } from '../../../ui/Box';
+import { Icon } from '../../../ui/Icon';
+import { Stat } from '../../../ui/Stat';
+import { Tappable } from '../../../ui/Tappable';
+import { Text } from '../../../ui/Text';
+import { useStack } from '../../navigation/routes';
+import { Crest } from './Crest';
+import { useRosterSize } from './use-roster-size';
+
+export function OwnTeamPlate({ team, season: { games, name } }: { team: Team; season: TeamGames }) {
+  const stack = useStack();
+  const rosterSize = useRosterSize(team.id);
+  const standing = standingOf(games);
+
+  return (
+    <Tappable
+      label={team.name}
+      onPress={() => stack.navigate('Team', { teamId: team.id })}
+      flexDirection="row"
+      alignItems="center"
+      gap="l"
+      padding="l"
+      borderRadius="m"
+      backgroundColor="board"
+    >
+      <Row flex={1} flexWrap="wrap" gap="l">
+        <Row flexGrow={1} flexShrink={1} flexBasis={260} gap="l">
+          <Crest team={team} />
+          <Box flex={1}>
+            <Text variant="title" color="onBoard">
+              {team.name}
+            </Text>
+            <Row flexWrap="wrap">
+              <Text color="onBoardMuted">{rosterSize}</Text>
+              {team.isSample && <Badge text="Sample" />}
+            </Row>
+          </Box>
+        </Row>
+        {games.length > 0 && (
+          <Row flexShrink={1} flexWrap="wrap" columnGap="xl">
+            <Stat isOnBoard label={name} value={winsAndLosses(standing)} />
+            <Stat isOnBoard label="Runs for" value={String(standing.runsFor)} />
+            <Stat isOnBoard label="Against" value={String(standing.runsAgainst)} />
+          </Row>
+        )}
+      </Row>
+      <Icon name="forward" color="onBoardMuted" />
+    </Tappable>
+  );
+}

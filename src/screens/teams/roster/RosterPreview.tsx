@@ -1,0 +1,84 @@
+import { counted } from '../../../baseball/format';
+import { hasHittingEstimate } from '../../../baseball/player';
+import type { RosterChange } from '../../../files/roster/merge';
+import { describeSkipped, type Roster } from '../../../files/roster/roster';
+import { Badge } from '../../../ui/Badge';
+import { Box, Row } from '../../../ui/Box';
+import { Card } from '../../../ui/Card';
+import { Jersey } from '../../../ui/Jersey';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { dotted, handsText } from '../words';
+import type { RosterDraft } from './use-roster-draft';
+
+const BADGES = {
+  added: { text: 'New', tone: 'good' },
+  updated: { text: 'Filled in', tone: 'warning' },
+  unchanged: { text: 'On the team', tone: 'neutral' },
+  archived: { text: 'Archived', tone: 'neutral' },
+} as const;
+
+function PreviewRow({ change: { kind, player } }: { change: RosterChange }) {
+  const { contact, power, speed } = player.ratings;
+  const detail = dotted(
+    handsText(player),
+    hasHittingEstimate(player) && `Contact ${contact} · Power ${power} · Speed ${speed}`,
+  );
+  return (
+    <Row
+      role="listitem"
+      gap="m"
+      paddingHorizontal="l"
+      paddingVertical="xs"
+      borderTopWidth={1}
+      borderColor="line"
+    >
+      <Jersey number={player.number} />
+      <Box flex={1}>
+        <Text variant="strong">{player.name}</Text>
+        {!!detail && <Text variant="small">{detail}</Text>}
+      </Box>
+      <Badge {...BADGES[player.archived ? 'archived' : kind]} />
+    </Row>
+  );
+}
+
+function Faults({ roster: { refusal, skipped } }: { roster: Roster }) {
+  if (!refusal && skipped.length === 0) return null;
+  return (
+    <Box gap="s" paddingHorizontal="l" paddingBottom="m">
+      {refusal !== null && <Notice tone="bad" text={refusal} />}
+      {skipped.map((row, index) => (
+        <Notice key={index} tone="warning" text={describeSkipped(row)} />
+      ))}
+    </Box>
+  );
+}
+
+/** What saving would do: the rows that would be left out, then each player as he was read. */
+export function RosterPreview({ draft: { isEmpty, roster, changes } }: { draft: RosterDraft }) {
+  if (isEmpty) {
+    return (
+      <Card title="Preview">
+        <Text color="muted">
+          Players show here as you type, so you can check them before saving.
+        </Text>
+      </Card>
+    );
+  }
+  const note = dotted(
+    counted(changes.length, 'player'),
+    roster.skipped.length > 0 && `${counted(roster.skipped.length, 'row')} left out`,
+    roster.entries.some(({ batting }) => batting) && 'Ratings suggested from the batting figures',
+  );
+  return (
+    <Card title="Preview" note={note} isFlush>
+      <Faults roster={roster} />
+      <Box role="list" aria-label="Preview">
+        {changes.map((change, index) => (
+          <PreviewRow key={index} change={change} />
+        ))}
+      </Box>
+    </Card>
+  );
+}

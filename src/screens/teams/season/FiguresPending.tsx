@@ -1,0 +1,10 @@
+import { Loading } from '../../../ui/Loading';
+import { Notice } from '../../../ui/Notice';
+
+export function FiguresPending({ hasFailed }: { hasFailed: boolean }) {
+  return hasFailed ? (
+    <Notice tone="bad" text="The figures could not be read. Go back and open this screen again." />
+  ) : (
+    <Loading label="Adding up the games" />
+  );
+}
