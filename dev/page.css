@@ -64,11 +64,10 @@ body {
   color: #ffffff;
   font: 16px/22px 'Barlow-SemiBold';
   overflow-wrap: anywhere;
-  box-shadow: 0 2px 10px #00000040;
 }
 
 .toast.error {
-  background: #a8231a;
+  background: #a62f1c;
 }
 
 .day-picker {

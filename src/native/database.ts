@@ -15,7 +15,7 @@ const connect = (sqlite: SQLiteDatabase): Connection => ({
 
 export function createDatabase(): Database {
   const allFolders = new Directory(Paths.document, 'databases');
-  // A file has a folder to itself, so one rename sets it aside together with its write-ahead log.
+  // A file has a folder to itself, so one move sets it aside together with its write-ahead log.
   const currentFolder = () => new Directory(allFolders, 'current');
   let sqlite: SQLiteDatabase | undefined;
 
@@ -33,7 +33,8 @@ export function createDatabase(): Database {
     },
     async setAside() {
       await close();
-      currentFolder().rename(`set-aside-${randomUUID()}`);
+      // Not `rename`, which on Android 7 leaves a folder's files behind.
+      await currentFolder().move(new Directory(allFolders, `set-aside-${randomUUID()}`));
     },
     async erase() {
       await close();

@@ -4,7 +4,7 @@ import type { PickedFile } from '../device/device';
 import { temporaryFile } from './temporary-files';
 
 /** Android gives a content URI, which ends in `primary:roster.csv` or in a bare id, `msf:27`. */
-const nameOf = (file: File) => (file.extension ? file.name.replace(/^.*:/, '') : 'The chosen file');
+const nameOf = (file: File) => (file.extension ? file.name.replace(/^.*:/, '') : 'the chosen file');
 
 export async function pickFile(): Promise<PickedFile | null> {
   // Any type: providers label CSV and JSON in many ways, and a filter would grey out the right file.
