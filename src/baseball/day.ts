@@ -16,3 +16,9 @@ export const shortDay = (day: Day) => format(parseISO(day), 'MMM d');
 
 /** "Apr 17, 2027" */
 export const dayWithYear = (day: Day) => format(parseISO(day), 'MMM d, yyyy');
+
+/** "Sat" */
+export const weekdayName = (day: Day) => format(parseISO(day), 'EEE');
+
+/** "April 2027" */
+export const monthName = (day: Day) => format(parseISO(day), 'MMMM yyyy');

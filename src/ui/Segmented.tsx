@@ -56,3 +56,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 /** Options labelled with their own numbers. */
 export const numberOptions = <Value extends number>(values: readonly Value[]) =>
   values.map((value) => ({ value, label: String(value) }));
+
+/** An option for each key, labelled with its name. */
+export const namedOptions = <Value extends string>(names: Record<Value, string>) =>
+  (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));

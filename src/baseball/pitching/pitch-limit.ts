@@ -1,16 +1,19 @@
 import { z } from 'zod';
 
-const pitches = z.int().min(1).max(2000);
+export const HIGHEST_PITCH_LIMIT = 2000;
+export const MOST_LIMITED_DAYS = 7;
+
+const pitches = z.int().min(1).max(HIGHEST_PITCH_LIMIT);
 
 /** A league's limits on one pitcher. Null, or an empty list, turns that limit off. */
 export const pitchLimitSchema = z.object({
   daily: pitches.nullable(),
   /** The most pitches in a day that need 0, 1, 2… days' rest. Beyond the last, one day more. */
-  restThresholds: z.array(pitches).max(7),
+  restThresholds: z.array(pitches).max(MOST_LIMITED_DAYS),
   /** The most pitches in any seven days. */
   weekly: pitches.nullable(),
   /** The most days in a row on which he may pitch. */
-  daysInARow: z.int().min(1).max(7).nullable(),
+  daysInARow: z.int().min(1).max(MOST_LIMITED_DAYS).nullable(),
 });
 export type PitchLimit = z.infer<typeof pitchLimitSchema>;
 

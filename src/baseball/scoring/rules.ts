@@ -6,6 +6,8 @@ export const MOST_SCHEDULED_INNINGS = 12;
 export const MOST_INNINGS = 50;
 export const FULL_LINEUP = 9;
 export const LONGEST_LINEUP = 30;
+export const MOST_RUN_RULES = 5;
+export const LARGEST_RUN_RULE = 99;
 
 const inning = z.int().min(1).max(MOST_INNINGS);
 
@@ -21,7 +23,9 @@ export const DH_RULES = ['none', 'pitcher', 'anyFielder'] as const;
 export const rulesSchema = z.object({
   innings: z.int().min(1).max(MOST_SCHEDULED_INNINGS),
   /** A lead of `lead` after `afterInning` innings offers to end the game. */
-  runRules: z.array(z.object({ lead: z.int().min(1).max(99), afterInning: inning })).max(5),
+  runRules: z
+    .array(z.object({ lead: z.int().min(1).max(LARGEST_RUN_RULE), afterInning: inning }))
+    .max(MOST_RUN_RULES),
   /** From `fromInning`, each half starts with the previous batters on `bases` (a mask). */
   tiebreak: z
     .object({ fromInning: inning, bases: z.int().min(1).max(LOADED), outs: z.int().min(0).max(2) })

@@ -4,6 +4,7 @@ import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
 import { ReferenceScreen } from '../reference/ReferenceScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { GameSetupScreen } from '../setup/GameSetupScreen';
 import { TeamsScreen } from '../teams/list/TeamsScreen';
 import { PlayerScreen } from '../teams/player/PlayerScreen';
 import { ImportRosterScreen } from '../teams/roster/ImportRosterScreen';
@@ -23,6 +24,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
       )}
     >
       <Stack.Screen name="Games" component={GamesScreen} />
+      <Stack.Screen name="GameSetup" component={GameSetupScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Teams" component={TeamsScreen} />

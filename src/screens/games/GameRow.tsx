@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { longDay, shortDay, weekdayName } from '../../baseball/day';
+import { halfInningName } from '../../baseball/format';
+import type { GameStatus } from '../../baseball/scoring/state';
+import type { GameHeader } from '../../state/game-headers';
+import { useTeam } from '../../state/teams';
+import { Badge } from '../../ui/Badge';
+import { Box, Row } from '../../ui/Box';
+import { useLayout } from '../../ui/layout';
+import { Tappable } from '../../ui/Tappable';
+import { Figures, Text } from '../../ui/Text';
+import type { Tone } from '../../ui/theme';
+import { useGoToGame } from '../navigation/use-go-to-game';
+import { DeleteGameButton } from './DeleteGameButton';
+
+const STATUSES: Record<GameStatus, { text: string; tone: Tone }> = {
+  scheduled: { text: 'Scheduled', tone: 'good' },
+  live: { text: 'Live', tone: 'live' },
+  suspended: { text: 'Suspended', tone: 'warning' },
+  final: { text: 'Final', tone: 'neutral' },
+};
+
+const RESULTS = {
+  us: { letter: 'W ', color: 'primaryInk' },
+  them: { letter: 'L ', color: 'dangerInk' },
+  tie: { letter: 'T ', color: 'ink' },
+  open: { letter: '', color: 'ink' },
+} as const;
+
+export const GameRow = memo(function GameRow({ game }: { game: GameHeader }) {
+  const goToGame = useGoToGame();
+  const { isNarrow } = useLayout();
+  const ours = useTeam(game.ourTeamId)?.name ?? '';
+  const title = `${game.isHome ? 'vs' : 'at'} ${useTeam(game.opponentTeamId)?.name ?? ''}`;
+  const status = STATUSES[game.status];
+  const result = RESULTS[game.ending ? (game.ending.winner ?? 'tie') : 'open'];
+  const hasStarted = game.status !== 'scheduled';
+  const score = hasStarted ? `${result.letter}${game.score.us}–${game.score.them}` : '';
+
+  return (
+    <Row
+      gap="none"
+      marginBottom="xs"
+      backgroundColor="surface"
+      borderRadius="m"
+      borderWidth={1}
+      borderColor="line"
+    >
+      <Tappable
+        label={`${title}, ${longDay(game.date)}, ${status.text} ${score}`.trim()}
+        onPress={() => goToGame(game)}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap={isNarrow ? 's' : 'l'}
+        padding="s"
+        paddingLeft={isNarrow ? 'm' : 'l'}
+      >
+        <Box minWidth={58}>
+          <Text variant="label">{weekdayName(game.date)}</Text>
+          <Text variant="heading">{shortDay(game.date)}</Text>
+        </Box>
+        <Box flex={1}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small">
+            {hasStarted && !game.ending ? `${ours} · ${halfInningName(game)}` : ours}
+          </Text>
+        </Box>
+        <Box
+          flexDirection={isNarrow ? 'column-reverse' : 'row'}
+          alignItems={isNarrow ? 'flex-end' : 'center'}
+        >
+          <Badge {...status} />
+          <Figures
+            variant={isNarrow ? 'heading' : 'title'}
+            color={result.color}
+            minWidth={isNarrow ? 0 : 104}
+            textAlign="right"
+          >
+            {score}
+          </Figures>
+        </Box>
+      </Tappable>
+      <DeleteGameButton gameId={game.id} kind="quiet" text={null} />
+    </Row>
+  );
+});
