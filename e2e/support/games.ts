@@ -1,15 +1,5 @@
+import { button, choose, endingWith, sheet, stepTo } from './controls';
 import { expect } from './test';
-
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: typeof name === 'string' });
-const sheet = (page) => page.getByRole('dialog').last();
-const endingWith = (name) => new RegExp(`(^|\\s)${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}$`);
-
-/** Picks from one of the kit's `Select` fields. */
-export async function choose(page, field, choice) {
-  await button(page, new RegExp(`^${field}: `)).click();
-  await button(sheet(page), endingWith(choice)).click();
-}
 
 async function writeLineup(page, name, { batters, positions = [] }) {
   const card = page.getByRole('group', { name });
@@ -50,14 +40,6 @@ export async function setUpGame(
     await writeLineup(page, 'Their lineup', them);
   }
   if (them?.pitcher) await choose(page, 'Their starting pitcher', them.pitcher);
-}
-
-/** Taps one of the kit's `Stepper`s until it shows `value`. */
-export async function stepTo(scope, label, value) {
-  const stepper = scope.getByRole('group', { name: label, exact: true });
-  const shown = parseInt(await stepper.locator('[aria-live]').innerText());
-  const direction = button(stepper, `${shown < value ? 'Increase' : 'Decrease'} ${label}`);
-  for (let step = 0; step < Math.abs(value - shown); step++) await direction.click();
 }
 
 export async function startGame(page, game) {
