@@ -104,6 +104,8 @@ const adviceShownSchema = z.object({
     z.enum(TACTICS),
     z.object({ share: z.number().min(0).max(100), gain: z.number().min(-100).max(100) }),
   ),
+  /** The top tactics, when they were too close to matter. */
+  tooClose: z.array(z.enum(TACTICS)).max(TACTICS.length).optional(),
   /** Of the tactic called. */
   successChance: chance.nullable(),
   re: z.number().min(0).max(100),

@@ -57,6 +57,10 @@ export type Gesture =
   /** Replaces the event that has the same id. */
   | { type: 'change'; event: GameEvent }
   | { type: 'remove'; events: EventId[] }
+  /** Moves an event that follows its half's third out, and the rest of that half, to the next. */
+  | { type: 'moveToNextHalf'; from: EventId }
+  /** Makes a runner play part of the batted ball just before it, so that its runs are batted in. */
+  | { type: 'joinPlays'; event: EventId }
   | { type: 'insert'; before: EventId; gesture: FieldGesture };
 
 export type Proposal = { ok: true; entry: JournalEntry } | { ok: false; reason: string };

@@ -3,7 +3,7 @@ import type { PlayerId } from '../vocabulary';
 import { eventIdSchema, eventSchema, type GameEvent } from './events';
 import { playersIn } from './mentions';
 import { isPlaceholder } from './placeholders';
-import type { Setup } from './setup';
+import { setupSchema, type Setup } from './setup';
 
 export const SETUP_ID = 0;
 
@@ -55,9 +55,9 @@ export const journalSchema = z
   .refine(keepsItsSetup, 'A game must begin with its setup, and have only one.')
   .refine(hasSoundIds, 'A game has repeated event ids, or too many events.');
 
-/** The journal of a scheduled game. */
+/** The journal of a scheduled game, from a setup that `validateSetup` has passed. */
 export const newJournal = (setup: Setup): JournalEntry[] => [
-  { add: [{ id: SETUP_ID, frame: 0, type: 'setup', setup }] },
+  { add: [{ id: SETUP_ID, frame: 0, type: 'setup', setup: setupSchema.parse(setup) }] },
 ];
 
 /** The events as they stand after every entry, in the order of the game. */

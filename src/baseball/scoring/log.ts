@@ -1,4 +1,5 @@
 import type { EventId } from './events';
+import type { Scene } from './plays/scene';
 import type { GameState, LogEntry } from './state';
 
 /** Every event after the setup, applied or not, in the order of the game. */
@@ -12,3 +13,10 @@ export function entryOf(state: GameState, id: EventId | null): LogEntry | null {
   }
   return null;
 }
+
+/** How things stood when the event came. */
+export const sceneOf = ({ before, runners, batter }: LogEntry): Scene => ({
+  situation: before,
+  runners,
+  batter,
+});

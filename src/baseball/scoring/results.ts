@@ -1,3 +1,5 @@
+import { OUT, type Destination } from '../bases/bases';
+
 /** Results that end a plate appearance. */
 export const BATTER_RESULTS = [
   'single',
@@ -79,6 +81,13 @@ export type Cause = (typeof CAUSES)[number];
 /** The cause that a result gives its moves unless the scorer names another. */
 export const usualCause = (result: Result): Cause =>
   CAUSES.find((cause) => cause === result && cause !== 'error') ?? 'play';
+
+/** The cause for a runner who was holding, and so is not the one that the result speaks of. */
+export function bystanderCause(result: Result, to: Destination): Cause {
+  if (result === 'steal' && to === OUT) return 'caughtStealing';
+  const isPutOut = result === 'caughtStealing' || result === 'pickoff';
+  return isPutOut && to !== OUT ? 'play' : usualCause(result);
+}
 
 /** What an error added to a move that has another cause: its last base, or his life. */
 export const MISPLAYS = ['extraBase', 'missedOut'] as const;

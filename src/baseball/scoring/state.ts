@@ -45,7 +45,7 @@ export interface AppliedMove {
   to: Destination;
   cause: Cause;
   misplay: Misplay | null;
-  /** Null also for a runner who crossed the plate too late: after the third out or winning run. */
+  /** Set exactly when `to` is home. One who crossed too late to count is left on a base. */
   run: Run | null;
 }
 
@@ -58,10 +58,17 @@ export interface PlateAppearance {
   pitches: number;
 }
 
+export interface Repair {
+  label: string;
+  gesture: Gesture;
+}
+
 export interface Conflict {
   eventId: EventId;
   reason: string;
-  repair: { label: string; gesture: Gesture };
+  repair: Repair;
+  /** A second way out, where the scorer may have meant either. */
+  otherRepair: Repair | null;
 }
 
 /** One event, with how the game stood when it came and what it did. */
@@ -183,11 +190,9 @@ export interface GameState {
   ending: Ending | null;
   /** An ending that the rules now allow. The next pitch, or `playOn`, declines it. */
   offer: 'runRule' | 'tie' | null;
-  /** The inning from which the game can end by itself. `playOn` moves it. */
-  lastInning: number;
   /** The day of play: the setup's, until the game is resumed on another. */
   day: Day;
-  /** Has three outs only in a final game. */
+  /** Has three outs only in a final game. Playing on after the end lengthens its `innings`. */
   situation: Situation;
   score: Record<Side, number>;
   battingSide: Side;

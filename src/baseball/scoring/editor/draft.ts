@@ -1,0 +1,141 @@
+import { basesOn, HOME, OUT, PLATE, type Destination } from '../../bases/bases';
+import type { FieldPosition, PlayerId } from '../../vocabulary';
+import type { EventId, EventOf, Move, RunnerId } from '../events';
+import { sceneOf } from '../log';
+import { makeRoom } from '../plays/refit';
+import { endsHalf, impliesError, moveOf, originOf, type Scene } from '../plays/scene';
+import { likelyPlays } from '../propose/likely-plays';
+import { bystanderCause, hitBases, isBatterResult, usualCause } from '../results';
+import type { Cause, Misplay, Result } from '../results';
+import { BATTER } from '../runners';
+import type { GameState, HalfInning, LogEntry } from '../state';
+
+type PlayEvent = EventOf<'play'>;
+
+/** A play being edited. Nothing reaches the game until its gesture is sent. */
+export interface PlayDraft {
+  play: PlayEvent;
+  /** The play as it was logged, and the half that it is in. */
+  entry: LogEntry;
+  half: HalfInning;
+}
+
+/** One tap in the editor. */
+export type DraftAction =
+  /** To his own base, he holds. Runners in his way are pushed on. */
+  | { type: 'send'; runner: RunnerId; to: Destination }
+  | { type: 'cause'; runner: RunnerId; cause: Cause }
+  | { type: 'misplay'; runner: RunnerId; misplay: Misplay | null }
+  /** Null hands the ruling back to the rules. */
+  | { type: 'rbi'; runner: RunnerId; rbi: boolean | null }
+  | { type: 'earned'; runner: RunnerId; earned: boolean | null }
+  | { type: 'chargedTo'; runner: RunnerId; pitcher: PlayerId | null }
+  /** Starts again from that result's likeliest outcome. */
+  | { type: 'result'; result: Result }
+  | { type: 'errors'; errors: number }
+  | { type: 'fielder'; fielder: FieldPosition | null }
+  | { type: 'toggle'; flag: 'runsBeforeOut' | 'bunt' | 'noPitch' };
+
+/** Null for an event that is not a play. Moves of runners who are no longer there are left out. */
+export function openDraft(state: GameState, id: EventId): PlayDraft | null {
+  const isIt = ({ event }: LogEntry) => event.id === id;
+  const half = state.halves.findLast(({ entries }) => entries.some(isIt));
+  const entry = half?.entries.find(isIt);
+  if (!half || entry?.event.type !== 'play') return null;
+  const moves = entry.event.moves.filter(({ runner }) => originOf(sceneOf(entry), runner) !== null);
+  return { play: { ...entry.event, moves }, entry, half };
+}
+
+/** Sets an optional field. Null leaves it out, so that the stored play stays small. */
+function withField<Whole, Key extends keyof Whole>(
+  whole: Whole,
+  key: Key,
+  value: Whole[Key] | null,
+) {
+  const copy = { ...whole };
+  if (value === null) delete copy[key];
+  else copy[key] = value;
+  return copy;
+}
+
+/** A runner who was holding is taken to go one base. */
+function editMove(scene: Scene, play: PlayEvent, runner: RunnerId, edit: (move: Move) => Move) {
+  const from = originOf(scene, runner);
+  if (from === null) return play;
+  const oneBase = { runner, to: basesOn(from, 1), cause: usualCause(play.result) };
+  const move = edit(moveOf(play, runner) ?? oneBase);
+  const holds = from !== PLATE && move.to === from && move.misplay !== 'missedOut';
+  const others = play.moves.filter((other) => other.runner !== runner);
+  const edited = { ...play, moves: holds ? others : [...others, move] };
+  const pushed = makeRoom(scene, edited);
+  // A runner goes where he is sent, even into another's way: the draft then says what is wrong.
+  const isObeyed = (moveOf({ ...play, moves: pushed }, runner)?.to ?? from) === move.to;
+  return isObeyed && !endsHalf(scene, edited) ? { ...edited, moves: pushed } : edited;
+}
+
+/** Rulings on his run do not follow him elsewhere. */
+function sent(play: PlayEvent, runner: RunnerId, to: Destination): Move {
+  const { cause = bystanderCause(play.result, to), misplay } = moveOf(play, runner) ?? {};
+  return { runner, to, cause, ...(misplay && to !== OUT && { misplay }) };
+}
+
+function withResult(scene: Scene, { id, frame, type, fielder }: PlayEvent, result: Result) {
+  const batter: Move[] = isBatterResult(result) ? [{ runner: BATTER, to: OUT, cause: 'play' }] : [];
+  const play = likelyPlays(scene, result)[0] ?? { result, moves: batter };
+  return { id, frame, type, ...play, ...(fielder && { fielder }) };
+}
+
+function act(scene: Scene, play: PlayEvent, action: DraftAction): PlayEvent {
+  const set = <Key extends keyof Move>(runner: RunnerId, key: Key, value: Move[Key] | null) =>
+    editMove(scene, play, runner, (move) => withField(move, key, value));
+  switch (action.type) {
+    case 'send':
+      return editMove(scene, play, action.runner, () => sent(play, action.runner, action.to));
+    case 'cause':
+      return set(action.runner, 'cause', action.cause);
+    case 'misplay':
+      return set(action.runner, 'misplay', action.misplay);
+    case 'rbi':
+      return set(action.runner, 'rbi', action.rbi);
+    case 'earned':
+      return set(action.runner, 'earned', action.earned);
+    case 'chargedTo':
+      return set(action.runner, 'chargedTo', action.pitcher);
+    case 'result':
+      return action.result === play.result ? play : withResult(scene, play, action.result);
+    case 'errors':
+      return withField(play, 'errors', action.errors || null);
+    case 'fielder':
+      return withField(play, 'fielder', action.fielder);
+    case 'toggle':
+      return withField(play, action.flag, play[action.flag] ? null : true);
+  }
+}
+
+/** Whether someone crosses the plate on a play that also makes the third out. */
+export const isTimingPlay = (scene: Scene, play: PlayEvent) =>
+  endsHalf(scene, play) && play.moves.some(({ to }) => to === HOME);
+
+/** On a hit, a sacrifice fly or a runner play, the third out is nearly always a tag. */
+const endsOnATag = ({ result }: PlayEvent) =>
+  hitBases(result) > 0 ||
+  result === 'error' ||
+  result === 'sacrificeFly' ||
+  !isBatterResult(result);
+
+export function editDraft(draft: PlayDraft, action: DraftAction): PlayDraft {
+  const scene = sceneOf(draft.entry);
+  let play = act(scene, draft.play, action);
+  // The error count and the timing of runs follow the moves, until the scorer sets them.
+  if (impliesError(play) !== impliesError(draft.play) && (play.errors ?? 0) <= 1) {
+    play = withField(play, 'errors', impliesError(play) ? 1 : null);
+  }
+  if (isTimingPlay(scene, play) !== isTimingPlay(scene, draft.play)) {
+    play = withField(
+      play,
+      'runsBeforeOut',
+      (isTimingPlay(scene, play) && endsOnATag(play)) || null,
+    );
+  }
+  return { ...draft, play };
+}

@@ -1,0 +1,43 @@
+import type { PlayerId } from '../vocabulary';
+import type { LineupChange } from './events';
+import { hasRepeats } from './setup';
+import type { Slot, TeamState } from './state';
+
+/** His place in the batting order, or null. */
+export function slotOf({ lineup }: TeamState, player: PlayerId): number | null {
+  const slot = lineup.findIndex((candidate) => candidate.player === player);
+  return slot < 0 ? null : slot;
+}
+
+/** A pitcher who has been batted for is out of the game, though no one has yet relieved him. */
+export function isInGame(team: TeamState, player: PlayerId): boolean {
+  if (slotOf(team, player) !== null) return true;
+  const latest = team.stints.findLast((stint) => stint.player === player);
+  if (!latest || latest.slot !== null) return false;
+  return team.pitcher === player || latest.positions.at(-1) !== 'P';
+}
+
+/** The lineup after the changes. Naming a pitcher takes the position from the old one. */
+export function changedLineup(lineup: readonly Slot[], changes: readonly LineupChange[]): Slot[] {
+  const namesPitcher = changes.some(({ position }) => position === 'P');
+  const changed = lineup.map(({ player, position }) => ({
+    player,
+    position: namesPitcher && position === 'P' ? null : position,
+  }));
+  for (const { slot, player, position } of changes) {
+    if (slot === null) continue;
+    // Rule 5.11(a): whoever bats or runs for the DH becomes the DH.
+    const staysDh = lineup[slot]?.position === 'DH' && (position === 'PH' || position === 'PR');
+    changed[Math.min(slot, changed.length)] = { player, position: staysDh ? 'DH' : position };
+  }
+  return changed;
+}
+
+/** Why no lineup could result from the changes, whatever the rules. Null if one can. */
+export function lineupProblem(lineup: readonly Slot[], changes: readonly LineupChange[]) {
+  const players = changedLineup(lineup, changes).flatMap(({ player }) => player ?? []);
+  if (players.length === 0) return 'That leaves no one to bat.';
+  if (hasRepeats(players)) return 'That puts a player in the batting order twice.';
+  const pitchers = changes.filter(({ position }) => position === 'P').map(({ player }) => player);
+  return new Set(pitchers).size > 1 ? 'That names two pitchers.' : null;
+}

@@ -1,0 +1,61 @@
+import { HOME } from '../../bases/bases';
+import type { EventOf, Play } from '../events';
+import type { Game } from '../game';
+import type { Gesture } from '../gestures';
+import { entryOf, sceneOf } from '../log';
+import { PAD_NAMES } from '../pads';
+import type { LogEntry, NameOf } from '../state';
+import { describeDifference } from '../words/difference';
+import { joinedPlay } from './join-plays';
+import { likelyPlays } from './likely-plays';
+
+const MOST_ALTERNATIVES = 3;
+
+export interface Alternative {
+  /** What would differ: "#24 to 2nd". */
+  label: string;
+  gesture: Gesture;
+}
+
+function otherPlays(entry: LogEntry, { result }: Play): Play[] {
+  const reached = entry.after.outs === entry.before.outs;
+  return likelyPlays(sceneOf(entry), result === 'strikeout' && reached ? 'droppedThird' : result);
+}
+
+/** The same event with other moves. What the scorer said of the ball itself stays. */
+function withMoves(event: EventOf<'play'>, play: Play): EventOf<'play'> {
+  const { id, frame, type, fielder, bunt, noPitch } = event;
+  return {
+    id,
+    frame,
+    type,
+    ...play,
+    ...(fielder && { fielder }),
+    ...(bunt && { bunt }),
+    ...(noPitch && { noPitch }),
+  };
+}
+
+function asPartOfBattedBall(game: Game, event: EventOf<'play'>): Alternative[] {
+  const joined = joinedPlay(game, event.id);
+  if (!joined) return [];
+  const verb = event.moves.some(({ to }) => to === HOME) ? 'Scored on' : 'Part of';
+  const label = `${verb} the ${PAD_NAMES[joined.result].toLowerCase()}`;
+  return [{ label, gesture: { type: 'joinPlays', event: event.id } }];
+}
+
+/** The next likeliest outcomes of the play just scored, until anything else is recorded. */
+export function alternatives(game: Game, nameOf: NameOf): Alternative[] {
+  const event = game.events.at(-1);
+  const entry = event?.type === 'play' ? entryOf(game.state, event.id) : null;
+  if (event?.type !== 'play' || !entry?.applied) return [];
+
+  const offered = asPartOfBattedBall(game, event);
+  for (const play of otherPlays(entry, event)) {
+    if (offered.length === MOST_ALTERNATIVES) break;
+    const label = describeDifference(entry, play, nameOf);
+    if (!label || offered.some((other) => other.label === label)) continue;
+    offered.push({ label, gesture: { type: 'change', event: withMoves(event, play) } });
+  }
+  return offered;
+}

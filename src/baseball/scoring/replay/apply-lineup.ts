@@ -1,0 +1,98 @@
+import { STRIKES_FOR_OUT } from '../../bases/bases';
+import { SIDES, type PlayerId } from '../../vocabulary';
+import type { EventId, EventOf, LineupChange } from '../events';
+import { changedLineup, isInGame } from '../lineup';
+import type { GameState, LogEntry, Runner, TeamState } from '../state';
+import { battingLine, offence, outing, snapshot } from './lines';
+import { refreshMatchup, setRunners } from './order';
+
+export function takeTheField(state: GameState): void {
+  state.status = 'live';
+  for (const team of SIDES.map((side) => state.teams[side])) {
+    for (const { player } of team.lineup) if (player) battingLine(team, player);
+    outing(team, team.pitcher);
+  }
+}
+
+function noteStint(team: TeamState, { slot, player, position }: LineupChange, at: EventId): void {
+  if (!player) return;
+  let stint = team.stints.findLast((candidate) => candidate.player === player);
+  const carriesOn = isInGame(team, player) && (slot === null || slot === stint?.slot);
+  if (!stint || !carriesOn) {
+    stint = { player, slot, positions: [], enteredAt: at };
+    team.stints.push(stint);
+  }
+  if (position && !stint.positions.includes(position)) stint.positions.push(position);
+  if (slot !== null) battingLine(team, player);
+}
+
+function relieve(state: GameState, reliever: PlayerId): void {
+  const { balls, strikes } = state.situation;
+  // Rule 9.16(h)(1): at 2–0, 2–1, 3–0, 3–1 and 3–2.
+  if (balls >= 2 && balls > strikes) state.turn.walkChargedTo ??= state.pitcher;
+  // Tiebreak runners belong to whoever starts the half.
+  const entries = state.halves.at(-1)?.entries ?? [];
+  if (!entries.some(({ event }) => event.type === 'pitch' || event.type === 'play')) {
+    setRunners(
+      state,
+      state.runners.map((runner) => ({ ...runner, pitcher: reliever })),
+    );
+  }
+}
+
+function replaceOnOffence(state: GameState, entry: LogEntry, changes: LineupChange[]): void {
+  const successor = ({ player }: Runner) =>
+    changes.find(({ slot }, index) => slot !== null && entry.replaced[index] === player)?.player;
+  if (entry.runners.some(successor)) {
+    setRunners(
+      state,
+      entry.runners.map((runner) => ({ ...runner, player: successor(runner) ?? runner.player })),
+    );
+  }
+  const batterLeaves = offence(state).lineup[entry.slot]?.player !== entry.batter;
+  if (batterLeaves && state.situation.strikes === STRIKES_FOR_OUT - 1) {
+    state.turn.strikeoutChargedTo ??= entry.batter;
+  }
+}
+
+export function applySubstitution(
+  state: GameState,
+  { id, side, changes }: EventOf<'substitution'>,
+  entry: LogEntry,
+): void {
+  const team = state.teams[side];
+  const lineup = snapshot(team.lineup);
+  entry.replaced = changes.map(({ slot, position }) => {
+    if (slot !== null) return lineup[slot]?.player ?? null;
+    return position === 'P' ? team.pitcher : null;
+  });
+  for (const change of changes) noteStint(team, change, id);
+  team.lineup = changedLineup(lineup, changes);
+
+  const reliever = changes.findLast(({ position }) => position === 'P')?.player;
+  if (reliever && reliever !== team.pitcher) {
+    if (side !== state.battingSide) relieve(state, reliever);
+    team.pitcher = reliever;
+    outing(team, reliever);
+  }
+  if (side === state.battingSide) replaceOnOffence(state, entry, changes);
+  refreshMatchup(state);
+}
+
+export function applyStandIn(state: GameState, event: EventOf<'standIn'>, entry: LogEntry): void {
+  const { player } = event;
+  const team = offence(state);
+  const ownSlot = team.lineup.findIndex((slot) => slot.player === player);
+  const standIn = (runner: Runner) => {
+    entry.replaced = [runner.player];
+    const slot = event.role === 'tiebreak' && ownSlot >= 0 ? ownSlot : runner.slot;
+    return { ...runner, player, slot };
+  };
+  const swapped = (runners: readonly Runner[]) =>
+    runners.map((runner) => (runner.id === event.runner ? standIn(runner) : runner));
+
+  const half = state.halves.at(-1);
+  if (half && event.role === 'tiebreak') half.placed = swapped(snapshot(half.placed));
+  setRunners(state, swapped(entry.runners));
+  battingLine(team, player);
+}

@@ -1,0 +1,115 @@
+import { STRIKES_FOR_OUT } from '../../bases/bases';
+import { countAppearance } from '../../stats/appearances';
+import type { PlayerId } from '../../vocabulary';
+import type { EventOf } from '../events';
+import { pitchOf } from '../plays/pitch';
+import { playOut } from '../plays/play-out';
+import { outsOn } from '../plays/scene';
+import { hitBases, isBatterResult, isWalk, type Cause, type PitchCall } from '../results';
+import { reachedOn } from '../runners';
+import type { AppliedMove, GameState, HalfInning, LogEntry, PlateAppearance } from '../state';
+import { judgeRuns } from './earned-runs';
+import { refreshLead } from './innings';
+import { battingLine, countPitch, defence, offence, onMound, outing } from './lines';
+import { nextBatter, setRunners } from './order';
+
+type PlayEvent = EventOf<'play'>;
+
+function addStrike({ situation }: GameState): void {
+  situation.strikes = Math.min(situation.strikes + 1, STRIKES_FOR_OUT - 1);
+}
+
+export function applyPitch(state: GameState, call: PitchCall): void {
+  if (call === 'ball' || call === 'autoBall') state.situation.balls += 1;
+  else addStrike(state);
+  if (call === 'ball') countPitch(state, 'ball');
+  if (call === 'strike' || call === 'foul') countPitch(state, 'strike');
+}
+
+export function addOuts(state: GameState, outs: number): void {
+  const { line } = onMound(state);
+  state.situation.outs += outs;
+  line.outs = Math.max(0, line.outs + outs);
+}
+
+function countMoves(state: GameState, half: HalfInning, moves: readonly AppliedMove[]): void {
+  for (const { player, cause, run } of moves) {
+    const line = () => battingLine(offence(state), player);
+    if (cause === 'steal') line().steals += 1;
+    if (cause === 'caughtStealing') line().caughtStealing += 1;
+    if (!run) continue;
+    const pitcher = outing(defence(state), run.pitcher).line;
+    line().runs += 1;
+    pitcher.runs += 1;
+    pitcher.earnedRuns += 1;
+    half.runs += 1;
+    state.score[state.battingSide] += 1;
+    refreshLead(state);
+  }
+}
+
+function countBatter(state: GameState, play: PlayEvent, appearance: PlateAppearance): void {
+  const { result, rbi } = appearance;
+  const batter = battingLine(offence(state), appearance.batter);
+  const pitcher = outing(defence(state), appearance.pitcher).line;
+  countAppearance(batter, result, rbi);
+  if (play.bunt || result === 'sacrificeBunt') batter.bunts += 1;
+  pitcher.battersFaced += 1;
+  if (hitBases(result) > 0) {
+    offence(state).hits += 1;
+    pitcher.hits += 1;
+  }
+  if (result === 'homeRun') pitcher.homeRuns += 1;
+  if (isWalk(result)) pitcher.walks += 1;
+  if (result === 'strikeout') pitcher.strikeouts += 1;
+  if (result === 'hitByPitch') pitcher.hitBatters += 1;
+}
+
+/** Counts every run as earned. `judgeEarnedRuns` follows, once the play is in the half's log. */
+export function applyPlay(
+  state: GameState,
+  play: PlayEvent,
+  entry: LogEntry,
+  half: HalfInning,
+  atPlate: PlayerId,
+): void {
+  const { result } = play;
+  const { turn } = state;
+  const batter = (result === 'strikeout' && turn.strikeoutChargedTo) || atPlate;
+  const pitcher = (isWalk(result) && turn.walkChargedTo) || entry.pitcher;
+  const scene = { situation: entry.before, runners: entry.runners, batter: atPlate };
+  const batterRunner = { id: reachedOn(play.id), player: atPlate, slot: entry.slot, pitcher };
+  const { moves, runners } = playOut(scene, play, batterRunner);
+  const involves = (cause: Cause) => result === cause || moves.some((move) => move.cause === cause);
+
+  const pitch = pitchOf(play);
+  if (pitch) countPitch(state, pitch);
+  if (pitch && result === 'droppedFoul') addStrike(state);
+  if (involves('wildPitch')) onMound(state).line.wildPitches += 1;
+  if (involves('balk')) onMound(state).line.balks += 1;
+  if (play.errors) defence(state).errors += play.errors;
+  countMoves(state, half, moves);
+  addOuts(state, outsOn(moves));
+  setRunners(state, runners);
+  entry.moves = moves;
+  state.lastPlay = play.id;
+
+  if (!isBatterResult(result)) return;
+  const rbi = moves.filter(({ run }) => run?.rbi).length;
+  entry.appearance = { batter, pitcher, result, rbi, pitches: turn.pitches };
+  countBatter(state, play, entry.appearance);
+  nextBatter(state);
+}
+
+/** Judges every run of the half again, since a later play can make an earlier run earned. */
+export function judgeEarnedRuns(state: GameState, half: HalfInning): void {
+  if (half.runs === 0) return;
+  const verdicts = judgeRuns(half);
+  for (const { moves } of half.entries) {
+    for (const { runner, run } of moves) {
+      if (!run || run.earned === verdicts.get(runner)) continue;
+      run.earned = !run.earned;
+      outing(defence(state), run.pitcher).line.earnedRuns += run.earned ? 1 : -1;
+    }
+  }
+}

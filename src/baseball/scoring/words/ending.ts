@@ -1,0 +1,11 @@
+import type { Ending } from '../state';
+
+export const ENDING_NAMES: Record<Ending['reason'], string> = {
+  regulation: 'Final',
+  walkOff: 'Walk-off',
+  ended: 'Game ended',
+  runRule: 'Run rule',
+  tie: 'Tie',
+  called: 'Game called',
+  forfeit: 'Forfeit',
+};
