@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { daySchema } from './day';
 import { idSchema } from './ids';
 import { END_REASONS } from './scoring/events';
-import type { Game } from './scoring/unbuilt';
+import type { Game } from './scoring/game';
 import { setupSchema } from './scoring/setup';
 import { GAME_STATUSES, type GameState } from './scoring/state';
 import type { GameSummary } from './stats/summary';

@@ -1,4 +1,4 @@
-import { loadGame, type Game } from '../baseball/scoring/unbuilt';
+import { loadGame, type Game } from '../baseball/scoring/game';
 import type { GameId } from '../baseball/vocabulary';
 import { readJournal } from '../storage/log';
 import type { Queue } from '../storage/queue';

@@ -1,5 +1,5 @@
 import { gameHeaderSchema, headerOf } from '../baseball/game-header';
-import { loadGame } from '../baseball/scoring/unbuilt';
+import { loadGame } from '../baseball/scoring/game';
 import type { Journal } from '../baseball/scoring/journal';
 import { summarize } from '../baseball/stats/summary';
 import type { GameId } from '../baseball/vocabulary';

@@ -1,5 +1,5 @@
 import { headerOf, type GameHeader, type SummarizedGame } from '../baseball/game-header';
-import type { Game } from '../baseball/scoring/unbuilt';
+import type { Game } from '../baseball/scoring/game';
 import { summarize } from '../baseball/stats/summary';
 import type { GameId } from '../baseball/vocabulary';
 import { combine, type Change } from './disk';

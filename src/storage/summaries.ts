@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { GameHeader, SummarizedGame } from '../baseball/game-header';
-import { loadGame } from '../baseball/scoring/unbuilt';
+import { loadGame } from '../baseball/scoring/game';
 import { summarize, type GameSummary } from '../baseball/stats/summary';
 import type { Disk } from './disk';
 import { keys } from './keys';

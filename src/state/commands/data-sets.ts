@@ -1,5 +1,5 @@
 import { idSchema } from '../../baseball/ids';
-import { loadGame } from '../../baseball/scoring/unbuilt';
+import { loadGame } from '../../baseball/scoring/game';
 import { journalSchema } from '../../baseball/scoring/journal';
 import type { GameId } from '../../baseball/vocabulary';
 import type { DataSet } from '../../storage/data-set';

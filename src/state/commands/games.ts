@@ -1,4 +1,4 @@
-import { loadGame } from '../../baseball/scoring/unbuilt';
+import { loadGame } from '../../baseball/scoring/game';
 import { newJournal } from '../../baseball/scoring/journal';
 import { validateSetup, type Setup } from '../../baseball/scoring/setup';
 import type { GameId } from '../../baseball/vocabulary';

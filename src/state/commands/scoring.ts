@@ -1,14 +1,13 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Player } from '../../baseball/player';
-import { appendEntry, canUndo, undoLast, type Game } from '../../baseball/scoring/unbuilt';
+import { appendEntry, canUndo, undoLast, type Game } from '../../baseball/scoring/game';
 import type { Gesture } from '../../baseball/scoring/gestures';
 import {
   journalEntrySchema,
-  MOST_ENTRIES,
   playersInJournal,
   type JournalEntry,
 } from '../../baseball/scoring/journal';
-import { propose } from '../../baseball/scoring/unbuilt'; // propose
+import { propose } from '../../baseball/scoring/propose/propose';
 import type { GameState } from '../../baseball/scoring/state';
 import type { GameId } from '../../baseball/vocabulary';
 import { lastPageChange } from '../../storage/log';
@@ -26,7 +25,6 @@ export const stamped = (entry: JournalEntry, now: Date) =>
   valid(journalEntrySchema, { ...entry, createdAt: getUnixTime(now) });
 
 export function entryFor(game: Game, gesture: Gesture, now: Date): JournalEntry {
-  if (game.journal.length >= MOST_ENTRIES) throw new Refusal('This game can hold no more plays.');
   const proposal = propose(game, gesture);
   if (!proposal.ok) throw new Refusal(proposal.reason);
   return stamped(proposal.entry, now);
