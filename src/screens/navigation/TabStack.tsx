@@ -3,6 +3,7 @@ import { GamesScreen } from '../games/GamesScreen';
 import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
 import { ReferenceScreen } from '../reference/ReferenceScreen';
+import { ReportScreen } from '../report/ReportScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { GameSetupScreen } from '../setup/GameSetupScreen';
 import { TeamsScreen } from '../teams/list/TeamsScreen';
@@ -25,6 +26,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
     >
       <Stack.Screen name="Games" component={GamesScreen} />
       <Stack.Screen name="GameSetup" component={GameSetupScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Teams" component={TeamsScreen} />

@@ -1,4 +1,4 @@
-import type { BattingLine, PitchingLine } from '../baseball/stats/record';
+import type { BattingLine, PitchingLine } from './record';
 
 export const BATTING_HEADINGS: Record<keyof BattingLine, string> = {
   games: 'G',

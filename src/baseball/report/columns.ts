@@ -1,0 +1,84 @@
+import { decimal, eraLabel, gain, inningsPitched } from '../format';
+import { fullName } from '../player-names';
+import { earnedRunAverage } from '../stats/rates';
+import type { Batter, Credit, Pitcher, TeamReport } from './team-report';
+
+/** A column of the report's tables, which are the same on screen and on paper. */
+export interface ReportColumn<Row> {
+  title: string;
+  text: (row: Row) => string | number;
+  /** Its least width on screen, in points. */
+  width?: number;
+  isStrong?: boolean;
+}
+
+const COUNT_WIDTH = 32;
+const RATE_WIDTH = 54;
+
+/** "W", "L", "S", or nothing. */
+const decisionMark = ({ line }: Pitcher) =>
+  'W'.repeat(line.wins) + 'L'.repeat(line.losses) + 'S'.repeat(line.saves);
+
+/** "#18 Ana Varga (W)" */
+export function pitcherLabel(pitcher: Pitcher): string {
+  const mark = pitcher.player && decisionMark(pitcher);
+  return mark ? `${fullName(pitcher)} (${mark})` : fullName(pitcher);
+}
+
+const count = <Count extends string>(title: string, key: Count) => ({
+  title,
+  text: ({ line }: { line: Record<Count, number> }) => line[key],
+  width: COUNT_WIDTH,
+});
+
+export const lineScoreColumns = ({ innings }: TeamReport): ReportColumn<TeamReport>[] => [
+  { title: 'Team', text: ({ name }) => name },
+  ...innings.map((_, at) => ({
+    title: String(at + 1),
+    text: ({ inningMarks }: TeamReport) => inningMarks[at] ?? '',
+  })),
+  { title: 'R', text: ({ runs }) => runs, isStrong: true },
+  { title: 'H', text: ({ hits }) => hits },
+  { title: 'E', text: ({ errors }) => errors },
+  { title: 'LOB', text: ({ leftOnBase }) => leftOnBase },
+];
+
+export const BATTING_COLUMNS: ReportColumn<Batter>[] = [
+  { title: 'Batter', text: fullName },
+  count('AB', 'atBats'),
+  count('R', 'runs'),
+  { ...count('H', 'hits'), isStrong: true },
+  count('RBI', 'rbi'),
+  count('BB', 'walks'),
+  count('K', 'strikeouts'),
+];
+
+export const pitchingColumns = (eraInnings: number): ReportColumn<Pitcher>[] => [
+  { title: 'Pitcher', text: pitcherLabel },
+  { title: 'IP', text: ({ line }) => inningsPitched(line.outs), width: 38, isStrong: true },
+  count('H', 'hits'),
+  count('R', 'runs'),
+  count('ER', 'earnedRuns'),
+  count('BB', 'walks'),
+  count('K', 'strikeouts'),
+  { title: 'P', text: ({ line }) => line.pitches },
+  {
+    title: eraLabel(eraInnings),
+    text: ({ line }) => decimal(earnedRunAverage(line, eraInnings), 2),
+    width: RATE_WIDTH,
+  },
+];
+
+const points = (title: string, key: 'batting' | 'running' | 'pitching' | 'total') => ({
+  title,
+  text: ({ [key]: added }: Credit) => (added === null ? '' : gain(added, 'wins')),
+  width: RATE_WIDTH,
+});
+
+export const CREDIT_COLUMNS: ReportColumn<Credit>[] = [
+  { title: 'Player', text: fullName, width: 120 },
+  points('Bat', 'batting'),
+  points('Run', 'running'),
+  points('Pitch', 'pitching'),
+  { ...points('Total', 'total'), isStrong: true },
+];

@@ -1,0 +1,27 @@
+import { counted } from '../../baseball/format';
+import { useOpenGame } from '../../state/game';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { useStack } from '../navigation/routes';
+
+/** Why the figures below may not be the game's last word. */
+export function ReportNotices({ onOpenPlays }: { onOpenPlays: () => void }) {
+  const stack = useStack();
+  const { id: gameId, state } = useOpenGame();
+  const unfit = counted(state.conflicts.length, 'play needs', 'plays need');
+
+  return (
+    <>
+      {state.conflicts.length > 0 && (
+        <Notice tone="warning" text={`${unfit} repair, so these figures may be wrong.`}>
+          <Button label="Repair plays" onPress={onOpenPlays} />
+        </Notice>
+      )}
+      {state.status !== 'final' && (
+        <Notice text="This game is not over. The report shows it so far.">
+          <Button label="Go to the game" onPress={() => stack.popTo('Live', { gameId })} />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { longDay } from '../../baseball/day';
+import { isPlaceholder } from '../../baseball/scoring/placeholders';
+import type { PlayerId } from '../../baseball/vocabulary';
+import { useGameId } from '../../state/game';
+import { HeaderButton } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { useStack, type ScreenProps } from '../navigation/routes';
+import { GameGate } from '../recovery/GameGate';
+import { Calls } from './Calls';
+import { Corrections } from './Corrections';
+import { DecisionsSheet } from './DecisionsSheet';
+import { ReopenSheet } from './ReopenSheet';
+import { ReportNotices } from './ReportNotices';
+import { ResultBoard } from './ResultBoard';
+import { ShareSheet } from './ShareSheet';
+import { Story } from './Story';
+import { TeamTables } from './TeamTables';
+import { useReport } from './use-report';
+
+type SheetName = 'share' | 'reopen' | 'decisions' | 'naming';
+
+function GameReport() {
+  const stack = useStack();
+  const gameId = useGameId();
+  const report = useReport();
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const close = () => setSheet(null);
+  const nameOpponents = () => setSheet('naming');
+  const openPlays = () => stack.navigate('Plays', { gameId });
+  const openPlayer = (playerId: PlayerId) =>
+    isPlaceholder(playerId) ? nameOpponents() : stack.navigate('Player', { playerId });
+
+  return (
+    <Screen
+      title="Report"
+      subtitle={`${report.title} · ${longDay(report.date)}`}
+      actions={
+        <>
+          {report.status === 'final' && (
+            <HeaderButton label="Reopen" icon="undo" onPress={() => setSheet('reopen')} />
+          )}
+          <HeaderButton label="Plays" icon="list" onPress={openPlays} />
+          <HeaderButton
+            label="Share"
+            icon="share"
+            kind="accent"
+            onPress={() => setSheet('share')}
+          />
+        </>
+      }
+    >
+      <ReportNotices onOpenPlays={openPlays} />
+      <ResultBoard report={report} onChangeDecisions={() => setSheet('decisions')} />
+      <Story report={report} />
+      <Calls calls={report.calls} />
+      <TeamTables report={report} onOpenPlayer={openPlayer} />
+      <Corrections report={report} onOpenPlays={openPlays} onNameOpponents={nameOpponents} />
+
+      {sheet === 'share' && <ShareSheet report={report} onClose={close} />}
+      {sheet === 'reopen' && <ReopenSheet onClose={close} />}
+      {sheet === 'decisions' && <DecisionsSheet report={report} onClose={close} />}
+    </Screen>
+  );
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>) {
+  return (
+    <GameGate gameId={route.params.gameId} title="Report">
+      <GameReport />
+    </GameGate>
+  );
+}
