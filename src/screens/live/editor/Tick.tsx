@@ -1,0 +1,35 @@
+import { Icon } from '../../../ui/Icon';
+import { Tappable } from '../../../ui/Tappable';
+import { Text } from '../../../ui/Text';
+
+interface TickProps {
+  label: string;
+  role?: 'checkbox' | 'radio';
+  isOn: boolean;
+  onPress: () => void;
+}
+
+/** A small choice, quieter than the bases above it, with a tick when it is on. */
+export function Tick({ label, role = 'checkbox', isOn, onPress }: TickProps) {
+  return (
+    <Tappable
+      role={role}
+      label={label}
+      aria-checked={isOn}
+      onPress={onPress}
+      flexDirection="row"
+      alignItems="center"
+      gap="xs"
+      paddingHorizontal="s"
+      borderRadius="m"
+      borderWidth={1}
+      borderColor={isOn ? 'primaryBar' : 'line'}
+      backgroundColor={isOn ? 'primarySoft' : 'surface'}
+    >
+      {isOn && <Icon name="check" color="primaryInk" size={14} />}
+      <Text variant="small" color={isOn ? 'primaryInk' : 'ink'}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}

@@ -1,0 +1,47 @@
+import { Icon } from '../../../ui/Icon';
+import type { IconName } from '../../../ui/icons';
+import { Tappable, type TappableProps } from '../../../ui/Tappable';
+import { FittedText } from '../FittedText';
+import { useSizes } from '../live-layout';
+
+type ChipProps = Omit<TappableProps, 'children'> & {
+  /** The label, unless given. Null leaves the icon alone. */
+  text?: string | null;
+  icon?: IconName;
+  isLikely?: boolean;
+};
+
+/** A button that keeps to the fixed height of its row. */
+export function Chip({ label, text = label, icon, isLikely = false, ...props }: ChipProps) {
+  const { promptHeight, chip } = useSizes();
+  const ink = isLikely ? 'onPrimary' : 'ink';
+  return (
+    <Tappable
+      label={label}
+      height={promptHeight}
+      flexDirection="row"
+      alignItems="center"
+      gap="xs"
+      paddingHorizontal="s"
+      borderRadius="m"
+      borderWidth={1}
+      borderColor={isLikely ? 'primary' : 'outline'}
+      backgroundColor={isLikely ? 'primary' : 'surface'}
+      {...props}
+    >
+      {icon && <Icon name={icon} color={ink} size={16} />}
+      {text !== null && (
+        <FittedText
+          variant={chip}
+          color={ink}
+          textAlign="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          flexShrink={1}
+        >
+          {text}
+        </FittedText>
+      )}
+    </Tappable>
+  );
+}

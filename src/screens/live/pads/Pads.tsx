@@ -1,0 +1,95 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  PAD_NAMES,
+  padLabel,
+  PITCH_PADS,
+  RESULT_PAD_ROWS,
+  RUNNER_PADS,
+  type Pad,
+} from '../../../baseball/scoring/pads';
+import { padRefusal } from '../../../baseball/scoring/propose/pad-refusal';
+import { useGameCommands, useGameSelector } from '../../../state/game';
+import { Box } from '../../../ui/Box';
+import { Tappable } from '../../../ui/Tappable';
+import { TAP_SIZE } from '../../../ui/theme';
+import { useSizes } from '../live-layout';
+import { useOpenSheet } from '../live-sheet';
+import { lookOf, PAD_LOOKS } from './pad-looks';
+import { PadFace } from './PadFace';
+
+const MORE = 'more';
+const GRID = [...RESULT_PAD_ROWS.flat(), MORE, ...RUNNER_PADS] as const;
+
+/** The pitch pads take four taps in five, so their row is this many times as high as another. */
+const PITCH_ROW_SHARE = 1.5;
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+
+function Face({ pad, isPitch }: { pad: Pad; isPitch: boolean }) {
+  const { isCompact, pitchPad, padCode, padWords } = useSizes();
+  const applies = useGameSelector(({ state }) => padRefusal(state, pad) === null);
+  const text = padLabel(pad);
+  const isCode = text !== PAD_NAMES[pad];
+  const resultVariant = isCode ? padCode : padWords;
+  return (
+    <PadFace
+      look={applies ? lookOf(pad) : PAD_LOOKS.idle}
+      text={text}
+      variant={isPitch ? pitchPad : resultVariant}
+      caption={isCode && !isCompact ? PAD_NAMES[pad] : null}
+    />
+  );
+}
+
+/**
+ * Never disabled: a tap may come before the one ahead of it is painted. It is judged in its turn,
+ * and a toast says why if it does not apply.
+ */
+function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
+  const { apply } = useGameCommands();
+  return (
+    <Tappable label={PAD_NAMES[pad]} onPress={() => void apply({ type: 'pad', pad })} flex={1}>
+      <Face pad={pad} isPitch={isPitch} />
+    </Tappable>
+  );
+}
+
+function MorePad() {
+  const openSheet = useOpenSheet();
+  const { padWords } = useSizes();
+  return (
+    <Tappable label="More" onPress={() => openSheet({ name: 'more' })} flex={1}>
+      <PadFace look={PAD_LOOKS.plain} text="More…" variant={padWords} />
+    </Tappable>
+  );
+}
+
+/** The results scroll only in a window too low for them, and the pitch pads never do. */
+export function Pads({ perRow }: { perRow: number }) {
+  const { gap } = useSizes();
+  const rows = Array.from({ length: GRID.length / perRow }, (_, row) =>
+    GRID.slice(row * perRow, (row + 1) * perRow),
+  );
+  return (
+    <Box role="group" aria-label="Pads" flex={1} gap="s">
+      <Box flex={PITCH_ROW_SHARE} flexDirection="row" gap={gap}>
+        {PITCH_PADS.map((pad) => (
+          <ScoringPad key={pad} pad={pad} isPitch />
+        ))}
+      </Box>
+      <Box flex={rows.length}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+          <Box flexGrow={1} gap={gap}>
+            {rows.map((row) => (
+              <Box key={row[0]} flex={1} minHeight={TAP_SIZE} flexDirection="row" gap={gap}>
+                {row.map((pad) =>
+                  pad === MORE ? <MorePad key={pad} /> : <ScoringPad key={pad} pad={pad} />,
+                )}
+              </Box>
+            ))}
+          </Box>
+        </ScrollView>
+      </Box>
+    </Box>
+  );
+}
