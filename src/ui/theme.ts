@@ -32,6 +32,7 @@ const lightColors = {
   onDanger: '#FFFFFF',
   dangerSoft: '#FAE4DD',
   dangerInk: '#862213',
+  dangerLine: '#D39585',
 
   neutral: '#44534B',
   onNeutral: '#FFFFFF',
@@ -78,6 +79,7 @@ const darkColors: typeof lightColors = {
   onDanger: '#2E0A03',
   dangerSoft: '#43201A',
   dangerInk: '#FFB9AA',
+  dangerLine: '#965445',
 
   neutral: '#B4C3BA',
   onNeutral: '#111F19',
@@ -110,6 +112,8 @@ export const lightTheme = createTheme({
     strong: typeStyle(FONTS.strong, 17, 22),
     small: { ...typeStyle(FONTS.regular, 15, 19), color: 'muted' },
     smallStrong: typeStyle(FONTS.strong, 15, 19),
+    caption: typeStyle(FONTS.regular, 13, 15),
+    tight: typeStyle(FONTS.display, 17, 18),
     label: {
       ...typeStyle(FONTS.strong, 13, 16),
       color: 'muted',

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GamesScreen } from '../games/GamesScreen';
+import { LiveScreen } from '../live/LiveScreen';
 import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
 import { ReferenceScreen } from '../reference/ReferenceScreen';
@@ -27,6 +28,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
       <Stack.Screen name="Games" component={GamesScreen} />
       <Stack.Screen name="GameSetup" component={GameSetupScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Live" component={LiveScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Teams" component={TeamsScreen} />
