@@ -23,7 +23,10 @@ export function GameMenu({ onClose }: { onClose: () => void }) {
 
   function toggleAdvice() {
     onClose();
-    void apply(({ setup }) => ({ type: 'editSetup', setup: { ...setup, showAdvice: !showAdvice } }));
+    void apply(({ setup }) => ({
+      type: 'editSetup',
+      setup: { ...setup, showAdvice: !showAdvice },
+    }));
   }
 
   return (

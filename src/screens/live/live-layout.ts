@@ -69,7 +69,10 @@ const LAYOUTS = [
   { width: 600, height: 0, arrangement: 'sideways', sizes: SIZES.compact },
 ] as const;
 
-export function layoutFor(width: number, height: number): { arrangement: Arrangement; sizes: Sizes } {
+export function layoutFor(
+  width: number,
+  height: number,
+): { arrangement: Arrangement; sizes: Sizes } {
   const fitting = LAYOUTS.find(
     (layout) =>
       width >= layout.width &&

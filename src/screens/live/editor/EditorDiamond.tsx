@@ -98,7 +98,13 @@ export function EditorDiamond({ rows, chosen, onChoose, onEdit }: EditorDiamondP
   if (!moving) return null;
 
   return (
-    <Box role="group" aria-label="Diamond" alignItems="center" borderRadius="m" backgroundColor="board">
+    <Box
+      role="group"
+      aria-label="Diamond"
+      alignItems="center"
+      borderRadius="m"
+      backgroundColor="board"
+    >
       <Box width={FIELD_WIDTH} height={FIELD_HEIGHT}>
         <BasePaths row={moving} />
         {DESTINATIONS.map((place) => (

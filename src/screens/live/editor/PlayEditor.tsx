@@ -91,7 +91,12 @@ export function PlayEditor({
         <Box flex={isSideBySide ? 1 : undefined} gap="s">
           <ResultButton result={view.result} situation={before} onEdit={edit} />
           {view.runsBeforeOut !== null && (
-            <Box paddingHorizontal="m" paddingVertical="xs" borderRadius="m" backgroundColor="accentSoft">
+            <Box
+              paddingHorizontal="m"
+              paddingVertical="xs"
+              borderRadius="m"
+              backgroundColor="accentSoft"
+            >
               <Toggle
                 label="Run scored before the third out"
                 hint="It counts only if that out was not a force."

@@ -11,7 +11,9 @@ function trailOf({ halves }: GameState): string {
   const entries = halves.at(-1)?.entries ?? [];
   const pitches = entries
     .slice(entries.findLastIndex(({ appearance }) => appearance) + 1)
-    .flatMap(({ event, applied }) => (applied && event.type === 'pitch' ? PAD_NAMES[event.call] : []));
+    .flatMap(({ event, applied }) =>
+      applied && event.type === 'pitch' ? PAD_NAMES[event.call] : [],
+    );
   if (pitches.length === 0) return '';
   const cut = pitches.length > MOST_SHOWN ? '… ' : '';
   return `This batter: ${cut}${pitches.slice(-MOST_SHOWN).join(' · ')}`;
