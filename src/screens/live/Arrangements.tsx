@@ -1,8 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, type BoxProps } from '../../ui/Box';
-import { CoachPane } from '../advice/CoachPane';
-import { CoachStrip } from '../advice/CoachStrip';
 import { Scoreboard } from './board/Scoreboard';
 import { TOP_BAR_HEIGHT, useSizes, type Arrangement } from './live-layout';
 import { Scorer } from './Scorer';
@@ -51,7 +49,7 @@ function Landscape() {
           <Scorer />
         </Box>
         <Box width="37%" padding="s" paddingLeft="none" paddingTop="xs">
-          <CoachPane />
+          <Box flex={1} backgroundColor="surface" />
         </Box>
       </Box>
     </Ballpark>
@@ -65,7 +63,7 @@ function Portrait() {
       <Box flex={1} flexDirection="row">
         <Scorer isNarrow padsPerRow={3} />
         <Box width="47%" padding="s" paddingLeft="none">
-          <CoachPane />
+          <Box flex={1} backgroundColor="surface" />
         </Box>
       </Box>
     </Ballpark>
@@ -77,7 +75,7 @@ function Column() {
     <Ballpark>
       <Board />
       <Box padding="s" paddingBottom="none">
-        <CoachStrip />
+        <Box height={44} backgroundColor="surface" />
       </Box>
       <Scorer isNarrow />
     </Ballpark>
@@ -97,7 +95,7 @@ function Sideways() {
         >
           <Board />
           <Box padding="s">
-            <CoachStrip />
+            <Box height={44} backgroundColor="surface" />
           </Box>
         </Box>
         <Scorer isNarrow />
