@@ -8,6 +8,6 @@ const UNSAFE = /[^\p{L}\p{M}\p{N}]+/gu;
 /** `fileName(['2027-04-17', 'Hawks vs St. Mary’s'], 'pdf')` is "2027-04-17-Hawks-vs-St-Marys.pdf". */
 export function fileName(parts: readonly string[], extension: string): string {
   const words = parts.join(' ').replace(/['’]/g, '').replace(UNSAFE, ' ').trim();
-  const stem = [...words].slice(0, MAX_CHARACTERS).join('').trim().replace(/ /g, '-');
+  const stem = Array.from(words).slice(0, MAX_CHARACTERS).join('').trim().replace(/ /g, '-');
   return `${stem || FALLBACK}.${extension}`;
 }

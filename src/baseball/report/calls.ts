@@ -69,9 +69,9 @@ export function comparisonOf({ edge, rival, isGood, shown: { basis } }: CallRevi
   return `${margin} against ${standing}, ${TACTIC_NAMES[rival.tactic]}${allowance}`;
 }
 
-/** "Win expectancy 54% · 1.23 expected runs · 72% to succeed" */
+/** "54% to win · 1.23 runs expected · 72% to succeed" */
 export function outlookOf({ shown: { we, re, successChance } }: CallReview): string {
-  const parts = [`Win expectancy ${percent(we)}`, `${decimal(re, 2)} expected runs`];
+  const parts = [`${percent(we)} to win`, `${decimal(re, 2)} runs expected`];
   if (successChance !== null) parts.push(`${percent(successChance)} to succeed`);
   return parts.join(' · ');
 }

@@ -14,6 +14,7 @@ export const CHART_STYLE = css`
   .chart {
     display: block;
     width: 100%;
+    margin-bottom: 6pt;
     font-size: 8px;
     text-anchor: middle;
     fill: var(--muted);

@@ -10,7 +10,7 @@ import { printDiamond } from './print-diamond';
 const MOST_COLUMNS_ON_A_PAGE = 11;
 
 /** In millimetres. A long lineup gets shorter boxes, and past the shortest runs on to another page. */
-const BOX_HEIGHT = { tallest: 19, shortest: 12, allTogether: 176 };
+const BOX_HEIGHT = { tallest: 20, shortest: 12, allTogether: 180 };
 
 export const SCORECARD_STYLE = css`
   .scorecard {

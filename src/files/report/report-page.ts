@@ -81,9 +81,6 @@ function teamTables({ teams: { us, them } }: Report, eraInnings: number) {
     </section>`;
 
   return [
-    both(html`Win probability added <span class="note">${CREDIT_NOTE}</span>`, (team) =>
-      printTable(headed(team.name, CREDIT_COLUMNS), team.credits),
-    ),
     both('Batting', (team) => [
       printTable(headed(team.name, BATTING_COLUMNS, batterName), team.batters, team.battingTotals),
       notes(team.battingNotes),
@@ -96,6 +93,9 @@ function teamTables({ teams: { us, them } }: Report, eraInnings: number) {
       ),
       notes(team.pitchingNotes),
     ]),
+    both(html`Win probability added <span class="note">${CREDIT_NOTE}</span>`, (team) =>
+      printTable(headed(team.name, CREDIT_COLUMNS), team.credits),
+    ),
   ];
 }
 
@@ -121,8 +121,8 @@ export const reportPage = (report: Report, { eraInnings, tables }: PageOptions):
     body: [
       result(report),
       story(report, tables),
-      teamTables(report, eraInnings),
       report.calls.length > 0 && printCalls(report.calls),
+      teamTables(report, eraInnings),
       html`<p class="note credit">
         Win expectancy is built from MLB play-by-play. ${RETROSHEET_CREDIT}
       </p>`,

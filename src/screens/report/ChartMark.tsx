@@ -42,8 +42,7 @@ export function ChartMark({ x, y, chartHeight, endsInning, rank, isChosen }: Cha
       )}
       {rank > 0 && (
         <Text
-          x={x}
-          y={y + RANK_SIZE / 3}
+          transform={`translate(${x} ${y + RANK_SIZE / 3})`}
           textAnchor="middle"
           fontFamily={FONTS.bold}
           fontSize={RANK_SIZE}
