@@ -69,9 +69,13 @@ export function splitPlayerId(id: string) {
 }
 
 /** A table's rows by game. */
-export function readByGame<Column extends string>(dir: string, table: string) {
+export function readByGame<Column extends string>(
+  dir: string,
+  table: string,
+  only?: ReadonlySet<string>,
+) {
   const games = new Map<string, Record<Column | 'GAME_ID', string>[]>();
-  for (const row of readTable<Column | 'GAME_ID'>(dir, table)) {
+  for (const row of readTable<Column | 'GAME_ID'>(dir, table, only)) {
     const rows = games.get(row.GAME_ID);
     if (rows) rows.push(row);
     else games.set(row.GAME_ID, [row]);
@@ -79,10 +83,19 @@ export function readByGame<Column extends string>(dir: string, table: string) {
   return games;
 }
 
-export function readSeason(dir: string): RecordedGame[] {
-  const rows = readTable<keyof GameRow>(dir, 'games');
-  const plays = readByGame<keyof PlayRow>(dir, 'plays');
-  const subs = readByGame<keyof SubRow>(dir, 'subs');
+/** A season's games by date: all of them, or the first `limit` that are `wanted`. */
+export function readSeason(
+  dir: string,
+  wanted: (row: GameRow) => boolean = () => true,
+  limit = Infinity,
+): RecordedGame[] {
+  const rows = readTable<keyof GameRow>(dir, 'games')
+    .filter(wanted)
+    .sort((a, b) => Number(a.GAME_DT) - Number(b.GAME_DT))
+    .slice(0, limit);
+  const ids = new Set(rows.map((row) => row.GAME_ID));
+  const plays = readByGame<keyof PlayRow>(dir, 'plays', ids);
+  const subs = readByGame<keyof SubRow>(dir, 'subs', ids);
   return rows.map((row) => {
     const id = row.GAME_ID;
     return { id, row, plays: plays.get(id) ?? [], subs: subs.get(id) ?? [] };
