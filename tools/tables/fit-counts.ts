@@ -19,9 +19,9 @@ function fitPitches(appearances: readonly Appearance[]): PitchChances[] {
     ends: byEnding(() => 0),
   }));
   for (const { pitches, ending } of appearances) {
-    for (const { count, kind, isBuntStrike } of pitches) {
+    for (const { count, kind, failedBunt } of pitches) {
       if (kind === 'ends') entry(tallies, count).ends[ending]++;
-      else if (!isBuntStrike) entry(tallies, count)[kind]++;
+      else if (!failedBunt) entry(tallies, count)[kind]++;
     }
   }
   return tallies.map(({ ball, calledStrike, miss, foul, ends }) => {

@@ -6,12 +6,14 @@ import { expectancyFiles } from './expectancy-files';
 import { fitPlateModel } from './fit-plate-model';
 import { observeSeason } from './observed-plays';
 import { tableText } from './table-text';
+import { tacticFiles } from './tactic-files';
 
 function buildFiles() {
   const plays = SEASONS.flatMap(observeSeason);
   const model = fitPlateModel(plays);
   const tables = {
     ...expectancyFiles(model, plays),
+    ...tacticFiles(model, plays),
   };
   return Object.entries(tables).map(([path, table]) => ({ path, text: tableText(table) }));
 }

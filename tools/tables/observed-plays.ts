@@ -14,13 +14,13 @@ export interface ObservedPitch {
   /** The count that it was thrown in. */
   count: Count;
   kind: 'ball' | 'calledStrike' | 'miss' | 'foul' | 'ends';
-  /** A bunt that was fouled or missed. */
-  isBuntStrike: boolean;
+  failedBunt: 'fouled' | 'missed' | null;
   isRunnerGoing: boolean;
 }
 
 /** One row of the play-by-play, as the models see it. */
 export interface ObservedPlay {
+  season: number;
   game: string;
   date: string;
   battingTeam: string;
@@ -86,7 +86,11 @@ const PITCH_CODES = [
   ['foul', 'FR'],
   ['ends', 'XYH'],
 ] as const;
-const BUNT_STRIKE_CODES = 'LMO';
+const FAILED_BUNTS: Record<string, ObservedPitch['failedBunt']> = {
+  L: 'fouled',
+  M: 'missed',
+  O: 'missed',
+};
 
 function readPitches(sequence: string): ObservedPitch[] {
   const pitches: ObservedPitch[] = [];
@@ -96,7 +100,7 @@ function readPitches(sequence: string): ObservedPitch[] {
     if (code === '>') isRunnerGoing = true;
     const kind = PITCH_CODES.find(([, codes]) => codes.includes(code))?.[0];
     if (!kind || count === null) continue;
-    pitches.push({ count, kind, isBuntStrike: BUNT_STRIKE_CODES.includes(code), isRunnerGoing });
+    pitches.push({ count, kind, failedBunt: FAILED_BUNTS[code] ?? null, isRunnerGoing });
     isRunnerGoing = false;
     if (kind === 'ball') count = afterBall(count);
     else count = afterStrike(count) ?? (kind === 'foul' ? count : null);
@@ -109,11 +113,17 @@ function endingOf(row: PlayRow): Ending | null {
   return ENDING_BY_EVENT[row.EVENT_CD] ?? (row.BATTEDBALL_CD === 'G' ? 'groundOut' : 'airOut');
 }
 
-function observe(row: PlayRow, game: GameRow, pitches: readonly ObservedPitch[]): ObservedPlay {
+function observe(
+  season: number,
+  row: PlayRow,
+  game: GameRow,
+  pitches: readonly ObservedPitch[],
+): ObservedPlay {
   const [us, them] =
     row.BAT_HOME_ID === '1' ? (['HOME', 'AWAY'] as const) : (['AWAY', 'HOME'] as const);
   const [outs, bases] = [Number(row.OUTS_CT), Number(row.START_BASES_CD)];
   return {
+    season,
     game: game.GAME_ID,
     date: game.GAME_DT,
     battingTeam: game[`${us}_TEAM_ID`],
@@ -163,7 +173,7 @@ export function observeSeason(season: number): ObservedPlay[] {
     if (!game) throw new Error(`${dir} has plays for ${row.GAME_ID}, but no such game.`);
     const pitches = sequences.get(row.PITCH_SEQ_TX) ?? readPitches(row.PITCH_SEQ_TX);
     sequences.set(row.PITCH_SEQ_TX, pitches);
-    return observe(row, game, pitches);
+    return observe(season, row, game, pitches);
   });
 }
 

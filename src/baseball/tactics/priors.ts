@@ -1,6 +1,117 @@
+/**
+ * Every constant of the advice that `npm run tables` does not build, with its source or the word
+ * "assumed". Unless it says otherwise, each multiplies odds or a weight, so 1 changes nothing.
+ */
+import type { Weights } from '../expectancy/endings';
+
+/** `mix` is per 100 appearances. `steals` is stolen bases for each single or walk. */
 export const LEAGUES = {
-  hs: { runsPerNine: 7.7 },
-  college: { runsPerNine: 6.53 },
-  amateur: { runsPerNine: 5.5 },
-  rec: { runsPerNine: 9 },
+  // Runs and mix: one US club, ages 15–17, its games taken as seven innings. The rest is assumed.
+  hs: {
+    runsPerNine: 7.7,
+    mix: { walks: 18.2, singles: 18.4, gapHits: 5.3, homeRuns: 0.45, strikeouts: 17 },
+    steals: 0.25,
+    odds: { steal: 1.4, buntDown: 1, wildThrow: 1.6 },
+  },
+  // Runs, mix and steal odds: NCAA Division I, 2021–22. The rest is assumed.
+  college: {
+    runsPerNine: 6.53,
+    mix: { walks: 13.7, singles: 16.1, gapHits: 5, homeRuns: 2.54, strikeouts: 20.2 },
+    steals: 0.1,
+    odds: { steal: 1, buntDown: 1.2, wildThrow: 1.2 },
+  },
+  // Assumed.
+  amateur: {
+    runsPerNine: 5.5,
+    mix: { walks: 12.5, singles: 16.5, gapHits: 4.8, homeRuns: 1.5, strikeouts: 18 },
+    steals: 0.12,
+    odds: { steal: 1.1, buntDown: 1.2, wildThrow: 1.2 },
+  },
+  // Assumed.
+  rec: {
+    runsPerNine: 9,
+    mix: { walks: 18, singles: 19.5, gapHits: 5.5, homeRuns: 0.5, strikeouts: 17 },
+    steals: 0.25,
+    odds: { steal: 1.6, buntDown: 0.8, wildThrow: 1.8 },
+  },
 };
+
+/** What one point of a 1–5 rating does. Assumed. */
+export const RATING_STEPS = {
+  contact: { strikeout: 0.8, single: 1.1, double: 1.05 },
+  power: { homeRun: 1.4, double: 1.15, triple: 1.1, walk: 1.04 },
+  speed: { single: 1.02, triple: 1.4, error: 1.08 },
+  stuff: { strikeout: 1.2, single: 0.95, double: 0.92, triple: 0.92, homeRun: 0.88 },
+  control: { walk: 0.78 },
+} satisfies Record<string, Partial<Weights>>;
+
+/** How a change of swing weighs the endings, and then the outs that it aims at. Assumed. */
+export const APPROACHES = {
+  slash: {
+    endings: { walk: 0.8, double: 0.6, homeRun: 0.25, groundOut: 1.3, airOut: 0.8 },
+    outs: { outMovesRunner: 1.2 },
+  },
+  productiveOut: {
+    endings: { walk: 0.85, double: 0.8, homeRun: 0.55, strikeout: 0.9, groundOut: 1.15 },
+    outs: { outMovesRunner: 1.3 },
+  },
+  sacrificeFly: {
+    endings: { walk: 0.85, single: 0.9, double: 0.95, groundOut: 0.85, airOut: 1.15 },
+    outs: { outScoresRun: 1.15 },
+  },
+};
+
+/** Assumed. */
+export const RUNNING = {
+  speedStep: 1.4,
+  /** For a point of speed, the share gained of what the better runner outcomes are worth. */
+  extraBaseStep: 0.1,
+  /** Steals of third on record were made on jumps that the runner picked. */
+  onTheSign: 0.55,
+  firstAndThirdOnTheSign: 0.85,
+  delayed: 0.7,
+  /** The share of a runner's speed that counts in a delayed steal. */
+  delayedSpeed: 0.5,
+  runAndHit: 0.7,
+  /** A chance: the average runner's at a straight steal of home. */
+  home: 0.25,
+  homeSpeedStep: 1.1,
+  homeWhenWatched: 0.6,
+  homeWithTwoStrikes: 0.4,
+  /** On a hit-and-run, the share of balls too far off to swing at. */
+  unreachable: 0.3,
+  forcedSwing: { single: 0.9, double: 0.9, triple: 0.9, homeRun: 0.8 },
+};
+
+/** Assumed. */
+export const BUNTING = {
+  contactStep: 1.08,
+  stuffStep: 0.92,
+  batterSpeedStep: 1.25,
+  runnerSpeedStep: 0.8,
+  forceAtHome: 2.5,
+  /** Those who bunt for a hit on record chose themselves. */
+  hitOnTheSign: 0.28,
+  hitWhenWatched: 0.6,
+  /** A bunt aimed at a hit moves the runner less often when it fails. */
+  sacrificeByAccident: 0.5,
+  /** Without the squeeze on, the runner on third waits to see the ball down. */
+  runnerWaits: { buntHit: 0.4, buntWasted: 1.5 },
+  /** A chance: that the runner is out when a squeeze is missed. */
+  hungUp: 0.7,
+};
+
+/** The tries or appearances at which a record counts for half. */
+export const HALF_WEIGHT = {
+  /** The n/(n+10) of the product's rules. */
+  calls: 10,
+  /** Assumed. */
+  stealsAllowed: 30,
+  /** Assumed: singles and walks, for a suggested speed rating. */
+  timesOnFirst: 12,
+  /** Of MLB's constants. Reaching base needs about 100 in one amateur club, against 300. */
+  amateurShare: 1 / 3,
+};
+
+/** Scores within this many runs of the best are too close to matter. Assumed. */
+export const TOO_CLOSE = 0.015;

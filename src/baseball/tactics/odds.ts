@@ -1,0 +1,17 @@
+import type { Attempts } from '../stats/record';
+
+export const oddsOf = (chance: number) => chance / (1 - chance);
+
+export const oddsRatio = (chance: number, against: number) => oddsOf(chance) / oddsOf(against);
+
+/** The chance whose odds are `factor` times those of `chance`. */
+export const withOdds = (chance: number, factor: number) =>
+  (chance * factor) / (chance * factor + 1 - chance);
+
+/** n/(n+k): the say that a record has against a prior worth `halfWeight` attempts. */
+export const recordWeight = (attempts: number, halfWeight: number) =>
+  attempts / (attempts + halfWeight);
+
+/** The recorded rate and the prior, mixed by `recordWeight`. */
+export const blend = (prior: number, { successes, attempts }: Attempts, halfWeight: number) =>
+  (successes + prior * halfWeight) / (attempts + halfWeight);

@@ -1,0 +1,62 @@
+export const OUTCOME_LABELS = {
+  walk: 'Walk or hit by pitch',
+  single: 'Single',
+  double: 'Double',
+  triple: 'Triple',
+  homeRun: 'Home run',
+  error: 'Safe on an error or a late throw',
+  strikeout: 'Strikeout',
+  out: 'Out in play',
+  outMovesRunner: 'An out, and a runner moves up',
+  outScoresRun: 'An out, and a run scores',
+  doublePlay: 'Double play',
+  runnerEndsHalf: 'A runner makes the third out first',
+  stolen: 'Runner takes the base',
+  stolenRun: 'Runner steals home',
+  allStolen: 'Both runners take a base',
+  caught: 'Runner thrown out',
+  strikeoutStolen: 'Strikeout, but the runner takes the base',
+  strikeoutCaught: 'Strikeout, and the runner is thrown out',
+  signOff: 'Two strikes: the sign comes off',
+  wildThrow: 'Bunt thrown away, extra bases',
+  buntHit: 'Bunt down, everyone safe',
+  sacrifice: 'Batter out, runner moves up',
+  squeezedHome: 'Batter out, run scores',
+  buntWasted: 'Batter out, lead runner stays',
+  leadRunnerOut: 'Lead runner thrown out',
+  hungUp: 'Bunt missed, runner tagged out',
+};
+export type OutcomeKind = keyof typeof OUTCOME_LABELS;
+
+/** One way that a call can turn out, valued at the end of the batter's appearance. */
+export interface Outcome {
+  kind: OutcomeKind;
+  chance: number;
+  value: number;
+}
+
+export function expectedValue(outcomes: readonly Pick<Outcome, 'chance' | 'value'>[]): number {
+  let total = 0;
+  for (const { chance, value } of outcomes) total += chance * value;
+  return total;
+}
+
+/** The same outcomes, as one branch that is taken with this chance. */
+export const branch = (chance: number, outcomes: readonly Outcome[]): Outcome[] =>
+  outcomes.map(({ kind, chance: within, value }) => ({ kind, chance: chance * within, value }));
+
+/** One outcome for each kind that can happen, at its average value. */
+export function merged(outcomes: readonly Outcome[]): Outcome[] {
+  const byKind = new Map<OutcomeKind, Outcome>();
+  for (const { kind, chance, value } of outcomes) {
+    if (chance <= 0) continue;
+    const sum = byKind.get(kind);
+    if (sum) {
+      sum.chance += chance;
+      sum.value += ((value - sum.value) * chance) / sum.chance;
+    } else {
+      byKind.set(kind, { kind, chance, value });
+    }
+  }
+  return [...byKind.values()];
+}

@@ -1,0 +1,33 @@
+import { byEnding, totalOf, weighted, type Weights } from '../../expectancy/endings';
+import type { PitchChances } from '../../expectancy/plate-model';
+import { afterBall, afterStrike, entry, type Count } from '../../expectancy/states';
+import type { Spot } from '../spot';
+
+/**
+ * The next pitch for players with these weights. Each kind is weighted by the endings that it leads
+ * to, so playing the appearance out pitch by pitch gives just what swinging away does.
+ */
+export function nextPitch({ model, state }: Spot, count: Count, weights: Weights): PitchChances {
+  const here = weighted(entry(model.states, state).weights, weights);
+  const weightOf = (next: Count | null, otherwise: number) =>
+    next === null ? otherwise : totalOf(weighted(entry(model.counts, next).endings, here));
+
+  const { pitch } = entry(model.counts, count);
+  const strikeWeight = weightOf(afterStrike(count), here.strikeout);
+  const ball = pitch.ball * weightOf(afterBall(count), here.walk);
+  const calledStrike = pitch.calledStrike * strikeWeight;
+  const miss = pitch.miss * strikeWeight;
+  const foul = pitch.foul * (hasTwoStrikes(count) ? weightOf(count, 0) : strikeWeight);
+  const ends = weighted(pitch.ends, here);
+
+  const total = ball + calledStrike + miss + foul + totalOf(ends);
+  return {
+    ball: ball / total,
+    calledStrike: calledStrike / total,
+    miss: miss / total,
+    foul: foul / total,
+    ends: byEnding((ending) => ends[ending] / total),
+  };
+}
+
+export const hasTwoStrikes = (count: Count) => afterStrike(count) === null;
