@@ -86,7 +86,7 @@ export function HeatGrid<RowAxis extends Axis>({
   onChange,
 }: HeatGridProps<RowAxis>) {
   const { isNarrow } = useLayout();
-  const titleWidth = isNarrow ? 78 : 150;
+  const titleWidth = isNarrow ? 78 : 130;
   const grid = rows.map((row) => ({
     row,
     cells: columns.map((column) => {

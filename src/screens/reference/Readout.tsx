@@ -23,9 +23,14 @@ export function Readout({ situation, expectancy, action }: ReadoutProps) {
     <Box backgroundColor="board" borderRadius="m" paddingHorizontal="l" paddingVertical="m" gap="s">
       <Row gap="m">
         <BasesGlyph bases={situation.bases} color="accent" />
-        <Text variant="strong" color="onBoard" flex={1}>
-          {baseOutCountName(situation)} · {gameSpotName(situation)}
-        </Text>
+        <Row flex={1} flexWrap="wrap" columnGap="m" rowGap="none">
+          <Text variant="strong" color="onBoard" flexShrink={1}>
+            {baseOutCountName(situation)}
+          </Text>
+          <Text color="onBoardMuted" flexShrink={1}>
+            {gameSpotName(situation)}
+          </Text>
+        </Row>
         {action}
       </Row>
       <Row flexWrap="wrap">

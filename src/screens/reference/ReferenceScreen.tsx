@@ -15,12 +15,15 @@ import { FIRST_PITCH, isDecided } from './situation';
 import { SituationButton } from './SituationButton';
 import { SituationControls } from './SituationControls';
 import { StealsSection } from './StealsSection';
+import { AVERAGE_CAST } from './what-if/cast';
+import { WhatIfSection } from './what-if/WhatIfSection';
 import { WinsSection } from './WinsSection';
 
 const TOPICS = [
   { value: 'runs', label: 'Runs' },
   { value: 'wins', label: 'Wins' },
   { value: 'steals', label: 'Steals' },
+  { value: 'whatIf', label: 'What if' },
 ] as const;
 type Topic = (typeof TOPICS)[number]['value'];
 
@@ -29,6 +32,7 @@ export function ReferenceScreen() {
   const { isNarrow, isShort } = useLayout();
   const [topic, setTopic] = useState<Topic>('runs');
   const [situation, setSituation] = useState(FIRST_PITCH);
+  const [cast, setCast] = useState(AVERAGE_CAST);
 
   const isPhone = isNarrow || isShort;
   const onChange = (change: Partial<Situation>) => setSituation((now) => ({ ...now, ...change }));
@@ -40,7 +44,7 @@ export function ReferenceScreen() {
   );
 
   return (
-    <Screen title="Reference" subtitle={label} scrolls={false}>
+    <Screen title="Reference" subtitle={`Scoring level: ${label}`} scrolls={false}>
       <ReferenceLayout controls={!isPhone && controls}>
         <Readout {...section} action={isPhone && <SituationButton {...section} />} />
         <Segmented label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
@@ -53,6 +57,9 @@ export function ReferenceScreen() {
         {topic === 'runs' && <RunsSection {...section} />}
         {topic === 'wins' && <WinsSection {...section} />}
         {topic === 'steals' && <StealsSection {...section} />}
+        {topic === 'whatIf' && !isDecided(situation) && (
+          <WhatIfSection situation={situation} cast={cast} onChange={setCast} />
+        )}
         <Text variant="small">
           Built from every play of the 2021–2024 MLB seasons. Settings can fit the values to how
           much your league scores. {RETROSHEET_CREDIT}

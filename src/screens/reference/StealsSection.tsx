@@ -31,7 +31,7 @@ export function StealsSection({ expectancy, situation, onChange }: SectionProps)
   function read(cell: Situation, { steal }: { steal: Steal }) {
     const byRuns = breakEven(expectancy, cell, steal, 'runs');
     const byWins = breakEven(expectancy, cell, steal, 'wins');
-    return { value: percent(byRuns, 1), note: `${percent(byWins)} wins`, heat: -byRuns };
+    return { value: percent(byRuns, 1), note: `${percent(byWins)} by wins`, heat: -byRuns };
   }
 
   return (

@@ -1,0 +1,120 @@
+import { memo, useState } from 'react';
+import { countNote, pitchCount } from '../../baseball/pitching/warnings';
+import { useGameSelector } from '../../state/game';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+import { Box } from '../../ui/Box';
+import { TAP_SIZE, TONES, type Tone } from '../../ui/theme';
+import { useMound } from '../pitching/use-mound';
+import { paneSubject } from './pane-subject';
+import { PaneContent } from './PaneContent';
+import { PaneSheet } from './PaneSheet';
+import { useBriefing, type Briefing } from './use-briefing';
+import { useLiveAdvice } from './use-live-advice';
+import { verdictOf } from './verdict';
+import { activeCall } from '../../baseball/scoring/calls';
+import { TACTIC_NAMES } from '../../baseball/tactics/names';
+
+interface StripProps {
+  title: string;
+  text: string;
+  tone: Tone;
+  onOpen: () => void;
+}
+
+const Strip = memo(function Strip({ title, text, tone, onOpen }: StripProps) {
+  const { ground, ink } = TONES[tone];
+  return (
+    <Tappable
+      label={`${title}: ${text}`}
+      onPress={onOpen}
+      flexDirection="row"
+      alignItems="center"
+      gap="s"
+      paddingHorizontal="m"
+      borderRadius="m"
+      borderWidth={1}
+      borderColor="outline"
+      backgroundColor={ground}
+    >
+      <Box flex={1}>
+        <Text variant="label" color={ink} numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="strong" numberOfLines={1}>
+          {text}
+        </Text>
+      </Box>
+      <Icon name="up" color={ink} />
+    </Tappable>
+  );
+});
+
+interface GistProps {
+  briefing: Briefing;
+  onOpen: () => void;
+}
+
+function BestCall({ briefing, onOpen }: GistProps) {
+  const live = useLiveAdvice(briefing);
+  const called = useGameSelector(({ state }) => activeCall(state)?.tactic);
+  if (!live) return null;
+  const { kind, calls } = verdictOf(live.advice);
+  return called ? (
+    <Strip
+      title={`Called: ${TACTIC_NAMES[called]}`}
+      text={`Best: ${calls}`}
+      tone="good"
+      onOpen={onOpen}
+    />
+  ) : (
+    <Strip title={kind} text={calls} tone="warning" onOpen={onOpen} />
+  );
+}
+
+const WARNING_TONES = { near: 'warning', stop: 'bad' } as const;
+
+function OurCount({ briefing, onOpen }: GistProps) {
+  const { allowance, warning } = useMound('us', briefing.workloads);
+  const facts = [`${pitchCount(allowance.today)} today`, warning?.short ?? countNote(allowance)];
+  const tone = warning ? WARNING_TONES[warning.level] : 'neutral';
+  return (
+    <Strip
+      title="Our pitcher"
+      text={facts.filter(Boolean).join(' · ')}
+      tone={tone}
+      onOpen={onOpen}
+    />
+  );
+}
+
+function Order({ onOpen }: GistProps) {
+  return (
+    <Strip title="We bat" text="Batting order and their pitcher" tone="neutral" onOpen={onOpen} />
+  );
+}
+
+const SUBJECTS = {
+  advice: { title: 'Tactics', Gist: BestCall },
+  ourPitcher: { title: 'In the field', Gist: OurCount },
+  battingOrder: { title: 'At bat', Gist: Order },
+};
+
+/** The pane's gist in one line, for a phone. A tap opens the whole pane. */
+export const CoachStrip = memo(function CoachStrip() {
+  const briefing = useBriefing();
+  const { title, Gist } = SUBJECTS[useGameSelector(({ state }) => paneSubject(state))];
+  const [isOpen, setOpen] = useState(false);
+  if (!briefing) return <Box height={TAP_SIZE} />;
+  return (
+    <>
+      <Gist briefing={briefing} onOpen={() => setOpen(true)} />
+      {isOpen && (
+        <PaneSheet title={title} onClose={() => setOpen(false)}>
+          <PaneContent briefing={briefing} />
+        </PaneSheet>
+      )}
+    </>
+  );
+});

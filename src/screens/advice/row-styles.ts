@@ -1,0 +1,79 @@
+import { StyleSheet } from 'react-native';
+import { FONTS, TAP_SIZE, type Color, type Theme } from '../../ui/theme';
+
+/** How a tactic's row stands out, or stands back. */
+export type Standing = 'called' | 'best' | 'close' | 'open' | 'unavailable';
+
+interface Look {
+  ground: Color;
+  ink: Color;
+  quiet: Color;
+  bar: Color;
+}
+
+export const LOOKS: Record<Standing, Look> = {
+  called: { ground: 'primary', ink: 'onPrimary', quiet: 'onPrimary', bar: 'onPrimary' },
+  best: { ground: 'accentSoft', ink: 'ink', quiet: 'accentInk', bar: 'primary' },
+  close: { ground: 'surface', ink: 'ink', quiet: 'accentInk', bar: 'primary' },
+  open: { ground: 'surface', ink: 'ink', quiet: 'muted', bar: 'primaryBar' },
+  unavailable: { ground: 'ground', ink: 'muted', quiet: 'muted', bar: 'clear' },
+};
+
+export const SHARE_WIDTH = 52;
+export const GAIN_WIDTH = 58;
+
+function createRowStyles({ colors, spacing, textVariants }: Theme, standing: Standing) {
+  const look = LOOKS[standing];
+  const ink = colors[look.ink];
+  const quiet = colors[look.quiet];
+  const isDimmed = standing === 'unavailable';
+  return StyleSheet.create({
+    row: { flexGrow: 1, flexDirection: 'row', backgroundColor: colors[look.ground] },
+    call: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: TAP_SIZE,
+      paddingLeft: spacing.m,
+      borderTopWidth: 1,
+      borderColor: colors.line,
+    },
+    pressed: { opacity: 0.6 },
+    words: { flex: 1 },
+    name: { ...textVariants.strong, color: ink, ...(isDimmed && { fontFamily: FONTS.regular }) },
+    mark: { ...textVariants.smallStrong, color: quiet },
+    reason: { ...textVariants.small, color: quiet },
+    bar: {
+      height: 8,
+      marginVertical: spacing.xxs,
+      backgroundColor: colors[look.bar],
+      transformOrigin: 'left',
+    },
+    share: {
+      ...(isDimmed ? textVariants.small : textVariants.heading),
+      minWidth: SHARE_WIDTH,
+      textAlign: 'right',
+      fontVariant: ['tabular-nums'],
+      color: ink,
+    },
+    gain: {
+      ...textVariants.smallStrong,
+      minWidth: GAIN_WIDTH,
+      paddingLeft: spacing.xs,
+      textAlign: 'right',
+      fontVariant: ['tabular-nums'],
+      color: quiet,
+    },
+  });
+}
+
+export type RowStyles = ReturnType<typeof createRowStyles>;
+
+/** Plain style sheets, made once a theme: restyle would work them out again on every pitch. */
+export const rowStylesOf = (theme: Theme): Record<Standing, RowStyles> => ({
+  called: createRowStyles(theme, 'called'),
+  best: createRowStyles(theme, 'best'),
+  close: createRowStyles(theme, 'close'),
+  open: createRowStyles(theme, 'open'),
+  unavailable: createRowStyles(theme, 'unavailable'),
+});

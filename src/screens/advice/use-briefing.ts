@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import type { Workloads } from '../../baseball/pitching/workloads';
+import type { Background } from '../../baseball/tactics/game-matchup';
+import type { Side } from '../../baseball/vocabulary';
+import { useExpectancy } from '../../state/expectancy';
+import { useGameSelector } from '../../state/game';
+import { useHistory, type History } from '../../state/history';
+import { usePlayerLookup, usePlayers } from '../../state/players';
+import { useSettings } from '../../state/settings';
+import { useGameWorkloads } from '../pitching/use-workloads';
+
+const NO_HISTORY: History = {
+  career: new Map(),
+  season: new Map(),
+  stealsAllowed: { successes: 0, attempts: 0 },
+};
+
+/** All that the pane needs from outside the open game. No tap changes it. */
+export interface Briefing extends History, Background {
+  workloads: Record<Side, Workloads>;
+  tables: ReturnType<typeof useExpectancy>;
+  /** Earlier games could not be read. */
+  hasFailed: boolean;
+}
+
+/** Null while it is read. Held above both halves, so that no change of sides reads or rescales. */
+export function useBriefing(): Briefing | null {
+  const { data, hasFailed } = useHistory();
+  const workloads = useGameWorkloads();
+  const tables = useExpectancy();
+  const level = useSettings().leagueLevel;
+  const players = usePlayerLookup();
+  const roster = usePlayers(useGameSelector(({ state }) => state.setup.ourTeamId));
+  const history = hasFailed ? NO_HISTORY : data;
+
+  return useMemo(
+    () => (history ? { ...history, workloads, tables, level, players, roster, hasFailed } : null),
+    [history, workloads, tables, level, players, roster, hasFailed],
+  );
+}

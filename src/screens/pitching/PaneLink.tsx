@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Box } from '../../ui/Box';
+import { Icon } from '../../ui/Icon';
+import { Tappable } from '../../ui/Tappable';
+import { Text } from '../../ui/Text';
+
+interface PaneLinkProps {
+  title: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A part of the pane that gives the gist, and opens the whole on a tap. */
+export function PaneLink({ title, onPress, children }: PaneLinkProps) {
+  return (
+    <Tappable
+      label={title}
+      onPress={onPress}
+      flexGrow={1}
+      flexDirection="row"
+      alignItems="center"
+      gap="xs"
+      paddingLeft="m"
+      paddingRight="s"
+      paddingVertical="xs"
+      borderTopWidth={1}
+      borderColor="line"
+    >
+      <Box flex={1}>
+        <Text variant="label">{title}</Text>
+        {children}
+      </Box>
+      <Icon name="forward" color="muted" />
+    </Tappable>
+  );
+}

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { shortDay } from '../../baseball/day';
+import { counted } from '../../baseball/format';
+import { nextOutingDay } from '../../baseball/pitching/rest';
+import { fullName } from '../../baseball/player-names';
+import type { PlayerId } from '../../baseball/vocabulary';
+import { useNameOf, usePlayer } from '../../state/players';
+import { Box, Row } from '../../ui/Box';
+import { Stat } from '../../ui/Stat';
+import { Figures, Text } from '../../ui/Text';
+import { PitchScale } from './PitchScale';
+import type { Mound } from './use-mound';
+
+const Who = memo(function Who({ title, pitcher }: { title: string; pitcher: PlayerId }) {
+  const throws = usePlayer(pitcher)?.throws;
+  const name = useNameOf(fullName)(pitcher);
+  return (
+    <Box flex={1}>
+      <Text variant="label" color="onBoardMuted">
+        {title}
+      </Text>
+      <Text role="heading" variant="heading" color="onBoard" numberOfLines={1}>
+        {throws ? `${name} (${throws})` : name}
+      </Text>
+    </Box>
+  );
+});
+
+function limitFigures({ allowance, limit, workload, day }: Mound) {
+  const { today, week, threshold, cap, restDays } = allowance;
+  const hasRestRule = limit.restThresholds.length > 0 || limit.daysInARow !== null;
+  return [
+    threshold && {
+      label: 'To more rest',
+      value: String(threshold.left),
+      note: `${counted(restDays + 1, 'day')} from ${threshold.most + 1}`,
+    },
+    cap && {
+      label: cap.left < 0 ? 'Over the limit' : 'To the limit',
+      value: String(Math.abs(cap.left)),
+      note: cap.rule === 'daily' ? `${cap.most} a day` : `${week} of ${cap.most} in 7 days`,
+    },
+    hasRestRule && {
+      label: 'Rest so far',
+      value: restDays === 0 ? 'None' : counted(restDays, 'day'),
+      note: `Ready ${shortDay(nextOutingDay(limit, { ...workload, [day]: today }, day))}`,
+    },
+  ].filter((figure) => !!figure);
+}
+
+/** The pitcher, his pitches today, and what the league's rule leaves him. */
+export function PitchCountBoard({ title, mound }: { title: string; mound: Mound }) {
+  const { today } = mound.allowance;
+  const earlier = mound.before.today;
+  return (
+    <Box backgroundColor="board" paddingHorizontal="m" paddingVertical="s" gap="xs">
+      <Row>
+        <Who title={title} pitcher={mound.pitcher} />
+        <Row accessible role="group" aria-label={`Pitches today ${today}`}>
+          <Text variant="label" color="onBoardMuted" textAlign="right">
+            {earlier > 0 ? `Today, with ${earlier}\nin another game` : 'Pitches\ntoday'}
+          </Text>
+          <Figures variant="display" color="accent">
+            {today}
+          </Figures>
+        </Row>
+      </Row>
+      <PitchScale mound={mound} />
+      <Row flexWrap="wrap" paddingTop="xs">
+        {limitFigures(mound).map((figure) => (
+          <Stat key={figure.label} isOnBoard flexGrow={1} flexBasis={104} {...figure} />
+        ))}
+      </Row>
+    </Box>
+  );
+}

@@ -1,0 +1,31 @@
+import { ordinal, percent } from '../../baseball/format';
+import { RECENT_PITCHES, strikeRates, timeThroughOrder } from '../../baseball/pitching/form';
+import { otherSide, type Side } from '../../baseball/vocabulary';
+import { useGameSelector } from '../../state/game';
+import { Badge } from '../../ui/Badge';
+import { Box, Row } from '../../ui/Box';
+import { Stat } from '../../ui/Stat';
+import type { Mound } from './use-mound';
+
+/** The signs of a tiring pitcher. */
+export function PitcherForm({ side, outing }: { side: Side; outing: Mound['outing'] }) {
+  const { game, recent, isFading } = strikeRates(outing);
+  const battersInOrder = useGameSelector(
+    ({ state }) => state.teams[otherSide(side)].lineup.filter(({ player }) => player).length,
+  );
+  const time = timeThroughOrder(outing.line.battersFaced, battersInOrder);
+  return (
+    <Row flexWrap="wrap">
+      <Stat label="Strike rate" value={percent(game)} flexGrow={1} flexBasis={104} />
+      <Row flexGrow={1} flexBasis={104} alignItems="flex-end" gap="none">
+        <Stat label={`Last ${RECENT_PITCHES}`} value={percent(recent)} />
+        {isFading && (
+          <Box marginBottom="xs">
+            <Badge text="Down" tone="warning" />
+          </Box>
+        )}
+      </Row>
+      <Stat label="Time through" value={ordinal(time)} flexGrow={1} flexBasis={104} />
+    </Row>
+  );
+}
