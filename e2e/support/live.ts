@@ -51,3 +51,14 @@ export async function expectBoard(page, { inning, bases, runs = {}, ...count }) 
     await expect(runnerOn(page, base)).toHaveCount(Number(bases.includes(base)));
   }
 }
+
+/** From the Games list, opens the one game in progress. */
+export async function resume(page) {
+  await button(page, 'Resume scoring').click();
+  await expect(scoreboard(page)).toBeVisible();
+}
+
+export async function reloadAndResume(page) {
+  await page.reload();
+  await resume(page);
+}

@@ -1,8 +1,6 @@
 import { BLANK_PLAYER } from '../../src/baseball/player';
 import { importBackup } from './backup';
-import { button } from './controls';
-import { scoreboard } from './live';
-import { expect } from './test';
+import { resume } from './live';
 
 const ROLES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 'P', 10, 11];
 const NAMES = {
@@ -43,6 +41,5 @@ export const withItsTeams = ({ journal }) => ({
 export async function resumeGame(page, dataSet) {
   await page.goto('/');
   await importBackup(page, dataSet);
-  await button(page, /^Resume/).click();
-  await expect(scoreboard(page)).toBeVisible();
+  await resume(page);
 }

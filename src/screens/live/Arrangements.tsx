@@ -1,6 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, type BoxProps } from '../../ui/Box';
+import { CoachPane } from '../advice/CoachPane';
+import { CoachStrip } from '../advice/CoachStrip';
 import { Scoreboard } from './board/Scoreboard';
 import { TOP_BAR_HEIGHT, useSizes, type Arrangement } from './live-layout';
 import { Scorer } from './Scorer';
@@ -30,9 +32,9 @@ function Ballpark({ wall, children }: { wall?: BoxProps; children: ReactNode }) 
   );
 }
 
-function Board() {
+function Board(props: BoxProps) {
   return (
-    <Box paddingHorizontal="s" style={{ marginBottom: WALL_LINE }}>
+    <Box paddingHorizontal="s" style={{ marginBottom: WALL_LINE }} {...props}>
       <TopBar />
       <Scoreboard />
     </Box>
@@ -49,7 +51,7 @@ function Landscape() {
           <Scorer />
         </Box>
         <Box width="37%" padding="s" paddingLeft="none" paddingTop="xs">
-          <Box flex={1} backgroundColor="surface" />
+          <CoachPane />
         </Box>
       </Box>
     </Ballpark>
@@ -63,7 +65,7 @@ function Portrait() {
       <Box flex={1} flexDirection="row">
         <Scorer isNarrow padsPerRow={3} />
         <Box width="47%" padding="s" paddingLeft="none">
-          <Box flex={1} backgroundColor="surface" />
+          <CoachPane />
         </Box>
       </Box>
     </Ballpark>
@@ -75,7 +77,7 @@ function Column() {
     <Ballpark>
       <Board />
       <Box padding="s" paddingBottom="none">
-        <Box height={44} backgroundColor="surface" />
+        <CoachStrip />
       </Box>
       <Scorer isNarrow />
     </Ballpark>
@@ -88,14 +90,14 @@ function Sideways() {
       <Box flex={1} flexDirection="row">
         <Box
           width="50%"
-          justifyContent="space-between"
+
           backgroundColor="board"
           borderColor="accent"
           borderRightWidth={WALL_LINE}
         >
-          <Board />
+          <Board flex={1} />
           <Box padding="s">
-            <Box height={44} backgroundColor="surface" />
+            <CoachStrip />
           </Box>
         </Box>
         <Scorer isNarrow />

@@ -26,7 +26,7 @@ const SIZES = {
   },
   regular: {
     isCompact: false,
-    boardHeight: 236,
+    boardHeight: 242,
     scoreRow: 32,
     diamond: 136,
     lamp: 26,

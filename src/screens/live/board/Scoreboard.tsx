@@ -53,7 +53,8 @@ export function Scoreboard() {
       role="region"
       aria-label="Scoreboard"
       height={boardHeight}
-      justifyContent="space-between"
+      flexGrow={1}
+      justifyContent={isCompact ? 'space-evenly' : 'space-between'}
       paddingHorizontal="xs"
       paddingTop="xxs"
       paddingBottom="s"

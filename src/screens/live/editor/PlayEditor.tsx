@@ -20,6 +20,7 @@ import { EditorDiamond, FIELD_WIDTH } from './EditorDiamond';
 import { PlayDetails } from './PlayDetails';
 import { ResultButton } from './ResultButton';
 import { RunnerCard } from './RunnerCard';
+import { RunRulings } from './RunRulings';
 
 const SIDE_BY_SIDE_FROM = 760;
 
@@ -106,7 +107,10 @@ export function PlayEditor({
             </Box>
           )}
           {view.rows.map((row) => (
-            <RunnerCard key={row.runner} row={row} pitchers={view.pitchers} onEdit={edit} />
+            <RunnerCard key={row.runner} row={row} onEdit={edit} />
+          ))}
+          {view.rows.map((row) => (
+            <RunRulings key={row.runner} row={row} pitchers={view.pitchers} onEdit={edit} />
           ))}
         </Box>
         {!isSideBySide && details}

@@ -8,24 +8,21 @@ import {
 } from '../../../baseball/scoring/editor/labels';
 import type { DraftRow } from '../../../baseball/scoring/editor/view';
 import { MISPLAYS } from '../../../baseball/scoring/results';
-import type { PlayerId } from '../../../baseball/vocabulary';
-import { useNameOf } from '../../../state/players';
 import { Box, Row } from '../../../ui/Box';
 import { Segmented } from '../../../ui/Segmented';
 import { Text } from '../../../ui/Text';
 import { Tick } from './Tick';
 
 const NAME_WIDTH = 140;
-const BASES_WIDTH = 330;
+/** Each base keeps its column from one runner to the next. */
+const BASE_WIDTH = 66;
 
 interface RunnerCardProps {
   row: DraftRow;
-  /** Those to whom his run can be charged. */
-  pitchers: PlayerId[];
   onEdit: (action: DraftAction) => void;
 }
 
-function Reasons({ row, onEdit }: Omit<RunnerCardProps, 'pitchers'>) {
+function Reasons({ row, onEdit }: RunnerCardProps) {
   const { runner } = row;
   return (
     <Row flexWrap="wrap" gap="xs">
@@ -52,41 +49,8 @@ function Reasons({ row, onEdit }: Omit<RunnerCardProps, 'pitchers'>) {
   );
 }
 
-/** The rules' verdict on his run, which the scorer can overrule. */
-function Rulings({ row: { runner, run }, pitchers, onEdit }: RunnerCardProps) {
-  const nameOf = useNameOf();
-  if (!run) return null;
-  return (
-    <Row flexWrap="wrap" gap="xs">
-      <Text variant="label" paddingRight="xs">
-        His run
-      </Text>
-      <Tick
-        label="RBI"
-        isOn={run.rbi}
-        onPress={() => onEdit({ type: 'rbi', runner, rbi: !run.rbi })}
-      />
-      <Tick
-        label="Earned"
-        isOn={run.earned}
-        onPress={() => onEdit({ type: 'earned', runner, earned: !run.earned })}
-      />
-      {pitchers.length > 1 &&
-        pitchers.map((pitcher) => (
-          <Tick
-            key={pitcher}
-            role="radio"
-            label={`Charged to ${nameOf(pitcher)}`}
-            isOn={pitcher === run.pitcher}
-            onPress={() => onEdit({ type: 'chargedTo', runner, pitcher })}
-          />
-        ))}
-    </Row>
-  );
-}
-
-/** Everything about one runner's part in the play, each choice a single tap. */
-export function RunnerCard({ row, pitchers, onEdit }: RunnerCardProps) {
+/** Where one runner ended and why, each choice a single tap. */
+export function RunnerCard({ row, onEdit }: RunnerCardProps) {
   const { runner, name, from, to, destinations } = row;
   const origin = from === PLATE ? 'Batter' : `Runner from ${baseName(from)}`;
   return (
@@ -105,7 +69,7 @@ export function RunnerCard({ row, pitchers, onEdit }: RunnerCardProps) {
             {name}
           </Text>
         </Box>
-        <Box width={BASES_WIDTH} maxWidth="100%">
+        <Box width={BASE_WIDTH * destinations.length} maxWidth="100%">
           <Segmented
             label={`Where ${name} ended`}
             options={destinations.map((value) => ({ value, label: DESTINATION_LABELS[value] }))}
@@ -115,7 +79,6 @@ export function RunnerCard({ row, pitchers, onEdit }: RunnerCardProps) {
         </Box>
       </Row>
       <Reasons row={row} onEdit={onEdit} />
-      <Rulings row={row} pitchers={pitchers} onEdit={onEdit} />
     </Box>
   );
 }

@@ -9,7 +9,7 @@ interface TickProps {
   onPress: () => void;
 }
 
-/** A small choice, quieter than the bases above it, with a tick when it is on. */
+/** A small choice. Its tick comes out of its padding, so that its neighbours stay put. */
 export function Tick({ label, role = 'checkbox', isOn, onPress }: TickProps) {
   return (
     <Tappable
@@ -19,15 +19,16 @@ export function Tick({ label, role = 'checkbox', isOn, onPress }: TickProps) {
       onPress={onPress}
       flexDirection="row"
       alignItems="center"
-      gap="xs"
-      paddingHorizontal="s"
+      gap="xxs"
+      maxWidth="100%"
+      paddingHorizontal={isOn ? 'xs' : 'm'}
       borderRadius="m"
       borderWidth={1}
       borderColor={isOn ? 'primaryBar' : 'line'}
       backgroundColor={isOn ? 'primarySoft' : 'surface'}
     >
       {isOn && <Icon name="check" color="primaryInk" size={14} />}
-      <Text variant="small" color={isOn ? 'primaryInk' : 'ink'}>
+      <Text variant="small" flexShrink={1} color={isOn ? 'primaryInk' : 'ink'}>
         {label}
       </Text>
     </Tappable>

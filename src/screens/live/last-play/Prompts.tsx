@@ -1,13 +1,16 @@
 import type { ComponentType, ReactNode } from 'react';
 import { counted } from '../../../baseball/format';
 import { callToAsk } from '../../../baseball/scoring/calls';
+import { needsPitcher } from '../../../baseball/scoring/eligibility';
 import type { GameState } from '../../../baseball/scoring/state';
 import { TACTIC_NAMES } from '../../../baseball/tactics/names';
+import { otherSide } from '../../../baseball/vocabulary';
 import { useGameCommands, useGameId, useGameSelector } from '../../../state/game';
-import { Row } from '../../../ui/Box';
+import { Box, Row } from '../../../ui/Box';
 import { TONES, type Tone } from '../../../ui/theme';
 import { useStack } from '../../navigation/routes';
 import { FittedText } from '../FittedText';
+import { useSizes } from '../live-layout';
 import { useOpenSheet } from '../live-sheet';
 import { useTagOf } from '../runner-names';
 import { Chip } from './Chip';
@@ -20,11 +23,20 @@ interface PromptProps {
 
 function Prompt({ text, tone = 'live', children }: PromptProps) {
   const { ground, ink } = TONES[tone];
+  const { chip } = useSizes();
   return (
-    <Row role="alert" flex={2} gap="xs" paddingLeft="m" borderRadius="m" backgroundColor={ground}>
-      <FittedText variant="smallStrong" color={ink} numberOfLines={2} flex={1}>
-        {text}
-      </FittedText>
+    <Row role="alert" flex={2} gap="xs" alignItems="stretch">
+      <Box
+        flex={1}
+        justifyContent="center"
+        paddingHorizontal="s"
+        borderRadius="m"
+        backgroundColor={ground}
+      >
+        <FittedText variant={chip} color={ink} numberOfLines={2}>
+          {text}
+        </FittedText>
+      </Box>
       {children}
     </Row>
   );
@@ -41,7 +53,7 @@ function CallQuestion() {
   const call = useGameSelector(({ state }) => callToAsk(state));
   if (!call) return null;
   return (
-    <Prompt text={`${TACTIC_NAMES[call.tactic]}, ${tagOf(call.player)}: how did it go?`}>
+    <Prompt text={`${TACTIC_NAMES[call.tactic]}, ${tagOf(call.player)}\nHow did it go?`}>
       {ANSWERS.map(({ outcome, label }) => (
         <Chip
           key={outcome}
@@ -83,6 +95,15 @@ function EmptySlot() {
   );
 }
 
+function PitcherNeeded() {
+  const openSheet = useOpenSheet();
+  return (
+    <Prompt text="The pitcher has left the lineup.">
+      <Chip label="Bring in a pitcher" onPress={() => openSheet({ name: 'substitution' })} />
+    </Prompt>
+  );
+}
+
 function TiebreakRunners() {
   const openSheet = useOpenSheet();
   const count = useGameSelector(({ state }) => state.runners.length);
@@ -113,11 +134,15 @@ function startsWithTiebreak({ status, halves }: GameState): boolean {
   return status === 'live' && half !== undefined && !half.begun && half.placed.length > 0;
 }
 
+const lacksPitcher = (state: GameState) =>
+  state.status === 'live' && needsPitcher(state, otherSide(state.battingSide));
+
 /** The most pressing first. None of them stops the pads. */
 const PROMPTS: { isDue: (state: GameState) => boolean; Shown: ComponentType }[] = [
   { isDue: (state) => state.status === 'live' && state.batter === null, Shown: EmptySlot },
   { isDue: (state) => state.offer !== null, Shown: EndingOffer },
   { isDue: (state) => callToAsk(state) !== null, Shown: CallQuestion },
+  { isDue: lacksPitcher, Shown: PitcherNeeded },
   { isDue: startsWithTiebreak, Shown: TiebreakRunners },
   { isDue: (state) => state.conflicts.length > 0, Shown: Conflicts },
 ];

@@ -11,7 +11,7 @@ import { padRefusal } from '../../../baseball/scoring/propose/pad-refusal';
 import { useGameCommands, useGameSelector } from '../../../state/game';
 import { Box } from '../../../ui/Box';
 import { Tappable } from '../../../ui/Tappable';
-import { TAP_SIZE } from '../../../ui/theme';
+import { TAP_SIZE, useTheme } from '../../../ui/theme';
 import { useSizes } from '../live-layout';
 import { useOpenSheet } from '../live-sheet';
 import { lookOf, PAD_LOOKS } from './pad-looks';
@@ -20,8 +20,8 @@ import { PadFace } from './PadFace';
 const MORE = 'more';
 const GRID = [...RESULT_PAD_ROWS.flat(), MORE, ...RUNNER_PADS] as const;
 
-/** The pitch pads take four taps in five, so their row is this many times as high as another. */
-const PITCH_ROW_SHARE = 1.5;
+/** The pitch pads take four taps in five, so they get as much spare height as this many rows. */
+const PITCH_ROW_SHARE = 3;
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
 
@@ -67,17 +67,22 @@ function MorePad() {
 /** The results scroll only in a window too low for them, and the pitch pads never do. */
 export function Pads({ perRow }: { perRow: number }) {
   const { gap } = useSizes();
+  const { spacing } = useTheme();
   const rows = Array.from({ length: GRID.length / perRow }, (_, row) =>
     GRID.slice(row * perRow, (row + 1) * perRow),
   );
   return (
     <Box role="group" aria-label="Pads" flex={1} gap="s">
-      <Box flex={PITCH_ROW_SHARE} flexDirection="row" gap={gap}>
+      <Box flexGrow={PITCH_ROW_SHARE} flexBasis={TAP_SIZE} flexDirection="row" gap={gap}>
         {PITCH_PADS.map((pad) => (
           <ScoringPad key={pad} pad={pad} isPitch />
         ))}
       </Box>
-      <Box flex={rows.length}>
+      <Box
+        flexGrow={rows.length}
+        flexShrink={1}
+        flexBasis={rows.length * (TAP_SIZE + spacing[gap])}
+      >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
           <Box flexGrow={1} gap={gap}>
             {rows.map((row) => (

@@ -1,0 +1,120 @@
+import { carryOn, play, TEST_ADVICE } from '../src/baseball/scoring/testing/play';
+import { button, sheet } from './support/controls';
+import { toast } from './support/device';
+import {
+  answerCall,
+  batter,
+  corrections,
+  expectBoard,
+  lastPlay,
+  pads,
+  pitcher,
+  reloadAndResume,
+  runnerOn,
+  tap,
+  undoButton,
+} from './support/live';
+import { resumeGame, withItsTeams } from './support/scored-game';
+import { expect, test } from './support/test';
+
+const open = (page, game) => resumeGame(page, withItsTeams(game));
+
+test('taps faster than the screen are all kept, and Undo takes them back after a restart', async ({
+  page,
+}) => {
+  await open(page, play());
+  await tap(page, 'Stolen base');
+  await expect(toast(page)).toHaveText('No one is on base.');
+
+  await pads(page).evaluate((grid) => {
+    for (const name of ['Single', 'Ball', 'Stolen base', 'Strike', 'Foul', 'Foul']) {
+      grid.querySelector(`[aria-label="${name}"]`).click();
+    }
+  });
+  await expectBoard(page, { balls: 1, strikes: 2, outs: 0, bases: ['2nd'] });
+  await expect(pitcher(page)).toContainText('5 pitches');
+  await expect(page.getByText('Ball · Strike · Foul · Foul')).toBeVisible();
+
+  await reloadAndResume(page);
+  for (const label of ['Undo foul', 'Undo foul', 'Undo strike', 'Undo stolen base']) {
+    await button(page, label).click();
+  }
+  await expect(toast(page)).toHaveText('Undone');
+  await expectBoard(page, { balls: 1, strikes: 0, bases: ['1st'] });
+});
+
+test('a settled call asks how it went, beside the corrections and without stopping play', async ({
+  page,
+}) => {
+  const call = { type: 'call', tactic: 'hitAndRun', player: 'us2', shown: TEST_ADVICE };
+  await open(page, carryOn(play('1B'), call));
+  await tap(page, 'Single');
+  await expect(lastPlay(page)).toHaveText('#2 Lund singles. #1 Abe to 2nd');
+  await expect(button(page, 'Succeeded (likely)')).toBeVisible();
+  await expect(corrections(page)).toHaveCount(3);
+
+  await button(page, '#1 to 3rd').click();
+  await expectBoard(page, { bases: ['1st', '3rd'] });
+  await expect(undoButton(page)).toHaveText('Undo change to single');
+
+  await tap(page, 'Ball');
+  await expect(corrections(page)).toHaveCount(0);
+  await answerCall(page, 'Failed');
+  await expect(undoButton(page)).toHaveText('Undo answer');
+  await expect(button(page, 'Failed')).toBeHidden();
+});
+
+test('the editor and More reach the plays that no pad has', async ({ page }) => {
+  await open(page, play('K*2 2B 1B(2-3 B-1)'));
+  await button(page, 'Edit last play').click();
+  const editor = sheet(page);
+  await button(editor, '#3 Park: Home').click();
+  await editor.getByRole('radio', { name: 'Move #4 Roth' }).click();
+  await button(editor, '#4 Roth: Out').click();
+  await expect(
+    editor.getByRole('switch', { name: 'Run scored before the third out' }),
+  ).toBeChecked();
+  await expect(editor.getByRole('checkbox', { name: 'RBI' })).toBeChecked();
+  await editor.getByRole('radio', { name: 'LF' }).click();
+  await button(editor, 'Save play').click();
+  await expectBoard(page, { inning: 'Bottom 1st', runs: { Hawks: 1 } });
+  await expect(lastPlay(page)).toContainText('#4 Roth singles to left. #3 Park scores');
+
+  await tap(page, 'Dropped third strike', 'Balk');
+  await expect(runnerOn(page, '2nd')).toHaveAccessibleName('#21 Ames on 2nd');
+  await button(page, 'More').click();
+  await expect(button(sheet(page), 'Triple play')).toBeDisabled();
+  await expect(button(sheet(page), 'Triple play')).toContainText('needs two runners');
+});
+
+test('a walk-off ends the game, and can still be corrected, undone or played on from', async ({
+  page,
+}) => {
+  await open(page, play('K*3 K*2 2B', { isHome: true, rules: { innings: 1 } }));
+  const result = page.getByRole('heading', { name: 'Hawks win 1–0' });
+  await tap(page, 'Single');
+  await expect(result).toBeVisible();
+  await expect(pads(page)).toBeHidden();
+
+  await button(page, '#3 to 3rd').click();
+  await expectBoard(page, { inning: 'Bottom 1st', runs: { Hawks: 0 }, bases: ['1st', '3rd'] });
+  await undoButton(page).click();
+  await expect(result).toBeVisible();
+
+  await button(page, 'Extend to extra innings').click();
+  await expectBoard(page, { inning: 'Top 2nd', runs: { Hawks: 1 } });
+  await expect(batter(page)).toContainText('#24 Dunn');
+});
+
+test('the run rule is offered, and not forced', async ({ page }) => {
+  await open(page, play('HR*2 K*5', { rules: { runRules: [{ lead: 2, afterInning: 1 }] } }));
+  await tap(page, 'Strikeout');
+  await expect(button(page, 'End by run rule')).toBeVisible();
+  await tap(page, 'Ball');
+  await expectBoard(page, { inning: 'Top 2nd', balls: 1 });
+  await expect(button(page, 'End by run rule')).toBeHidden();
+
+  await undoButton(page).click();
+  await button(page, 'End by run rule').click();
+  await expect(page.getByRole('heading', { name: 'Hawks win 2–0' })).toBeVisible();
+});
