@@ -1,5 +1,5 @@
 import { AVERAGE_RATINGS, type Player } from '../player';
-import { whyIneligible } from '../scoring/eligibility';
+import { benchOf } from '../scoring/eligibility';
 import type { GameState, TacticCall } from '../scoring/state';
 import { sumRecords, type Attempts, type PlayerRecord, type SparseRecord } from '../stats/record';
 import type { LeagueLevel, PlayerId, Side, Situation } from '../vocabulary';
@@ -10,8 +10,8 @@ import type { Matchup, Profile } from './types';
 export interface Background {
   level: LeagueLevel;
   players: ReadonlyMap<PlayerId, Player>;
-  /** Our players, in the game or not. */
-  roster: readonly Player[];
+  /** Our active players, in the game or not. */
+  roster: readonly PlayerId[];
   /** Records from every other game. */
   career: ReadonlyMap<PlayerId, PlayerRecord>;
   stealsAllowed: Attempts;
@@ -57,15 +57,10 @@ function situationOf({ situation, setup }: GameState): Situation {
  * one of our batters is up in a live game.
  */
 export function matchupOf(state: GameState, known: Background): Matchup | null {
-  const { status, battingSide, batter, onDeck, runners, teams } = state;
+  const { status, battingSide, batter, onDeck, runners } = state;
   if (status !== 'live' || battingSide !== 'us' || batter === null) return null;
 
   const ours = (id: PlayerId) => profileOf(state, known, 'us', id);
-  const mayBat = ({ id, archived }: Player) =>
-    !archived &&
-    id !== batter &&
-    id !== teams.us.pitcher &&
-    whyIneligible(state, 'us', id, { as: 'batter', slot: teams.us.dueUp }) === null;
 
   return {
     situation: situationOf(state),
@@ -73,7 +68,7 @@ export function matchupOf(state: GameState, known: Background): Matchup | null {
     batter: ours(batter),
     onDeck: onDeck === null ? averageProfile('on-deck') : ours(onDeck),
     runners: Object.fromEntries(runners.map(({ base, player }) => [base, ours(player)])),
-    bench: known.roster.filter(mayBat).map(({ id }) => ours(id)),
+    bench: benchOf(state, 'us', known.roster).map(ours),
     pitcher: profileOf(state, known, 'them', state.pitcher),
     stealsAllowed: stealsAllowedSoFar(state, known.stealsAllowed),
   };

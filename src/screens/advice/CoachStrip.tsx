@@ -10,10 +10,10 @@ import { useMound } from '../pitching/use-mound';
 import { paneSubject } from './pane-subject';
 import { PaneContent } from './PaneContent';
 import { PaneSheet } from './PaneSheet';
+import { standingCall } from './standing-call';
 import { useBriefing, type Briefing } from './use-briefing';
 import { useLiveAdvice } from './use-live-advice';
 import { verdictOf } from './verdict';
-import { activeCall } from '../../baseball/scoring/calls';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
 
 interface StripProps {
@@ -58,7 +58,7 @@ interface GistProps {
 
 function BestCall({ briefing, onOpen }: GistProps) {
   const live = useLiveAdvice(briefing);
-  const called = useGameSelector(({ state }) => activeCall(state)?.tactic);
+  const called = useGameSelector(({ state }) => standingCall(state)?.tactic);
   if (!live) return null;
   const { kind, calls } = verdictOf(live.advice);
   return called ? (

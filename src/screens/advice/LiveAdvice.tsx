@@ -1,5 +1,4 @@
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { activeCall } from '../../baseball/scoring/calls';
 import type { TacticCall } from '../../baseball/scoring/state';
 import { callGesture } from '../../baseball/tactics/call-gesture';
 import type { Advice } from '../../baseball/tactics/types';
@@ -8,6 +7,7 @@ import { useGameCommands, useGameSelector } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { AdvicePanel } from './AdvicePanel';
 import { SendInButton } from './SendInButton';
+import { standingCall } from './standing-call';
 import { TheirPitcherButton } from './TheirPitcherButton';
 import type { Briefing } from './use-briefing';
 import { useLiveAdvice } from './use-live-advice';
@@ -33,7 +33,7 @@ function useToggleCall(advice: Advice | undefined, call: TacticCall | null) {
 
 export function LiveAdvice({ briefing }: { briefing: Briefing }) {
   const live = useLiveAdvice(briefing);
-  const call = useGameSelector(({ state }) => activeCall(state));
+  const call = useGameSelector(({ state }) => standingCall(state));
   const toggleCall = useToggleCall(live?.advice, call);
   const nameOf = useNameOf();
 

@@ -30,7 +30,8 @@ export function useBriefing(): Briefing | null {
   const tables = useExpectancy();
   const level = useSettings().leagueLevel;
   const players = usePlayerLookup();
-  const roster = usePlayers(useGameSelector(({ state }) => state.setup.ourTeamId));
+  const ours = usePlayers(useGameSelector(({ state }) => state.setup.ourTeamId));
+  const roster = useMemo(() => ours.flatMap(({ id, archived }) => (archived ? [] : id)), [ours]);
   const history = hasFailed ? NO_HISTORY : data;
 
   return useMemo(
