@@ -16,11 +16,6 @@ async function writeRows(book: Disk, rows: Row[]) {
 
 /** Writes a backup into an empty book that is not in use, over many commits. */
 export async function fillBook(book: Disk, backup: Backup, onProgress?: OnProgress) {
-  await writeRows(book, [
-    settingsRow({ ...backup.settings, lastBackupAt: backup.exportedAt }),
-    ...[...backup.teams.values()].map(teamRow),
-    ...[...backup.players.values()].map(playerRow),
-  ]);
   const writeGames = (games: Backup['games']) =>
     writeRows(
       book,
@@ -29,5 +24,10 @@ export async function fillBook(book: Disk, backup: Backup, onProgress?: OnProgre
         .flatMap(({ id, journal }) => [...logRows(id, journal), ...gameCacheRows(id, journal)]),
     );
   await inBatches(backup.games, writeGames, onProgress);
+  await writeRows(book, [
+    settingsRow({ ...backup.settings, lastBackupAt: backup.exportedAt }),
+    ...[...backup.teams.values()].map(teamRow),
+    ...[...backup.players.values()].map(playerRow),
+  ]);
   await completeCaches(book);
 }

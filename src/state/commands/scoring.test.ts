@@ -1,0 +1,92 @@
+import { expect, it, vi } from 'vitest';
+import { play, testSetup } from '../../baseball/scoring/testing/play';
+import { league, player, recorded } from '../../storage/testing/data';
+import { appWith, openApp, succeed } from '../testing/app';
+
+it('creates a game as scheduled or as started', async () => {
+  const app = await appWith(league());
+  for (const status of ['scheduled', 'live'] as const) {
+    const id = await succeed(app.createGame(testSetup(), status));
+    expect(app.catalog.header(id)).toMatchObject({ status, inning: 1, half: 'top' });
+  }
+});
+
+it('keeps the order of taps that are faster than the disk', async () => {
+  const app = await appWith(league(recorded('g')));
+  const pads = ['ball', 'single', 'steal', 'strike', 'homeRun', 'foul', 'groundOut'] as const;
+  const taps = Array.from({ length: 10 }, () => pads).flat();
+  await Promise.all(taps.map((pad) => app.tap('g', pad)));
+  const screen = await (await openApp(app.database)).showGame('g');
+  expect(screen.get().game.events).toEqual(play(taps.join(' ')).events);
+});
+
+it('shows a tap only once its commit has ended', async () => {
+  const app = await appWith(league(recorded('g')));
+  const screen = await app.showGame('g');
+  const ballsShown = new Set<number>();
+  app.database.failWhen(() => !ballsShown.add(screen.get().game.state.situation.balls));
+  await app.tap('g', 'ball');
+  expect([...ballsShown]).toEqual([0]);
+  expect(screen.get().game.state.situation.balls).toBe(1);
+});
+
+it.each(['BEGIN', 'INSERT', 'DELETE', 'END'])('applies nothing when %s fails', async (word) => {
+  const app = await appWith(league(recorded('g')));
+  const screen = await app.showGame('g');
+  const [shown, rows] = [screen.get(), app.database.rows()];
+  app.database.failWhen((sql) => sql.startsWith(word));
+  await app.tap('g', 'homeRun');
+  expect(app.toasts).toEqual(['Not saved. Try again.']);
+  expect(screen.get()).toBe(shown);
+  expect(app.catalog.header('g').score.us).toBe(0);
+  expect(app.database.rows()).toEqual(rows);
+});
+
+it('writes one small row for a pitch, however long the game, and wakes no list', async () => {
+  const app = await appWith(league(recorded('g', 'f*100')));
+  await app.showGame('g');
+  const listener = vi.fn();
+  app.catalog.headers.subscribe(listener);
+  const before = new Set(app.database.rows().map(({ json }) => json));
+  const statements: string[] = [];
+  app.database.failWhen((sql) => statements.push(sql) < 0);
+
+  await app.tap('g', 'ball');
+  const written = app.database.rows().filter(({ json }) => !before.has(json));
+  expect(written.map(({ key }) => key)).toEqual(['a/log/g/0003/']);
+  expect(statements.map((sql) => /^\w+/.exec(sql)[0]).join()).toBe(
+    'BEGIN,SELECT,INSERT,DELETE,END',
+  );
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('undoes after a restart, back across pages, and never the setup', async () => {
+  const app = await openApp((await appWith(league(recorded('g', 'f*40')))).database);
+  for (let undone = 0; undone < 41; undone++) await succeed(app.undo('g'));
+  await app.undo('g');
+  expect(app.toasts).toEqual(['There is nothing to undo.']);
+  expect((await app.showGame('g')).get().game.journal).toHaveLength(1);
+  expect(app.catalog.header('g').status).toBe('scheduled');
+});
+
+it('saves a late arrival together with his substitution, and refuses a stranger', async () => {
+  const app = await appWith(league(recorded('g')));
+  const pinchHit = { type: 'pinchHit', player: 'late' } as const;
+  await app.applyGesture('g', pinchHit);
+  expect(app.toasts).toEqual(['Not saved: the game names a player who does not exist.']);
+  const game = await succeed(app.applyGesture('g', pinchHit, [player('late', 'our-team')]));
+  expect(game.state.batter).toBe('late');
+  expect(app.catalog.players.get().has('late')).toBe(true);
+});
+
+it('hands a game from screen to screen, and releases it after the last', async () => {
+  const app = await appWith(league(recorded('g')));
+  const first = await app.showGame('g');
+  const slot = first.get();
+  first.close();
+  const second = await app.showGame('g');
+  expect(second.get()).toBe(slot);
+  second.close();
+  await app.queue(() => undefined);
+  expect(second.get()).toEqual({ status: 'loading' });
+});
