@@ -140,6 +140,9 @@ export const PRINT_STYLE = css`
   .totals {
     background: var(--ground);
   }
+  .data .indented {
+    padding-left: 12pt;
+  }
   .words {
     text-align: left;
   }

@@ -5,6 +5,7 @@ export interface PrintColumn<Item> {
   title: string;
   text: (row: Item) => Content;
   isStrong?: boolean;
+  isIndented?: (row: Item) => boolean;
   /** Set from the left and free to wrap, as the first column always is. The others are figures. */
   isWords?: boolean;
 }
@@ -23,7 +24,10 @@ export function printTable<Item>(
   const line = (row: Item) =>
     html`<tr class="${row === totals && 'totals'}">
       ${columns.map(
-        (column, index) => html`<td class="${classOf(column, index)}">${column.text(row)}</td>`,
+        (column, index) =>
+          html`<td class="${classOf(column, index)} ${column.isIndented?.(row) && 'indented'}">
+            ${column.text(row)}
+          </td>`,
       )}
     </tr>`;
 

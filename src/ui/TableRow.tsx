@@ -19,6 +19,8 @@ export interface TableColumn<Item> {
   /** Makes the column sortable. */
   sortKey?: (row: Item) => SortKey;
   isStrong?: boolean;
+  /** Sets a row's name in from the others, as a box score does a substitute's. */
+  isIndented?: (row: Item) => boolean;
 }
 
 export interface Sort {
@@ -134,7 +136,7 @@ export function TableRow<Item>({ row, isTotal, onPress, ...shared }: TableRowPro
           );
         }
         const name = (
-          <Text variant="strong" color={onPress ? 'primaryInk' : 'ink'} paddingVertical="xs">
+          <Text variant="strong" color={onPress ? 'primaryInk' : 'ink'} paddingVertical="xs" paddingLeft={column.isIndented?.(row) ? 'l' : 'none'}>
             {text}
           </Text>
         );

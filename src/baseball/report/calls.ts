@@ -69,11 +69,10 @@ export function comparisonOf({ edge, rival, isGood, shown: { basis } }: CallRevi
   return `${margin} against ${standing}, ${TACTIC_NAMES[rival.tactic]}${allowance}`;
 }
 
-/** "54% to win · 1.23 runs expected · 72% to succeed" */
-export function outlookOf({ shown: { we, re, successChance } }: CallReview): string {
-  const parts = [`${percent(we)} to win`, `${decimal(re, 2)} runs expected`];
-  if (successChance !== null) parts.push(`${percent(successChance)} to succeed`);
-  return parts.join(' · ');
+/** "72% to succeed · Run expectancy 1.23" */
+export function outlookOf({ shown: { re, successChance } }: CallReview): string {
+  const chance = successChance === null ? '' : `${percent(successChance)} to succeed · `;
+  return `${chance}Run expectancy ${decimal(re, 2)}`;
 }
 
 const LEADING_OPTIONS = 3;

@@ -1,7 +1,7 @@
-import { decimal, eraLabel, gain, inningsPitched } from '../format';
+import { decimal, eraLabel, inningsPitched } from '../format';
 import { fullName } from '../player-names';
 import { earnedRunAverage } from '../stats/rates';
-import type { Batter, Credit, Pitcher, TeamReport } from './team-report';
+import type { Batter, Pitcher, TeamReport } from './team-report';
 
 /** A column of the report's tables, which are the same on screen and on paper. */
 export interface ReportColumn<Row> {
@@ -10,10 +10,13 @@ export interface ReportColumn<Row> {
   /** Its least width on screen, in points. */
   width?: number;
   isStrong?: boolean;
+  isIndented?: (row: Row) => boolean;
 }
 
-const COUNT_WIDTH = 32;
-const RATE_WIDTH = 54;
+const NAME_WIDTH = 112;
+const COUNT_WIDTH = 28;
+const LONG_COUNT_WIDTH = 38;
+const RATE_WIDTH = 58;
 
 /** "W", "L", "S", or nothing. */
 const decisionMark = ({ line }: Pitcher) =>
@@ -44,41 +47,33 @@ export const lineScoreColumns = ({ innings }: TeamReport): ReportColumn<TeamRepo
 ];
 
 export const BATTING_COLUMNS: ReportColumn<Batter>[] = [
-  { title: 'Batter', text: fullName },
+  { title: 'Batter', text: fullName, width: NAME_WIDTH, isIndented: ({ isStarter }) => !isStarter },
+  { title: 'Pos', text: ({ positions }) => positions[0] ?? '', width: COUNT_WIDTH },
   count('AB', 'atBats'),
   count('R', 'runs'),
   { ...count('H', 'hits'), isStrong: true },
-  count('RBI', 'rbi'),
+  { ...count('RBI', 'rbi'), width: LONG_COUNT_WIDTH },
   count('BB', 'walks'),
   count('K', 'strikeouts'),
 ];
 
 export const pitchingColumns = (eraInnings: number): ReportColumn<Pitcher>[] => [
-  { title: 'Pitcher', text: pitcherLabel },
-  { title: 'IP', text: ({ line }) => inningsPitched(line.outs), width: 38, isStrong: true },
+  { title: 'Pitcher', text: pitcherLabel, width: NAME_WIDTH },
+  {
+    title: 'IP',
+    text: ({ line }) => inningsPitched(line.outs),
+    width: LONG_COUNT_WIDTH,
+    isStrong: true,
+  },
   count('H', 'hits'),
   count('R', 'runs'),
   count('ER', 'earnedRuns'),
   count('BB', 'walks'),
   count('K', 'strikeouts'),
-  { title: 'P', text: ({ line }) => line.pitches },
+  { title: 'P', text: ({ line }) => line.pitches, width: LONG_COUNT_WIDTH },
   {
     title: eraLabel(eraInnings),
     text: ({ line }) => decimal(earnedRunAverage(line, eraInnings), 2),
     width: RATE_WIDTH,
   },
-];
-
-const points = (title: string, key: 'batting' | 'running' | 'pitching' | 'total') => ({
-  title,
-  text: ({ [key]: added }: Credit) => (added === null ? '' : gain(added, 'wins')),
-  width: RATE_WIDTH,
-});
-
-export const CREDIT_COLUMNS: ReportColumn<Credit>[] = [
-  { title: 'Player', text: fullName, width: 120 },
-  points('Bat', 'batting'),
-  points('Run', 'running'),
-  points('Pitch', 'pitching'),
-  { ...points('Total', 'total'), isStrong: true },
 ];

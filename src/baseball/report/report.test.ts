@@ -28,6 +28,11 @@ test.each([
   ]);
 });
 
+test('only the last point of a finished game tells the score as final', () => {
+  const scores = twoInnings('HR K*12').flow.map(({ score }) => score);
+  expect([scores[0], ...scores.slice(-2)]).toEqual(['Tied 0–0', 'We lead 1–0', 'We win 1–0']);
+});
+
 test('seven outs and two earned runs are 2.1 innings, at the league’s own ERA', () => {
   const [pitcher] = reportOf(play('HR HR K*13')).teams.them.pitchers;
   const row = (innings) =>

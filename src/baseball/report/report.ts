@@ -1,6 +1,5 @@
 import type { Day } from '../day';
 import type { Expectancy } from '../expectancy/types';
-import { halfInningName } from '../format';
 import { shortName } from '../player-names';
 import { entryOf } from '../scoring/log';
 import type { GameState, GameStatus, LogEntry } from '../scoring/state';
@@ -8,23 +7,11 @@ import { describeEntry } from '../scoring/words/describe';
 import { boxScore } from '../stats/box-score';
 import type { Side } from '../vocabulary';
 import { reviewCall, type CallReview } from './calls';
+import { momentsOf, type Moment } from './moments';
 import type { Named, Names } from './names';
 import { teamReport, type Pitcher, type TeamReport } from './team-report';
-import { keyPlays, winFlow, type WinPoint } from './win-flow';
-import { headlineOf, scoreName, situationName, standingOf } from './words';
-
-/** A point of the chart, with what to say of it. */
-export interface Moment extends WinPoint {
-  /** Its place in the flow. */
-  index: number;
-  /** "Bottom 9th" */
-  when: string;
-  /** Before the play: "Bottom 9th · 1 out · Runner on 2nd". */
-  situation: string;
-  play: string;
-  /** After the play: "We lead 3–2". */
-  score: string;
-}
+import { keyPlays, winFlow } from './win-flow';
+import { headlineOf, standingOf } from './words';
 
 export interface ReportedCall extends CallReview {
   /** Whose record it goes on. */
@@ -56,13 +43,6 @@ export interface Report {
   calls: ReportedCall[];
 }
 
-const OPENING = {
-  when: 'Start',
-  situation: 'Before the first pitch',
-  play: 'Play ball',
-  score: scoreName({ us: 0, them: 0 }),
-};
-
 const DECISION_COUNTS = [
   ['Win', 'wins'],
   ['Loss', 'losses'],
@@ -79,28 +59,7 @@ export function buildReport(state: GameState, expectancy: Expectancy, names: Nam
   const innings = state.halves.findLast(({ begun }) => begun)?.inning ?? 0;
   const headline = headlineOf(state, innings, names);
   const describe = (entry: LogEntry) => describeEntry(entry, (id) => shortName(names.player(id)));
-
-  const closing = {
-    when: 'End',
-    situation: 'End of the game',
-    play: headline,
-    score: scoreName(state.score),
-  };
-  const flow = winFlow(state, expectancy).map((point, index): Moment => {
-    const { entry } = point;
-    if (entry) {
-      const [when, situation] = [halfInningName(entry.before), situationName(entry.before)];
-      return {
-        ...point,
-        index,
-        when,
-        situation,
-        play: describe(entry),
-        score: scoreName(entry.score),
-      };
-    }
-    return { ...point, index, ...(index === 0 ? OPENING : closing) };
-  });
+  const flow = momentsOf(winFlow(state, expectancy), { state, headline, describe });
 
   const calls = state.calls.map((call) => {
     const settling = entryOf(state, call.settledBy);

@@ -3,7 +3,14 @@ import type { LogEntry } from '../scoring/state';
 import type { PlayerId, Side } from '../vocabulary';
 import type { WinPoint } from './win-flow';
 
-type Role = 'batting' | 'running' | 'pitching';
+export const ROLES = ['batting', 'running', 'pitching'] as const;
+type Role = (typeof ROLES)[number];
+
+export const ROLE_NAMES: Record<Role, string> = {
+  batting: 'Batting',
+  running: 'Running',
+  pitching: 'Pitching',
+};
 
 /** Win probability added: how far a player's plays moved his own team's chance of winning. */
 export interface WinCredit extends Record<Role, number | null> {

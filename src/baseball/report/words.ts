@@ -1,6 +1,6 @@
 import { basesName } from '../bases/names';
 import { counted, halfInningName, inningsPitched, percent } from '../format';
-import type { Ending, GameState } from '../scoring/state';
+import type { Ending, GameState, TacticCall } from '../scoring/state';
 import type { BattingLine, PitchingLine } from '../stats/record';
 import { otherSide, type Side, type Situation } from '../vocabulary';
 import type { Names } from './names';
@@ -14,16 +14,16 @@ export const situationName = (situation: Situation) =>
     ' · ',
   );
 
-/** "Bottom 4th · 1 out · Runner on 2nd · Count 2–1 · Down 1" */
-export function callSituationName(situation: Situation): string {
-  const { balls, strikes, lead } = situation;
+/** "Count 2–1 · Down 1 · 41% to win" */
+export function stakesOf({ situation: { balls, strikes, lead }, shown }: TacticCall): string {
   const margin = lead === 0 ? 'Tied' : `${lead > 0 ? 'Up' : 'Down'} ${Math.abs(lead)}`;
-  return `${situationName(situation)} · Count ${balls}–${strikes} · ${margin}`;
+  return `Count ${balls}–${strikes} · ${margin} · ${percent(shown.we)} to win`;
 }
 
-/** "We lead 3–2", "We trail 2–3", "Tied 2–2" */
-export function scoreName({ us, them }: Score): string {
-  const standing = us === them ? 'Tied' : `We ${us > them ? 'lead' : 'trail'}`;
+/** "We lead 3–2", "Tied 2–2", or of a final score "We lose 2–3". */
+export function scoreName({ us, them }: Score, isFinal = false): string {
+  const [ahead, behind] = isFinal ? ['win', 'lose'] : ['lead', 'trail'];
+  const standing = us === them ? 'Tied' : `We ${us > them ? ahead : behind}`;
   return `${standing} ${us}–${them}`;
 }
 
@@ -31,7 +31,7 @@ export function scoreName({ us, them }: Score): string {
 export const swingName = ({ chance, change }: WinPoint) =>
   `${percent(chance - change)} to ${percent(chance)}`;
 
-export const CREDIT_NOTE = 'How far each player moved his own team’s chance of winning, in points';
+export const CREDIT_NOTE = 'Points added to the team’s chance of winning';
 
 const FEATS: [string, keyof BattingLine][] = [
   ['HR', 'homeRuns'],

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { call, reportOf } from '../../baseball/report/testing/report-of';
+import { call } from '../../baseball/report/testing/call';
+import { reportOf } from '../../baseball/report/testing/report-of';
 import { carryOn, play } from '../../baseball/scoring/testing/play';
 import { reportCsv } from './report-csv';
 import { reportPage } from './report-page';

@@ -8,17 +8,17 @@ import {
   verdictOf,
 } from '../../baseball/report/calls';
 import type { ReportedCall } from '../../baseball/report/report';
-import { callSituationName } from '../../baseball/report/words';
+import { situationName, stakesOf } from '../../baseball/report/words';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
 import { html, type Html } from '../html';
 import { printTable, type PrintColumn } from '../print-table';
 
 const called = (call: ReportedCall) =>
   html`<div class="strong">${TACTIC_NAMES[call.tactic]}, ${shortName(call.who)}</div>
-    <div class="note">${callSituationName(call.situation)}</div>
-    <div class="note">${outlookOf(call)}</div>`;
+    <div class="note">${situationName(call.situation)}</div>
+    <div class="note">${stakesOf(call)}</div>`;
 
-const shown = (call: ReportedCall) =>
+const shown = (call: ReportedCall) => [
   leadingOptions(call).map(
     (option) =>
       html`<div class="option note ${option.tactic === call.tactic && 'strong'}">
@@ -26,7 +26,9 @@ const shown = (call: ReportedCall) =>
         <span class="figure">${option.share}%</span>
         <span class="figure">${gain(option.gain, call.shown.basis)}</span>
       </div>`,
-  );
+  ),
+  html`<div class="note">${outlookOf(call)}</div>`,
+];
 
 const judged = (call: ReportedCall) =>
   html`<div class="strong ${call.isGood ? 'good' : 'bad'}">${verdictOf(call)}</div>

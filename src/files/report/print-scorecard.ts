@@ -14,6 +14,7 @@ const BOX_HEIGHT = { tallest: 20, shortest: 12, allTogether: 180 };
 
 export const SCORECARD_STYLE = css`
   .scorecard {
+    width: calc(100% - 1pt);
     margin: 8pt 0 6pt;
     table-layout: fixed;
   }

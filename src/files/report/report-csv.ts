@@ -1,8 +1,10 @@
 import { shortBasesName } from '../../baseball/bases/names';
 import { eraLabel, inningsPitched } from '../../baseball/format';
 import { OUTCOME_NAMES, UNIT_NAMES, verdictOf } from '../../baseball/report/calls';
-import type { Moment, Report, ReportedCall } from '../../baseball/report/report';
+import type { Moment } from '../../baseball/report/moments';
+import type { Report, ReportedCall } from '../../baseball/report/report';
 import type { Batter, Credit, Pitcher, TeamReport } from '../../baseball/report/team-report';
+import { ROLE_NAMES, ROLES } from '../../baseball/report/win-credit';
 import { BATTING_HEADINGS, PITCHING_HEADINGS } from '../../baseball/stats/headings';
 import { earnedRunAverage } from '../../baseball/stats/rates';
 import { BATTING_COUNTS, PITCHING_COUNTS } from '../../baseball/stats/record';
@@ -83,9 +85,7 @@ const CALLS: Column<ReportedCall>[] = [
 
 const CREDITS: Column<OfTeam<Credit>>[] = [
   ...WHO,
-  ['Batting', ({ batting }) => points(batting)],
-  ['Running', ({ running }) => points(running)],
-  ['Pitching', ({ pitching }) => points(pitching)],
+  ...ROLES.map((role): Column<Credit> => [ROLE_NAMES[role], (credit) => points(credit[role])]),
   ['Total', ({ total }) => points(total)],
 ];
 

@@ -2,14 +2,11 @@ import { longDay } from '../../baseball/day';
 import { RETROSHEET_CREDIT } from '../../baseball/expectancy/credit';
 import { gain } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
-import {
-  BATTING_COLUMNS,
-  CREDIT_COLUMNS,
-  lineScoreColumns,
-  pitchingColumns,
-} from '../../baseball/report/columns';
-import type { Decision, Moment, Report } from '../../baseball/report/report';
-import type { Batter, BoxNote, TeamReport } from '../../baseball/report/team-report';
+import { BATTING_COLUMNS, lineScoreColumns, pitchingColumns } from '../../baseball/report/columns';
+import type { Moment } from '../../baseball/report/moments';
+import type { Decision, Report } from '../../baseball/report/report';
+import type { BoxNote, Credit, TeamReport } from '../../baseball/report/team-report';
+import { ROLE_NAMES, ROLES } from '../../baseball/report/win-credit';
 import { CREDIT_NOTE, pitchingDay, swingName } from '../../baseball/report/words';
 import { html, type Content } from '../html';
 import { masthead, printPage } from '../print-page';
@@ -59,17 +56,23 @@ const story = (report: Report, tables: string) =>
     ${printChart(report)}
     <div class="key-plays">${printTable(keyPlayColumns(report.keyPlays), report.keyPlays)}</div>`;
 
-const batterName = (batter: Batter) =>
-  html`<div class="${!batter.isStarter && 'substitute'}">
-    ${fullName(batter)} <span class="note">${batter.positions.join('/')}</span>
-  </div>`;
+const points = (added: number | null) => added !== null && gain(added, 'wins');
+
+const CREDIT_COLUMNS: PrintColumn<Credit>[] = [
+  { title: 'Player', text: fullName },
+  ...ROLES.map((role) => ({
+    title: ROLE_NAMES[role],
+    text: (credit: Credit) => points(credit[role]),
+  })),
+  { title: 'Total', text: ({ total }) => points(total), isStrong: true },
+];
 
 const notes = (all: BoxNote[]) =>
   html`<p class="note">${all.map(({ label, text }) => html`<b>${label}:</b> ${text}. `)}</p>`;
 
 /** Two teams' tables stand side by side, so each one's first heading is its team. */
-const headed = <Row>(title: string, columns: PrintColumn<Row>[], text?: (row: Row) => Content) =>
-  columns.map((column, index) => (index === 0 ? { title, text: text ?? column.text } : column));
+const headed = <Row>(title: string, columns: PrintColumn<Row>[]) =>
+  columns.map((column, index) => (index === 0 ? { ...column, title } : column));
 
 function teamTables({ teams: { us, them } }: Report, eraInnings: number) {
   const both = (title: Content, tableOf: (team: TeamReport) => Content) =>
@@ -82,7 +85,7 @@ function teamTables({ teams: { us, them } }: Report, eraInnings: number) {
 
   return [
     both('Batting', (team) => [
-      printTable(headed(team.name, BATTING_COLUMNS, batterName), team.batters, team.battingTotals),
+      printTable(headed(team.name, BATTING_COLUMNS), team.batters, team.battingTotals),
       notes(team.battingNotes),
     ]),
     both('Pitching', (team) => [
@@ -102,9 +105,9 @@ function teamTables({ teams: { us, them } }: Report, eraInnings: number) {
 const scorecards = ({ teams: { us, them }, title, date }: Report) =>
   [us, them].flatMap((team) => {
     const heading = {
-      kicker: 'Scorecard',
+      kicker: `Scorecard · ${title}`,
       title: team.name,
-      subtitle: `${title} · ${longDay(date)}`,
+      subtitle: longDay(date),
     };
     return printScorecard(team).map(
       (grid) => html`<section class="new-page">${masthead(heading)}${grid}</section>`,

@@ -49,18 +49,18 @@ export const REPORT_STYLE = css`
   .teams p {
     margin: 3pt 3.5pt 7pt;
   }
-  .substitute {
-    padding-left: 8pt;
+  .teams .figure {
+    width: 16pt;
   }
   .calls td {
     padding: 4pt 3.5pt;
     vertical-align: top;
   }
   .calls th {
-    width: 37%;
+    width: 29%;
   }
-  .calls th:nth-child(2) {
-    width: 26%;
+  .calls th:last-child {
+    width: 42%;
   }
   .option {
     display: grid;

@@ -3,7 +3,8 @@ import { counted, gain, halfInningName } from '../../baseball/format';
 import { fullName, shortName } from '../../baseball/player-names';
 import { callsSummary, comparisonOf, verdictOf } from '../../baseball/report/calls';
 import { pitcherLabel } from '../../baseball/report/columns';
-import type { Moment, Report, ReportedCall } from '../../baseball/report/report';
+import type { Moment } from '../../baseball/report/moments';
+import type { Report, ReportedCall } from '../../baseball/report/report';
 import type { Batter, Pitcher, TeamReport } from '../../baseball/report/team-report';
 import { battingDay, pitchingDay, swingName } from '../../baseball/report/words';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
@@ -20,8 +21,7 @@ function scoreLine({ name, inningMarks, runs, hits, errors, leftOnBase }: TeamRe
   return [`${name}:`, ...innings, totals].join(' ');
 }
 
-const keyPlayLine = (moment: Moment) =>
-  `${moment.entry ? halfInningName(moment.entry.before) : ''}: ${moment.play} (${swingName(moment)})`;
+const keyPlayLine = (moment: Moment) => `${moment.when}: ${moment.play} (${swingName(moment)})`;
 
 const tookPart = ({ line }: Batter) =>
   line.plateAppearances + line.runs + line.steals + line.caughtStealing > 0;

@@ -9,7 +9,7 @@ import {
   verdictOf,
 } from '../../baseball/report/calls';
 import type { ReportedCall } from '../../baseball/report/report';
-import { callSituationName } from '../../baseball/report/words';
+import { situationName, stakesOf } from '../../baseball/report/words';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
 import { useGameCommands } from '../../state/game';
 import { Badge } from '../../ui/Badge';
@@ -36,7 +36,7 @@ function Decision({ call }: { call: ReportedCall }) {
           {TACTIC_NAMES[call.tactic]} · {shortName(call.who)}
         </Text>
       </Row>
-      <Text variant="small">{callSituationName(call.situation)}</Text>
+      <Text variant="small">{`${situationName(call.situation)}\n${stakesOf(call)}`}</Text>
       <Row>
         <Badge
           text={verdictOf(call)}
@@ -104,6 +104,9 @@ function Outcome({ call }: { call: ReportedCall }) {
         }
       />
       <Text variant="small">{call.play ?? 'No play has settled this call.'}</Text>
+      {call.outcome === 'pending' && call.likely && (
+        <Text variant="smallStrong">Likely answer: {OUTCOME_NAMES[call.likely]}</Text>
+      )}
     </Box>
   );
 }

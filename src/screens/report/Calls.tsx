@@ -13,6 +13,7 @@ const SHOWN_AT_FIRST = 6;
 export function Calls({ calls }: { calls: ReportedCall[] }) {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? calls : calls.slice(0, SHOWN_AT_FIRST);
+  const unseenPending = calls.slice(shown.length).filter(({ outcome }) => outcome === 'pending');
 
   if (calls.length === 0) {
     return (
@@ -32,6 +33,7 @@ export function Calls({ calls }: { calls: ReportedCall[] }) {
       {shown.length < calls.length && (
         <ListRow
           title={`Show all ${calls.length} calls`}
+          detail={unseenPending.length > 0 ? `${unseenPending.length} more to answer` : undefined}
           trailing={<Icon name="down" color="muted" />}
           onPress={() => setShowsAll(true)}
         />

@@ -1,5 +1,5 @@
 import { gain } from '../../baseball/format';
-import type { Moment } from '../../baseball/report/report';
+import type { Moment } from '../../baseball/report/moments';
 import { Box } from '../../ui/Box';
 import { ListRow } from '../../ui/ListRow';
 import { Figures, Text } from '../../ui/Text';

@@ -8,7 +8,9 @@ import { Text } from '../../ui/Text';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
-/** Least widths, with which nine innings fit an upright phone, and shares of the spare room. */
+const INNINGS_ON_A_PHONE = 9;
+
+/** Least widths, with which that many fit an upright phone, and shares of the spare room. */
 const PLATES = {
   name: { width: 56, grow: 5 },
   inning: { width: 17, grow: 1 },
@@ -30,12 +32,16 @@ function Plate({ kind, ...box }: BoxProps & { kind: PlateKind; children: ReactNo
 }
 
 export function LineScoreBoard({ report: { teams, lineScore } }: { report: Report }) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const kindAt = (index: number): PlateKind => {
     if (index === 0) return 'name';
     return index <= teams.us.innings.length ? 'inning' : 'total';
   };
   const columns = lineScoreColumns(teams.us).map((column, at) => ({ ...column, kind: kindAt(at) }));
+  // Where the innings must scroll, the totals come first and stay in view.
+  if (isNarrow && teams.us.innings.length * fontScale > INNINGS_ON_A_PHONE) {
+    columns.sort((a, b) => Number(a.kind === 'inning') - Number(b.kind === 'inning'));
+  }
 
   return (
     <ScrollView horizontal tabIndex={0} bounces={false} contentContainerStyle={styles.content}>

@@ -1,5 +1,5 @@
 import { gain, percent } from '../../baseball/format';
-import type { Moment } from '../../baseball/report/report';
+import type { Moment } from '../../baseball/report/moments';
 import { Box, Row } from '../../ui/Box';
 import { IconButton } from '../../ui/Button';
 import { Figures, Text } from '../../ui/Text';

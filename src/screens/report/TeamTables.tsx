@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { BATTING_COLUMNS, CREDIT_COLUMNS, pitchingColumns } from '../../baseball/report/columns';
+import { BATTING_COLUMNS, pitchingColumns } from '../../baseball/report/columns';
 import type { Report } from '../../baseball/report/report';
 import type { BoxNote, TeamReport } from '../../baseball/report/team-report';
 import { CREDIT_NOTE } from '../../baseball/report/words';
@@ -10,6 +10,7 @@ import { Card } from '../../ui/Card';
 import { Column, Columns } from '../../ui/Columns';
 import { DataTable } from '../../ui/DataTable';
 import { Text } from '../../ui/Text';
+import { WinCredits } from './WinCredits';
 
 function Notes({ notes }: { notes: BoxNote[] }) {
   if (notes.length === 0) return null;
@@ -32,6 +33,8 @@ interface TeamTablesProps {
 /** Batting, pitching and win probability added: ours beside theirs. */
 export function TeamTables({ report, onOpenPlayer }: TeamTablesProps) {
   const { eraInnings } = useSettings();
+  const credits = report.lineScore.flatMap((team) => team.credits);
+  const largestCredit = Math.max(0, ...credits.map(({ total }) => Math.abs(total)));
   const byPlayer = {
     keyOf: ({ player }: { player: PlayerId }) => player,
     onPressRow: ({ player }: { player: PlayerId }) => onOpenPlayer(player),
@@ -81,11 +84,16 @@ export function TeamTables({ report, onOpenPlayer }: TeamTablesProps) {
           <Notes notes={team.pitchingNotes} />
         </>
       ))}
-      {report.keyPlays.length > 0 &&
+      {largestCredit > 0 &&
         both(
           'win probability added',
           (team, label) => (
-            <DataTable {...byPlayer} label={label} columns={CREDIT_COLUMNS} rows={team.credits} />
+            <WinCredits
+              label={label}
+              credits={team.credits}
+              largest={largestCredit}
+              onOpenPlayer={onOpenPlayer}
+            />
           ),
           CREDIT_NOTE,
         )}

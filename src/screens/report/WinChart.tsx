@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
+import { Line } from 'react-native-svg';
 import { percent } from '../../baseball/format';
-import type { Moment } from '../../baseball/report/report';
+import type { Moment } from '../../baseball/report/moments';
 import { EVEN_CHANCE, inningSpans } from '../../baseball/report/win-flow';
 import { Chart } from '../../ui/Chart';
 import { useLayout } from '../../ui/layout';
@@ -8,6 +9,8 @@ import { useTheme } from '../../ui/theme';
 import { ChartMark } from './ChartMark';
 
 const HEIGHTS = { small: 220, large: 280 };
+/** The rule that closes an inning stops this far from the chart's edges. */
+const RULE_INSET = 16;
 /** Past this many innings, only every second or third has its number. */
 const MOST_LABELS = { small: 9, large: 18 };
 
@@ -35,6 +38,7 @@ export function WinChart({ flow, keyPlays, chosen, onChoose }: WinChartProps) {
     [flow],
   );
 
+  const rankOf = (point: number) => keyPlays.findIndex(({ index }) => index === point) + 1;
   const spans = inningSpans(flow);
   const labelEvery = Math.ceil(spans.length / MOST_LABELS[size]);
   const inningLabel = (index: number) => {
@@ -71,7 +75,6 @@ export function WinChart({ flow, keyPlays, chosen, onChoose }: WinChartProps) {
       decimation={false}
       legend={false}
       tooltip={false}
-      activeDot={false}
       selectedIndex={chosen}
       crosshair={{ color: colors.ink, strokeWidth: 1.5 }}
       interaction={{
@@ -80,14 +83,22 @@ export function WinChart({ flow, keyPlays, chosen, onChoose }: WinChartProps) {
         onSelect: ({ index }) => onChoose(index),
       }}
       renderDot={({ x, y, dataIndex }) => (
-        <ChartMark
-          x={x}
-          y={y}
-          chartHeight={HEIGHTS[size]}
-          endsInning={spans.some(({ to }) => to === dataIndex)}
-          rank={keyPlays.findIndex(({ index }) => index === dataIndex) + 1}
-          isChosen={dataIndex === chosen}
-        />
+        <>
+          {spans.some(({ to }) => to === dataIndex) && (
+            <Line
+              x1={x}
+              x2={x}
+              y1={RULE_INSET}
+              y2={HEIGHTS[size] - RULE_INSET}
+              stroke={colors.ink}
+              strokeOpacity={0.15}
+            />
+          )}
+          {rankOf(dataIndex) > 0 && <ChartMark x={x} y={y} rank={rankOf(dataIndex)} />}
+        </>
+      )}
+      renderActiveDot={({ x, y, dataIndex }) => (
+        <ChartMark isChosen x={x} y={y} rank={rankOf(dataIndex)} />
       )}
     />
   );
