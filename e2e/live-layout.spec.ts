@@ -53,7 +53,10 @@ test('every control is in view and thumb-sized in each window, and the pads neve
   const places = new Map();
   for (const size of [...TABLETS, ...SMALL_WINDOWS]) {
     await resize(page, size);
-    const advice = button(page, TABLETS.includes(size) ? /^Pinch hitter/ : /Best call/i);
+    const advice = button(
+      page,
+      TABLETS.includes(size) ? /^Pinch hitter/ : /^(Best call|Too close)/,
+    );
     await expect(advice).toBeInViewport({ ratio: 0.99 });
     await expect(scoreboard(page).getByRole('group', { name: 'Count' })).toBeInViewport({
       ratio: 1,

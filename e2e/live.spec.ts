@@ -5,6 +5,7 @@ import {
   answerCall,
   batter,
   corrections,
+  editorRow,
   expectBoard,
   lastPlay,
   pads,
@@ -87,6 +88,23 @@ test('the editor and More reach the plays that no pad has', async ({ page }) => 
   await expect(button(sheet(page), 'Triple play')).toContainText('needs two runners');
 });
 
+test('a tap on a runner scores a play of his own, or mends the last one', async ({ page }) => {
+  await open(page, play('3B BB b'));
+  await runnerOn(page, '1st').click();
+  await editorRow(page, 'Runner from 1st').getByRole('radio', { name: 'Pickoff' }).click();
+  await button(page, 'Save play').click();
+  await expect(lastPlay(page)).toHaveText('#2 Lund picked off 1st');
+  await expectBoard(page, { balls: 1, outs: 1, bases: ['3rd'] });
+
+  await undoButton(page).click();
+  await runnerOn(page, '1st').click();
+  await button(page, 'Edit last play instead').click();
+  await button(page, '#2 Lund: 2nd').click();
+  await button(page, 'Save play').click();
+  await expect(undoButton(page)).toHaveText('Undo change to walk');
+  await expectBoard(page, { balls: 1, outs: 0, bases: ['2nd', '3rd'] });
+});
+
 test('a walk-off ends the game, and can still be corrected, undone or played on from', async ({
   page,
 }) => {
@@ -102,6 +120,7 @@ test('a walk-off ends the game, and can still be corrected, undone or played on 
   await expect(result).toBeVisible();
 
   await button(page, 'Extend to extra innings').click();
+  await tap(page, 'Strikeout');
   await expectBoard(page, { inning: 'Top 2nd', runs: { Hawks: 1 } });
   await expect(batter(page)).toContainText('#24 Dunn');
 });

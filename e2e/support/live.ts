@@ -14,6 +14,9 @@ export const lastPlay = (page) => page.getByRole('status', { name: 'Last play' }
 export const corrections = (page) => group(page, 'Corrections').getByRole('button');
 export const undoButton = (page) => button(page, /^Undo/);
 
+/** In the editor, the controls for 'Batter' or for 'Runner from 1st'. */
+export const editorRow = (page, who) => group(sheet(page), who);
+
 /** The runner on '1st', '2nd' or '3rd'. */
 export const runnerOn = (page, base) => button(scoreboard(page), new RegExp(` on ${base}$`));
 

@@ -11,6 +11,8 @@ import { Corrections } from './Corrections';
 import { PitchTrail } from './PitchTrail';
 import { promptFor } from './Prompts';
 
+const PROMPT_WIDTH = 372;
+
 function PlayWords({ isCramped }: { isCramped: boolean }) {
   const nameOf = useNameOf();
   const entry = useGameSelector(({ state }) => entryOf(state, state.lastPlay));
@@ -49,7 +51,11 @@ export function LastPlay({ isNarrow }: { isNarrow: boolean }) {
     <Box gap="xs">
       <Row height={promptHeight}>
         {!(prompt && isNarrow) && <PlayWords isCramped={isNarrow || prompt !== null} />}
-        {prompt && <prompt.Shown />}
+        {prompt && (
+          <Box width={isNarrow ? '100%' : PROMPT_WIDTH} height="100%">
+            <prompt.Shown />
+          </Box>
+        )}
       </Row>
       <Row height={promptHeight} gap="xs">
         {isFresh ? <Corrections /> : <PitchTrail />}

@@ -25,7 +25,7 @@ function Prompt({ text, tone = 'live', children }: PromptProps) {
   const { ground, ink } = TONES[tone];
   const { chip } = useSizes();
   return (
-    <Row role="alert" flex={2} gap="xs" alignItems="stretch">
+    <Row role="alert" flex={1} gap="xs" alignItems="stretch">
       <Box
         flex={1}
         justifyContent="center"
@@ -89,7 +89,7 @@ function EndingOffer() {
 function EmptySlot() {
   const { apply } = useGameCommands();
   return (
-    <Prompt text="An empty slot is up. Fill it by a substitution, or:">
+    <Prompt text="An empty slot is up. Substitute a batter, or:">
       <Chip label="Take the out" isLikely onPress={() => void apply({ type: 'emptySlotOut' })} />
     </Prompt>
   );
