@@ -1,6 +1,7 @@
 import {
   basesOn,
   HOME,
+  isBase,
   isForced,
   occupiedBases,
   OUT,
@@ -74,7 +75,7 @@ function misplayOn(row: PlayRow, from: Origin, to: Destination): Misplay | undef
   return /\dE\d/.test(text) ? 'missedOut' : 'extraBase';
 }
 
-function looseBall(row: PlayRow): Cause | undefined {
+function looseBall(row: PlayRow) {
   if (row.WP_FL === 'T') return 'wildPitch';
   return row.PB_FL === 'T' ? 'passedBall' : undefined;
 }
@@ -82,7 +83,9 @@ function looseBall(row: PlayRow): Cause | undefined {
 function batterMove(row: PlayRow, result: Result): SeenMove {
   const to = basesOn(PLATE, Number(row.BAT_DEST_ID));
   const move: SeenMove = { from: PLATE, to, misplay: misplayOn(row, PLATE, to) };
-  if (to === OUT || hitBases(result) > 0) return move;
+  if (to === OUT) return move;
+  // The batter of a walk-off double is sometimes written down as stopping at first.
+  if (hitBases(result) > 0) return { ...move, to: basesOn(PLATE, Math.max(to, hitBases(result))) };
   if (isAward(result)) return { ...move, cause: to > 1 ? looseBall(row) : undefined };
   if (result === 'error') return { from: PLATE, to };
   if (result === 'strikeout' && looseBall(row)) return { ...move, cause: looseBall(row) };
@@ -129,13 +132,40 @@ export function movesThatMatter(moves: readonly SeenMove[], outsBefore: number):
   });
 }
 
-/** What a scorer in the stand sees of a play. It holds no ruling on RBI or earned runs. */
-export function seenPlay(row: PlayRow) {
+export interface SeenPlay {
+  result: Result;
+  outcome: Outcome;
+  errors: number;
+}
+
+/**
+ * What a scorer in the stand sees of a row, with no ruling on RBI or earned runs. It is one play,
+ * but for a steal followed by a wild pitch, which is two, and a row on which nothing happens.
+ */
+export function seenPlays(row: PlayRow): SeenPlay[] {
   const result = resultOf(row);
   const moves = occupiedBases(Number(row.START_BASES_CD)).map((base) =>
     runnerMove(row, result, base),
   );
   if (isBatterResult(result)) moves.push(batterMove(row, result));
-  const outcome = outcomeOf(result, movesThatMatter(moves, Number(row.OUTS_CT)));
-  return { result, outcome, errors: Number(row.ERR_CT) };
+  const play = (name: Result, itsMoves: SeenMove[], errors = Number(row.ERR_CT)): SeenPlay => ({
+    result: name,
+    outcome: outcomeOf(name, movesThatMatter(itsMoves, Number(row.OUTS_CT))),
+    errors,
+  });
+
+  const loose = looseBall(row);
+  if (loose && loose !== result && !moves.some(({ cause }) => cause === loose)) {
+    const stolen = moves.map((move) =>
+      move.cause === 'steal'
+        ? { from: move.from, to: basesOn(move.from, 1), cause: move.cause }
+        : move,
+    );
+    const further = moves.flatMap(({ from, to, cause, misplay }) => {
+      const reached = from + 1;
+      return cause === 'steal' && isBase(reached) ? { from: reached, to, misplay } : [];
+    });
+    return [play(result, stolen, 0), play(loose, further)];
+  }
+  return [play(result, moves)].filter(({ outcome, errors }) => outcome || errors);
 }

@@ -5,13 +5,14 @@ import { addCounts } from '../../src/baseball/stats/record';
 import { runCommand } from '../command';
 import { seasonDir, SEASONS } from '../mlb/files';
 import { LINE_COLUMNS } from './lines';
-import { emptyTally, replaySeason } from './replay-season';
+import { emptyTally } from './replay-games';
+import { replaySeason } from './replay-season';
 import { findings } from './verdict';
 
 const NAME_WIDTH = 42;
 const CSV_ROWS = { columns: LINE_COLUMNS, header: false, newline: '\n' };
 
-runCommand(() => {
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     options: { lines: { type: 'string' } },
     allowPositionals: true,
@@ -20,7 +21,7 @@ runCommand(() => {
 
   if (values.lines) writeFileSync(values.lines, `${LINE_COLUMNS.join()}\n`);
   for (const dir of positionals.length > 0 ? positionals : SEASONS.map(seasonDir)) {
-    for (const { tally, lines, faults } of replaySeason(dir)) {
+    for (const { tally, lines, faults } of await replaySeason(dir)) {
       addCounts(total, tally);
       for (const fault of faults) console.error(fault);
       if (values.lines && lines.length > 0)

@@ -91,10 +91,10 @@ export function realGames({ seasons, team, limit = Infinity, rulings = false }: 
   for (const dir of dirs) {
     const recordedRulings = rulings ? readRulings(dir) : null;
     for (const recorded of readSeason(dir, (row) => Boolean(ourClub(row)), limit - games.length)) {
-      const { game } = scoreGame(recorded, ourClub(recorded.row));
+      const scored = scoreGame(recorded, ourClub(recorded.row));
       games.push({
         id: recorded.id,
-        game: withRulings(game, recorded, recordedRulings?.get(recorded.id)),
+        game: withRulings(scored, recordedRulings?.get(recorded.id)),
       });
     }
   }

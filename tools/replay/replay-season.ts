@@ -1,91 +1,35 @@
-import { existsSync } from 'node:fs';
+import { fork } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { readByGame, readRulings, readSeason, type RecordedGame } from '../mlb/season';
-import { lineDifferences, linesOf, teamDifferences, type Line } from './lines';
-import { withRulings } from './rulings';
-import { scoreGame, type ScoredGame } from './score-game';
-import { tapsOf } from './scorer';
+import { readTable } from '../mlb/files';
+import type { GameReport } from './replay-games';
 
-export const emptyTally = () => ({
-  games: 0,
-  unscored: 0,
-  taps: 0,
-  floor: 0,
-  corrections: 0,
-  withRunners: 0,
-  defaultFits: 0,
-  offerFits: 0,
-  comparedGames: 0,
-  exactGames: 0,
-  exactRbiGames: 0,
-  exactRuledGames: 0,
-  pitchingLines: 0,
-  exactEarnedRunLines: 0,
-});
-export type Tally = ReturnType<typeof emptyTally>;
+/** Each process unzips the whole season, so more than this gain little and cost memory. */
+const MOST_PROCESSES = 6;
+const FEWEST_GAMES_EACH = 100;
 
-export interface GameReport {
-  tally: Partial<Tally>;
-  /** From automatic rulings only. */
-  lines: Line[];
-  /** What is wrong that no scorer's judgement explains. */
-  faults: string[];
+export interface Share {
+  dir: string;
+  ids: string[];
 }
 
-const readAnswers = (dir: string) => ({
-  lines: readByGame<string>(dir, 'expected/lines'),
-  rulings: readRulings(dir),
-});
-type Answers = ReturnType<typeof readAnswers>;
+const replayShare = (share: Share) =>
+  new Promise<GameReport[]>((resolve, reject) => {
+    const child = fork(join(__dirname, 'replay-process.ts'));
+    child.once('message', (reports: GameReport[]) => {
+      resolve(reports);
+      child.disconnect();
+    });
+    child.once('exit', () => reject(new Error(`${share.dir} could not be replayed.`)));
+    child.send(share);
+  });
 
-const effortOf = ({ steps, floor, fits }: ScoredGame): Partial<Tally> => ({
-  games: 1,
-  taps: steps.reduce((sum, step) => sum + tapsOf(step), 0),
-  floor,
-  corrections: steps.filter(({ type }) => type === 'correct').length,
-  withRunners: fits.length,
-  defaultFits: fits.filter((fit) => fit === 'default').length,
-  offerFits: fits.filter((fit) => fit !== 'none').length,
-});
-
-function replayGame(recorded: RecordedGame, answers: Answers | null): GameReport {
-  const { id } = recorded;
-  const scored = scoreGame(recorded);
-  const lines = linesOf(id, scored.game.state);
-  if (!answers) return { tally: effortOf(scored), lines, faults: [] };
-
-  const expected = answers.lines.get(id) ?? [];
-  const ruled = withRulings(scored.game, recorded, answers.rulings.get(id)).state;
-  const automatic = [
-    ...teamDifferences(recorded, scored.game.state),
-    ...lineDifferences(lines, expected),
-  ];
-  const overridden = [
-    ...teamDifferences(recorded, ruled),
-    ...lineDifferences(linesOf(id, ruled), expected),
-  ];
-  const wrongIn = (name: string) => automatic.filter(({ column }) => column === name).length;
-  const pitchingLines = expected.filter(({ P_G }) => P_G !== '0').length;
-  const tally = {
-    ...effortOf(scored),
-    comparedGames: 1,
-    exactGames: Number(automatic.length === wrongIn('B_RBI') + wrongIn('P_ER')),
-    exactRbiGames: Number(wrongIn('B_RBI') === 0),
-    exactRuledGames: Number(overridden.length === 0),
-    pitchingLines,
-    exactEarnedRunLines: pitchingLines - wrongIn('P_ER'),
-  };
-  return { tally, lines, faults: overridden.map(({ text }) => `${id}: ${text}`) };
-}
-
-/** Scores each game of a season. One that cannot be scored is reported, and the rest go on. */
-export function* replaySeason(dir: string): Generator<GameReport> {
-  const answers = existsSync(join(dir, 'expected')) ? readAnswers(dir) : null;
-  for (const recorded of readSeason(dir)) {
-    try {
-      yield replayGame(recorded, answers);
-    } catch (error) {
-      yield { tally: { games: 1, unscored: 1 }, lines: [], faults: [String(error)] };
-    }
-  }
+/** Scores every game of a season, on as many cores as there are. */
+export async function replaySeason(dir: string): Promise<GameReport[]> {
+  const ids = readTable<'GAME_ID'>(dir, 'games').map(({ GAME_ID }) => GAME_ID);
+  const processes = Math.min(availableParallelism(), MOST_PROCESSES);
+  const size = Math.max(FEWEST_GAMES_EACH, Math.ceil(ids.length / processes));
+  const shares: Share[] = [];
+  while (ids.length > 0) shares.push({ dir, ids: ids.splice(0, size) });
+  return (await Promise.all(shares.map(replayShare))).flat();
 }

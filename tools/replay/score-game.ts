@@ -1,10 +1,11 @@
+import type { EventId } from '../../src/baseball/scoring/events';
 import type { Game } from '../../src/baseball/scoring/game';
 import { playOf } from '../../src/baseball/scoring/plays/outcome';
 import { pitchOf } from '../../src/baseball/scoring/plays/pitch';
 import { isBatterResult, type Result } from '../../src/baseball/scoring/results';
 import { placedOn } from '../../src/baseball/scoring/runners';
 import { clubOf, playerId, type Club, type PlayRow, type RecordedGame } from '../mlb/season';
-import { seenPlay } from '../mlb/seen-play';
+import { seenPlays, type SeenPlay } from '../mlb/seen-play';
 import { setupOf } from '../mlb/setup';
 import { isAutomatic, lettersOf, tapPitch, tapResult } from './pitches';
 import { putRunnersRight, type Fit } from './runners';
@@ -19,6 +20,8 @@ export interface ScoredGame {
   floor: number;
   /** For each appearance that ended with runners on. */
   fits: Fit[];
+  /** The plays that each row became, by its `EVENT_ID`. */
+  events: Map<string, EventId[]>;
 }
 
 /** A row's sequence repeats that of the row before it, if both are in one appearance. */
@@ -58,8 +61,16 @@ function followBattingOrder(scorer: Scorer, row: PlayRow): void {
   if (teams[battingSide].dueUp !== slot) scorer.take({ type: 'correct', correction: { slot } });
 }
 
+function scorePlay(scorer: Scorer, { result, outcome, errors }: SeenPlay, letter: string) {
+  const seen = { ...playOf(scorer.state, result, outcome), errors: errors || undefined };
+  if (pitchOf(seen) && (!letter || isAutomatic(letter))) seen.noPitch = true;
+  tapResult(scorer, result, letter);
+  return { fit: putRunnersRight(scorer, seen), id: scorer.state.lastPlay };
+}
+
 function scoreRow(scorer: Scorer, game: RecordedGame, row: PlayRow, previous?: PlayRow) {
-  const { result, outcome, errors } = seenPlay(row);
+  const plays = seenPlays(row);
+  const result = plays[0]?.result ?? 'advance';
   const tapped = lettersAlreadyTapped(row, previous);
   const { earlier, own } = splitLetters(lettersOf(row.PITCH_SEQ_TX).slice(tapped), result);
   const after = previous?.EVENT_ID ?? '0';
@@ -76,12 +87,12 @@ function scoreRow(scorer: Scorer, game: RecordedGame, row: PlayRow, previous?: P
   }
   tapUpTo(earlier.length);
 
-  const seen = { ...playOf(scorer.state, result, outcome), errors: errors || undefined };
-  if (pitchOf(seen) && (!own || isAutomatic(own))) seen.noPitch = true;
-  tapResult(scorer, result, own);
-  const fit = putRunnersRight(scorer, seen);
-  const floor = earlier.length + own.length + Number(!own || !isBatterResult(result));
-  return { floor, fit: isBatterResult(result) && row.START_BASES_CD !== '0' ? fit : null };
+  const scored = plays.map((play) => scorePlay(scorer, play, own));
+  return {
+    floor: earlier.length + own.length + Number(!own || !isBatterResult(result)),
+    fit: isBatterResult(result) && row.START_BASES_CD !== '0' ? scored[0]?.fit : undefined,
+    events: [row.EVENT_ID, scored.flatMap(({ id }) => id ?? [])] as const,
+  };
 }
 
 /** Scores a recorded game through the app's gestures, as the coach of `ours`. */
@@ -104,6 +115,7 @@ export function scoreGame(recorded: RecordedGame, ours: Club = 'HOME'): ScoredGa
     game: scorer.game,
     steps: scorer.steps,
     floor: rows.reduce((sum, { floor }) => sum + floor, 0),
+    events: new Map(rows.map(({ events }) => events)),
     fits: rows.flatMap(({ fit }) => fit ?? []),
   };
 }

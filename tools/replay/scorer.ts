@@ -27,7 +27,11 @@ export function tapsOf(step: Step): number {
     case 'alternative':
       return 1;
     case 'edit':
-      return OPEN_AND_SAVE + step.actions.length;
+      // The result is picked from a list, which takes a tap to open.
+      return step.actions.reduce(
+        (taps, { type }) => taps + (type === 'result' ? 2 : 1),
+        OPEN_AND_SAVE,
+      );
     case 'correct':
       return MENU_OPEN_AND_SAVE + Object.keys(step.correction).length;
     case 'end':

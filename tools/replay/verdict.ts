@@ -1,6 +1,6 @@
 import { decimal, percent } from '../../src/baseball/format';
 import { ratio } from '../../src/baseball/stats/rates';
-import type { Tally } from './replay-season';
+import type { Tally } from './replay-games';
 
 const LEAST_EARNED_RUN_AGREEMENT = 0.993;
 const LEAST_RBI_AGREEMENT = 0.985;

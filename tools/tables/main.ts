@@ -5,6 +5,7 @@ import { SEASONS } from '../mlb/files';
 import { expectancyFiles } from './expectancy-files';
 import { fitPlateModel } from './fit-plate-model';
 import { observeSeason } from './observed-plays';
+import { runnerOutcomeFiles } from './runner-outcomes';
 import { tableText } from './table-text';
 import { tacticFiles } from './tactic-files';
 
@@ -14,6 +15,7 @@ function buildFiles() {
   const tables = {
     ...expectancyFiles(model, plays),
     ...tacticFiles(model, plays),
+    ...runnerOutcomeFiles(SEASONS),
   };
   return Object.entries(tables).map(([path, table]) => ({ path, text: tableText(table) }));
 }

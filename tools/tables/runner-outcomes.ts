@@ -11,7 +11,7 @@ import { hitBases, RESULTS } from '../../src/baseball/scoring/results';
 import { BATTER } from '../../src/baseball/scoring/runners';
 import { readTable, seasonDir } from '../mlb/files';
 import type { PlayRow } from '../mlb/season';
-import { movesThatMatter, outcomeOf, seenPlay } from '../mlb/seen-play';
+import { movesThatMatter, outcomeOf, seenPlays } from '../mlb/seen-play';
 import { plausibleMoves } from './plausible-outcomes';
 
 const FILE = 'src/baseball/scoring/data/runner-outcomes.json';
@@ -30,7 +30,9 @@ function countSightings(seasons: readonly number[]): Sightings {
   const sightings: Sightings = new Map();
   for (const season of seasons) {
     for (const row of readTable<keyof PlayRow>(seasonDir(season), 'plays')) {
-      const { result, outcome } = seenPlay(row);
+      const [seen] = seenPlays(row);
+      if (!seen) continue;
+      const { result, outcome } = seen;
       const key =
         result + baseOutKey({ bases: Number(row.START_BASES_CD), outs: Number(row.OUTS_CT) });
       const counts = sightings.get(key) ?? new Map<Outcome, number>();

@@ -3,6 +3,7 @@ import type { EventId, GameEvent } from './events';
 import { eventsOf, type Journal, type JournalEntry } from './journal';
 import { applyEvent } from './replay/apply-event';
 import { openingState } from './replay/opening';
+import type { Setup } from './setup';
 import type { GameState } from './state';
 
 /** The state after the first `count` events, kept so that an edit replays only what follows it. */
@@ -43,9 +44,13 @@ function replay(events: readonly GameEvent[], checkpoint: Checkpoint, done = che
   return { events, state, checkpoint };
 }
 
-function opening([first]: readonly GameEvent[]): Checkpoint {
+function setupIn([first]: readonly GameEvent[]): Setup {
   if (first?.type !== 'setup') throw new Error('A game must begin with its setup.');
-  return { count: 1, state: freeze(openingState(first.setup), true), earlier: null };
+  return first.setup;
+}
+
+function opening(events: readonly GameEvent[]): Checkpoint {
+  return { count: 1, state: freeze(openingState(setupIn(events)), true), earlier: null };
 }
 
 /** The latest checkpoint that rests on no more than the first `count` events. */
@@ -71,6 +76,14 @@ function rebuild(journal: Journal, old?: Game): Game {
 
 /** Never throws on a journal that `journalSchema` accepts. */
 export const loadGame = (journal: Journal): Game => rebuild(journal);
+
+/** The state alone, several times faster than `loadGame`, for work over many games. */
+export function stateOf(journal: Journal): GameState {
+  const events = eventsOf(journal);
+  const state = openingState(setupIn(events));
+  for (const event of events.slice(1)) applyEvent(state, event);
+  return state;
+}
 
 export function appendEntry(game: Game, entry: JournalEntry): Game {
   const journal = game.journal.concat(entry);

@@ -9,6 +9,7 @@ import type {
   EventId,
   GameEvent,
   LineupChange,
+  Play,
 } from './events';
 import type { JournalEntry } from './journal';
 import type { Pad } from './pads';
@@ -31,6 +32,8 @@ export type LineupGesture = { anyway?: boolean } & (
 /** Something that happened on the field. It goes last in the game, unless it is inserted. */
 export type FieldGesture =
   | { type: 'pad'; pad: Pad }
+  /** A play made up in the editor. */
+  | { type: 'play'; play: Play }
   | LineupGesture
   | { type: 'chooseTiebreakRunners'; runners: { base: Base; player: PlayerId }[] }
   /** Takes the out for an empty slot whose turn has come (`state.batter` is null). */

@@ -5,7 +5,10 @@ import { sceneOf } from '../log';
 import { makeRoom } from '../plays/refit';
 import { endsHalf, impliesError, moveOf, originOf, type Scene } from '../plays/scene';
 import { likelyPlays } from '../propose/likely-plays';
-import { bystanderCause, hitBases, isBatterResult, usualCause } from '../results';
+import { padRefusal } from '../propose/pad-refusal';
+import { currentFrame } from '../replay/innings';
+import { openEntry } from '../replay/open-entry';
+import { bystanderCause, RUNNER_RESULTS, hitBases, isBatterResult, usualCause } from '../results';
 import type { Cause, Misplay, Result } from '../results';
 import { BATTER } from '../runners';
 import type { GameState, HalfInning, LogEntry } from '../state';
@@ -18,6 +21,8 @@ export interface PlayDraft {
   /** The play as it was logged, and the half that it is in. */
   entry: LogEntry;
   half: HalfInning;
+  /** Whether saving adds the play to the game. */
+  isNew: boolean;
 }
 
 /** One tap in the editor. */
@@ -43,7 +48,25 @@ export function openDraft(state: GameState, id: EventId): PlayDraft | null {
   const entry = half?.entries.find(isIt);
   if (!half || entry?.event.type !== 'play') return null;
   const moves = entry.event.moves.filter(({ runner }) => originOf(sceneOf(entry), runner) !== null);
-  return { play: { ...entry.event, moves }, entry, half };
+  return { play: { ...entry.event, moves }, entry, half, isNew: false };
+}
+
+/** No event of the game has this id. The play gets its own when it is saved. */
+const UNSAVED = -1;
+
+/** A new play in which one runner moves up a base. Null if he is not on base. */
+export function openRunnerDraft(state: GameState, runner: RunnerId): PlayDraft | null {
+  const half = state.halves.at(-1);
+  if (!half || padRefusal(state, 'advance') || !originOf(state, runner)) return null;
+  const blank: PlayEvent = {
+    id: UNSAVED,
+    frame: currentFrame(state),
+    type: 'play',
+    result: 'advance',
+    moves: [],
+  };
+  const play = editMove(state, blank, runner, (move) => move);
+  return { play, entry: openEntry(state, play), half, isNew: true };
 }
 
 /** Sets an optional field. Null leaves it out, so that the stored play stays small. */
@@ -85,6 +108,22 @@ function withResult(scene: Scene, { id, frame, type, fielder }: PlayEvent, resul
   return { id, frame, type, ...play, ...(fielder && { fielder }) };
 }
 
+/** Caught stealing and pickoff put him out. A runner play is renamed if its name no longer fits. */
+function withCause(scene: Scene, play: PlayEvent, runner: RunnerId, cause: Cause): PlayEvent {
+  const putsOut = cause === 'caughtStealing' || cause === 'pickoff';
+  const edited = editMove(scene, play, runner, (move) => ({
+    ...move,
+    cause,
+    to: putsOut && !move.misplay ? OUT : move.to,
+  }));
+  const keepsName =
+    isBatterResult(play.result) ||
+    play.result === 'droppedFoul' ||
+    edited.moves.some((move) => move.cause === play.result);
+  const named = RUNNER_RESULTS.find((result) => result === cause);
+  return named && !keepsName ? { ...edited, result: named } : edited;
+}
+
 function act(scene: Scene, play: PlayEvent, action: DraftAction): PlayEvent {
   const set = <Key extends keyof Move>(runner: RunnerId, key: Key, value: Move[Key] | null) =>
     editMove(scene, play, runner, (move) => withField(move, key, value));
@@ -92,7 +131,7 @@ function act(scene: Scene, play: PlayEvent, action: DraftAction): PlayEvent {
     case 'send':
       return editMove(scene, play, action.runner, () => sent(play, action.runner, action.to));
     case 'cause':
-      return set(action.runner, 'cause', action.cause);
+      return withCause(scene, play, action.runner, action.cause);
     case 'misplay':
       return set(action.runner, 'misplay', action.misplay);
     case 'rbi':

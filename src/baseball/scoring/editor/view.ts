@@ -62,7 +62,7 @@ function causesFor(result: Result, from: Origin): Cause[] {
 }
 
 /** The draft's runs by their runners' origins, judged with the rest of the half. */
-function runsOf({ play, entry, half }: PlayDraft, batter: PlayerId): Map<Origin, Run> {
+function runsOf({ play, entry, half, isNew }: PlayDraft, batter: PlayerId): Map<Origin, Run> {
   const { slot, before } = entry;
   const pitcher = entry.appearance?.pitcher ?? entry.pitcher;
   const { moves } = playOut(sceneOf(entry), play, {
@@ -74,6 +74,7 @@ function runsOf({ play, entry, half }: PlayDraft, batter: PlayerId): Map<Origin,
   const after = { ...before, outs: before.outs + outsOn(moves) };
   const edited = { ...entry, event: play, moves, after, applied: true };
   const entries = half.entries.map((other) => (other === entry ? edited : other));
+  if (isNew) entries.push(edited);
   const verdicts = judgeRuns({ ...half, entries });
   const runs = new Map<Origin, Run>();
   for (const { runner, from, run } of moves) {
@@ -120,6 +121,6 @@ export function viewDraft(draft: PlayDraft, nameOf: NameOf): DraftView {
     rows,
     pitchers: [...new Set(thrown.map(({ pitcher }) => pitcher))],
     problem,
-    gesture: { type: 'change', event: play },
+    gesture: draft.isNew ? { type: 'play', play } : { type: 'change', event: play },
   };
 }

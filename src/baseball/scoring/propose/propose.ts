@@ -25,6 +25,8 @@ function fieldEvents(state: GameState, gesture: FieldGesture): EventsOrRefusal {
   switch (gesture.type) {
     case 'pad':
       return padRefusal(state, gesture.pad) ?? padEvents(state, gesture.pad);
+    case 'play':
+      return [{ ...gesture.play, type: 'play' }];
     case 'chooseTiebreakRunners':
       return tiebreakEvents(state, gesture.runners);
     case 'emptySlotOut':
@@ -48,7 +50,7 @@ function added(game: Game, bodies: EventsOrRefusal, rest: JournalEntry = {}, sta
   if (typeof bodies === 'string') return bodies;
   if (bodies.length === 0) return 'Nothing has changed.';
   const frame = currentFrame(state);
-  const add = bodies.map((body, index): GameEvent => ({ id: game.nextId + index, frame, ...body }));
+  const add = bodies.map((body, index): GameEvent => ({ ...body, id: game.nextId + index, frame }));
   const conflict = add.map((event) => conflictOf(state, state, event)).find(Boolean);
   return conflict?.reason ?? { add, ...rest };
 }

@@ -68,9 +68,9 @@ export function applyCorrection(state: GameState, event: CorrectionEvent, entry:
   const outs = event.endHalf ? OUTS_PER_HALF : event.outs;
   correctCount(state, event);
   if (pitches !== undefined) {
-    const { line } = onMound(state);
-    addPitches(state, pitches - line.pitches);
-    line.strikes = Math.min(line.strikes, pitches);
+    const pitcher = onMound(state);
+    addPitches(state, pitcher, pitches - pitcher.line.pitches);
+    pitcher.line.strikes = Math.min(pitcher.line.strikes, pitches);
   }
   if (event.runners) setRunners(state, correctedRunners(state, event, entry));
   for (const side of SIDES) correctScore(state, side, score?.[side] ?? state.score[side]);

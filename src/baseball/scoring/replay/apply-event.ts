@@ -9,7 +9,8 @@ import { applyStandIn, applySubstitution, takeTheField } from './apply-lineup';
 import { addOuts, applyPitch, applyPlay, judgeEarnedRuns } from './apply-play';
 import { conflictOf, isPartOfAHalf, unfinishedHalf } from './conflicts';
 import { currentFrame, endGame, moveOn, playOn } from './innings';
-import { offence, snapshot } from './lines';
+import { snapshot } from './lines';
+import { openEntry } from './open-entry';
 import { nextBatter } from './order';
 
 /** Closes halves that an edit has left short, so that later plays stay with their own team. */
@@ -23,26 +24,6 @@ function catchUp(state: GameState, event: GameEvent): Conflict | null {
     moveOn(state);
   }
   return conflict;
-}
-
-function openEntry(state: GameState, event: GameEvent): LogEntry {
-  const before = snapshot(state.situation);
-  return {
-    event,
-    battingSide: state.battingSide,
-    slot: offence(state).dueUp,
-    batter: state.batter,
-    pitcher: state.pitcher,
-    runners: snapshot(state.runners),
-    before,
-    after: before,
-    score: snapshot(state.score),
-    moves: [],
-    appearance: null,
-    replaced: [],
-    applied: false,
-    conflict: null,
-  };
 }
 
 function apply(state: GameState, entry: LogEntry, half: HalfInning): void {
@@ -103,7 +84,7 @@ function skipTurn(state: GameState, event: GameEvent): void {
   if (team) team.dueUp = (team.dueUp + 1) % team.lineup.length;
 }
 
-/** Applies one event to an immer draft. One that does not fit is logged with its conflict. */
+/** Applies one event, in place. One that does not fit is logged with its conflict. */
 export function applyEvent(state: GameState, event: GameEvent): void {
   const gap = catchUp(state, event);
   const half = state.halves.at(-1);
@@ -117,7 +98,7 @@ export function applyEvent(state: GameState, event: GameEvent): void {
   if (!entry.applied) return skipTurn(state, event);
 
   apply(state, entry, half);
-  entry.after = snapshot(state.situation);
-  entry.score = snapshot(state.score);
+  entry.after = { ...snapshot(state.situation) };
+  entry.score = { ...snapshot(state.score) };
   followUp(state, entry, half);
 }

@@ -10,7 +10,7 @@ import { reachedOn } from '../runners';
 import type { AppliedMove, GameState, HalfInning, LogEntry, PlateAppearance } from '../state';
 import { judgeRuns } from './earned-runs';
 import { refreshLead } from './innings';
-import { battingLine, countPitch, defence, offence, onMound, outing } from './lines';
+import { battingLine, countPitch, defence, offence, onMound, outing, snapshot } from './lines';
 import { nextBatter, setRunners } from './order';
 
 type PlayEvent = EventOf<'play'>;
@@ -104,10 +104,13 @@ export function applyPlay(
 /** Judges every run of the half again, since a later play can make an earlier run earned. */
 export function judgeEarnedRuns(state: GameState, half: HalfInning): void {
   if (half.runs === 0) return;
-  const verdicts = judgeRuns(half);
+  const played = snapshot(half);
+  const verdicts = judgeRuns(played);
+  const isMisjudged = ({ runner, run }: AppliedMove) => run && run.earned !== verdicts.get(runner);
+  if (!played.entries.some(({ moves }) => moves.some(isMisjudged))) return;
   for (const { moves } of half.entries) {
-    for (const { runner, run } of moves) {
-      if (!run || run.earned === verdicts.get(runner)) continue;
+    for (const { run } of moves.filter(isMisjudged)) {
+      if (!run) continue;
       run.earned = !run.earned;
       outing(defence(state), run.pitcher).line.earnedRuns += run.earned ? 1 : -1;
     }

@@ -40,6 +40,7 @@ export function openHalf(state: GameState): void {
   offence(state).leftOnBase += state.runners.length;
   state.battingSide = side;
   Object.assign(state.situation, { inning, half, outs: tiebreak?.outs ?? 0 });
+  if (tiebreak) state.situation.tiebreak = { outs: tiebreak.outs, bases: tiebreak.bases };
   refreshLead(state);
   clearCount(state);
   refreshMatchup(state);

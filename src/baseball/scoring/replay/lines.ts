@@ -3,7 +3,7 @@ import { emptyBatting, emptyPitching, type BattingLine } from '../../stats/recor
 import { otherSide, type PlayerId } from '../../vocabulary';
 import type { GameState, Outing, TeamState } from '../state';
 
-/** A part of the state as it is now, which later events will not change. It is quick to read. */
+/** A part of the state as plain data, which is much quicker to read than an immer draft. */
 export const snapshot = <Part>(part: Part): Part =>
   isDraft(part) ? current<Part>(castDraft(part)) : part;
 
@@ -29,8 +29,8 @@ export function outing({ outings }: TeamState, pitcher: PlayerId): Outing {
 export const onMound = (state: GameState) => outing(defence(state), state.pitcher);
 
 /** Adds pitches to the current inning. A negative `count` takes them from the latest innings. */
-export function addPitches(state: GameState, count: number): void {
-  const { line, pitchesByInning, pitchesByDay } = onMound(state);
+export function addPitches(state: GameState, pitcher: Outing, count: number): void {
+  const { line, pitchesByInning, pitchesByDay } = pitcher;
   const { inning } = state.situation;
   line.pitches += count;
   pitchesByDay[state.day] = Math.max(0, (pitchesByDay[state.day] ?? 0) + count);
@@ -44,7 +44,7 @@ export function addPitches(state: GameState, count: number): void {
 
 export function countPitch(state: GameState, kind: 'ball' | 'strike'): void {
   const pitcher = onMound(state);
-  addPitches(state, 1);
+  addPitches(state, pitcher, 1);
   state.turn.pitches += 1;
   pitcher.sequence += kind === 'ball' ? 'B' : 'S';
   if (kind === 'strike') pitcher.line.strikes += 1;

@@ -1,0 +1,91 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { readByGame, readRulings, readSeason, type RecordedGame } from '../mlb/season';
+import { lineDifferences, linesOf, teamDifferences, type Line } from './lines';
+import { withRulings } from './rulings';
+import { scoreGame, type ScoredGame } from './score-game';
+import { tapsOf } from './scorer';
+
+export const emptyTally = () => ({
+  games: 0,
+  unscored: 0,
+  taps: 0,
+  floor: 0,
+  corrections: 0,
+  withRunners: 0,
+  defaultFits: 0,
+  offerFits: 0,
+  comparedGames: 0,
+  exactGames: 0,
+  exactRbiGames: 0,
+  exactRuledGames: 0,
+  pitchingLines: 0,
+  exactEarnedRunLines: 0,
+});
+export type Tally = ReturnType<typeof emptyTally>;
+
+export interface GameReport {
+  tally: Partial<Tally>;
+  /** From automatic rulings only. */
+  lines: Line[];
+  /** What is wrong that no scorer's judgement explains. */
+  faults: string[];
+}
+
+const readAnswers = (dir: string, ids: ReadonlySet<string>) => ({
+  lines: readByGame<string>(dir, 'expected/lines', ids),
+  rulings: readRulings(dir),
+});
+type Answers = ReturnType<typeof readAnswers>;
+
+const effortOf = ({ steps, floor, fits }: ScoredGame): Partial<Tally> => ({
+  games: 1,
+  taps: steps.reduce((sum, step) => sum + tapsOf(step), 0),
+  floor,
+  corrections: steps.filter(({ type }) => type === 'correct').length,
+  withRunners: fits.length,
+  defaultFits: fits.filter((fit) => fit === 'default').length,
+  offerFits: fits.filter((fit) => fit !== 'none').length,
+});
+
+function replayGame(recorded: RecordedGame, answers: Answers | null): GameReport {
+  const { id } = recorded;
+  const scored = scoreGame(recorded);
+  const lines = linesOf(id, scored.game.state);
+  if (!answers) return { tally: effortOf(scored), lines, faults: [] };
+
+  const expected = answers.lines.get(id) ?? [];
+  const ruled = withRulings(scored, answers.rulings.get(id)).state;
+  const automatic = [
+    ...teamDifferences(recorded, scored.game.state),
+    ...lineDifferences(lines, expected),
+  ];
+  const overridden = [
+    ...teamDifferences(recorded, ruled),
+    ...lineDifferences(linesOf(id, ruled), expected),
+  ];
+  const wrongIn = (name: string) => automatic.filter(({ column }) => column === name).length;
+  const pitchingLines = expected.filter(({ P_G }) => P_G !== '0').length;
+  const tally = {
+    ...effortOf(scored),
+    comparedGames: 1,
+    exactGames: Number(automatic.length === wrongIn('B_RBI') + wrongIn('P_ER')),
+    exactRbiGames: Number(wrongIn('B_RBI') === 0),
+    exactRuledGames: Number(overridden.length === 0),
+    pitchingLines,
+    exactEarnedRunLines: pitchingLines - wrongIn('P_ER'),
+  };
+  return { tally, lines, faults: overridden.map(({ text }) => `${id}: ${text}`) };
+}
+
+/** Scores some games of a season. One that cannot be scored is reported, and the rest go on. */
+export function replayGames(dir: string, ids: ReadonlySet<string>): GameReport[] {
+  const answers = existsSync(join(dir, 'expected')) ? readAnswers(dir, ids) : null;
+  return readSeason(dir, (row) => ids.has(row.GAME_ID)).map((recorded) => {
+    try {
+      return replayGame(recorded, answers);
+    } catch (error) {
+      return { tally: { games: 1, unscored: 1 }, lines: [], faults: [String(error)] };
+    }
+  });
+}
