@@ -17,10 +17,17 @@ function Shown({ text }: { text: (advice: Advice) => string }) {
 const breakEvenNote = ({ breakEven, basis }: Advice) =>
   breakEven ? `  ${STEAL_TARGETS[breakEven.steal]}, by ${basis}` : '  no runner';
 
-function Reading({ label, children }: { label: string; children: ReactNode }) {
+interface ReadingProps {
+  label: string; /** Set, so that no figure shifts when its neighbour changes. */
+  width: number;
+  children: ReactNode;
+}
+
+function Reading({ label, width, children }: ReadingProps) {
   return (
-    <Box role="group" aria-label={label} flexGrow={1}>
-      <Text variant="label" letterSpacing={0}>
+    <Box role="group" aria-label={label} flexGrow={1} minWidth={width}>
+      {' '}
+      <Text variant="label" letterSpacing={0} textTransform="none">
         {label}
       </Text>
       <Figures variant="heading">{children}</Figures>
@@ -32,34 +39,41 @@ export interface AdviceHeaderProps {
   scoringLevel: string;
   /** A button at the verdict's right. */
   action?: ReactNode;
+  isLarge?: boolean;
 }
 
 /** The verdict, the reference values, and the titles of the columns below. */
 export const AdviceHeader = memo(function AdviceHeader({
   scoringLevel,
   action,
+  isLarge,
 }: AdviceHeaderProps) {
   return (
     <>
-      <Row minHeight={50} paddingLeft="m" paddingRight="xs" backgroundColor="board">
+      <Row flexGrow={1} minHeight={50} paddingLeft="m" paddingRight="xs" backgroundColor="board">
         <Box role="group" aria-label="Verdict" flex={1}>
           <Text variant="label" color="onBoardMuted">
             <Shown text={(advice) => verdictOf(advice).kind} />
           </Text>
-          <Text variant="heading" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant={isLarge ? 'title' : 'heading'}
+            color="accent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             <Shown text={(advice) => verdictOf(advice).calls} />
           </Text>
         </Box>
         {action}
       </Row>
-      <Row flexWrap="wrap" alignItems="flex-start" paddingHorizontal="m" paddingTop="xs">
-        <Reading label="Run expectancy">
+      <Row flexGrow={1} flexWrap="wrap" alignContent="center" minHeight={47} paddingHorizontal="m">
+        <Reading label="Run expectancy" width={92}>
           <Shown text={(advice) => decimal(advice.runExpectancy, 2)} />
         </Reading>
-        <Reading label="Win expectancy">
+        <Reading label="Win expectancy" width={92}>
           <Shown text={(advice) => percent(advice.winExpectancy, 1)} />
         </Reading>
-        <Reading label="Steal break-even">
+        <Reading label="Steal break-even" width={138}>
           <Shown text={(advice) => percent(advice.breakEven?.chance ?? null)} />
           <Text variant="small">
             <Shown text={breakEvenNote} />

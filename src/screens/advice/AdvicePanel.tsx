@@ -13,8 +13,8 @@ type FrameProps = AdviceHeaderProps & TacticListProps;
 const Frame = memo(function Frame({ scoringLevel, action, ...list }: FrameProps) {
   return (
     <>
-      <AdviceHeader scoringLevel={scoringLevel} action={action} />
-      <Box role="group" aria-label="Tactics" flexGrow={1}>
+      <AdviceHeader scoringLevel={scoringLevel} action={action} isLarge={list.isLarge} />
+      <Box role="group" aria-label="Tactics" flexGrow={5}>
         <TacticList {...list} />
       </Box>
     </>

@@ -112,7 +112,7 @@ export const CoachStrip = memo(function CoachStrip() {
       <Gist briefing={briefing} onOpen={() => setOpen(true)} />
       {isOpen && (
         <PaneSheet title={title} onClose={() => setOpen(false)}>
-          <PaneContent briefing={briefing} />
+          <PaneContent briefing={briefing} onDone={() => setOpen(false)} />
         </PaneSheet>
       )}
     </>

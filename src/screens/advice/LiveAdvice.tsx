@@ -13,7 +13,7 @@ import type { Briefing } from './use-briefing';
 import { useLiveAdvice } from './use-live-advice';
 
 /** Calls a tactic, or cancels the call. It is one function all game, so that no row renders for it. */
-function useToggleCall(advice: Advice | undefined, call: TacticCall | null) {
+function useToggleCall(advice: Advice | undefined, call: TacticCall | null, onDone?: () => void) {
   const { apply } = useGameCommands();
   const shown = useRef({ advice, call });
   useLayoutEffect(() => {
@@ -21,25 +21,39 @@ function useToggleCall(advice: Advice | undefined, call: TacticCall | null) {
   });
 
   return useCallback(
-    (tactic: Tactic) => {
+    async (tactic: Tactic) => {
       const { advice, call } = shown.current;
       const own = advice?.tactics[tactic];
-      if (call?.tactic === tactic) void apply({ type: 'remove', events: [call.id] });
-      else if (advice && own?.isAvailable) void apply(callGesture(advice, own));
+      if (call?.tactic === tactic) {
+        await apply({ type: 'remove', events: [call.id] });
+      } else if (advice && own?.isAvailable) {
+        const { ok } = await apply(callGesture(advice, own));
+        if (ok && tactic !== 'pinchHitter') onDone?.();
+      }
     },
-    [apply],
+    [apply, onDone],
   );
 }
 
-export function LiveAdvice({ briefing }: { briefing: Briefing }) {
+export interface LiveAdviceProps {
+  briefing: Briefing;
+  isLarge?: boolean;
+  /** Once a call is saved, and nothing is left to do about it. */
+  onDone?: () => void;
+}
+
+export function LiveAdvice({ briefing, isLarge, onDone }: LiveAdviceProps) {
   const live = useLiveAdvice(briefing);
   const call = useGameSelector(({ state }) => standingCall(state));
-  const toggleCall = useToggleCall(live?.advice, call);
+  const toggleCall = useToggleCall(live?.advice, call, onDone);
   const nameOf = useNameOf();
 
   const isOnBench = live?.matchup.bench.some(({ id }) => id === call?.player);
   const waiting = call?.tactic === 'pinchHitter' && isOnBench ? call.player : null;
-  const sendIn = useMemo(() => waiting && <SendInButton player={waiting} />, [waiting]);
+  const sendIn = useMemo(
+    () => waiting && <SendInButton player={waiting} onDone={onDone} />,
+    [waiting, onDone],
+  );
   const theirPitcher = useMemo(() => <TheirPitcherButton briefing={briefing} />, [briefing]);
 
   return (
@@ -48,6 +62,7 @@ export function LiveAdvice({ briefing }: { briefing: Briefing }) {
         {...live}
         scoringLevel={briefing.tables.label}
         nameOf={nameOf}
+        isLarge={isLarge}
         action={theirPitcher}
         call={call}
         callAction={sendIn}

@@ -4,11 +4,10 @@ import { BatterGlance } from '../pitching/BatterGlance';
 import { BullpenGlance } from '../pitching/BullpenGlance';
 import { PitcherFigures } from '../pitching/PitcherFigures';
 import { BattingOrder } from './BattingOrder';
-import { LiveAdvice } from './LiveAdvice';
+import { LiveAdvice, type LiveAdviceProps } from './LiveAdvice';
 import { paneSubject } from './pane-subject';
-import type { Briefing } from './use-briefing';
 
-export function PaneContent({ briefing }: { briefing: Briefing }) {
+export function PaneContent({ briefing, isLarge, onDone }: LiveAdviceProps) {
   const subject = useGameSelector(({ state }) => paneSubject(state));
   return (
     <>
@@ -18,7 +17,7 @@ export function PaneContent({ briefing }: { briefing: Briefing }) {
           text="Earlier games could not be read, so records and rest count only this one. Reopen the game to try again."
         />
       )}
-      {subject === 'advice' && <LiveAdvice briefing={briefing} />}
+      {subject === 'advice' && <LiveAdvice briefing={briefing} isLarge={isLarge} onDone={onDone} />}
       {subject === 'battingOrder' && (
         <>
           <PitcherFigures side="them" {...briefing} />
@@ -29,7 +28,7 @@ export function PaneContent({ briefing }: { briefing: Briefing }) {
         <>
           <PitcherFigures side="us" {...briefing} />
           <BatterGlance career={briefing.career} />
-          <BullpenGlance />
+          <BullpenGlance isWhole={isLarge} />
         </>
       )}
     </>

@@ -4,9 +4,15 @@ import { useNameOf } from '../../state/players';
 import { Button } from '../../ui/Button';
 
 /** Makes the substitution that a pinch-hitter call has named. */
-export function SendInButton({ player }: { player: PlayerId }) {
+export function SendInButton({ player, onDone }: { player: PlayerId; onDone?: () => void }) {
   const { apply } = useGameCommands();
   const nameOf = useNameOf();
+
+  async function sendIn() {
+    const { ok } = await apply({ type: 'pinchHit', player });
+    if (ok) onDone?.();
+  }
+
   return (
     <Button
       label={`Send in ${nameOf(player)}`}
@@ -14,7 +20,7 @@ export function SendInButton({ player }: { player: PlayerId }) {
       kind="accent"
       icon="swap"
       paddingHorizontal="m"
-      onPress={() => apply({ type: 'pinchHit', player })}
+      onPress={sendIn}
     />
   );
 }

@@ -7,6 +7,9 @@ import { useShownAdvice } from './advice-context';
 import { rowStylesOf, type Standing } from './row-styles';
 import { TacticRow } from './TacticRow';
 
+/** The calls that leave open who is meant. */
+const NAMES_ITS_PLAYER: readonly Tactic[] = ['steal', 'delayedSteal', 'pinchHitter'];
+
 function standingOf(advice: Advice, tactic: Tactic): Standing {
   if (!advice.tactics[tactic].isAvailable) return 'unavailable';
   if (tactic === advice.best) return 'best';
@@ -15,19 +18,27 @@ function standingOf(advice: Advice, tactic: Tactic): Standing {
 
 export interface TacticListProps {
   nameOf: NameOf;
+  isLarge?: boolean;
   call?: TacticCall | null;
   /** A button for the called tactic's row. */
   callAction?: ReactNode;
   /** Without it, a row opens its explanation. */
-  onCall?: (tactic: Tactic) => void;
+  onCall?: (tactic: Tactic) => unknown;
   onExplain: (tactic: Tactic) => void;
 }
 
 /** All thirteen, always in the same order, so that a thumb learns where each one is. */
-export function TacticList({ nameOf, call, callAction, onCall, onExplain }: TacticListProps) {
+export function TacticList({
+  nameOf,
+  isLarge = false,
+  call,
+  callAction,
+  onCall,
+  onExplain,
+}: TacticListProps) {
   const advice = useShownAdvice();
   const theme = useTheme();
-  const styles = useMemo(() => rowStylesOf(theme), [theme]);
+  const styles = useMemo(() => rowStylesOf(theme, isLarge), [theme, isLarge]);
 
   return TACTICS.map((tactic) => {
     const own = advice.tactics[tactic];
@@ -41,7 +52,7 @@ export function TacticList({ nameOf, call, callAction, onCall, onExplain }: Tact
         standing={standing}
         styles={styles[standing]}
         reason={own.isAvailable || isCalled ? undefined : own.reason}
-        substitute={tactic === 'pinchHitter' && player ? nameOf(player) : undefined}
+        player={NAMES_ITS_PLAYER.includes(tactic) && player ? nameOf(player) : undefined}
         action={isCalled ? callAction : undefined}
         onPress={onCall ?? onExplain}
         onExplain={onExplain}

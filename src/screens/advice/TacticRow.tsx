@@ -39,11 +39,11 @@ interface TacticRowProps {
   styles: RowStyles;
   /** Why it cannot be called. */
   reason?: string;
-  /** The player whom it brings in. */
-  substitute?: string;
+  /** Who would run, or come in to bat. */
+  player?: string;
   /** A button that follows the call up. */
   action?: ReactNode;
-  onPress: (tactic: Tactic) => void;
+  onPress: (tactic: Tactic) => unknown;
   onExplain: (tactic: Tactic) => void;
 }
 
@@ -53,12 +53,12 @@ export const TacticRow = memo(function TacticRow({
   standing,
   styles,
   reason,
-  substitute,
+  player,
   action,
   onPress,
   onExplain,
 }: TacticRowProps) {
-  const mark = [MARKS[standing], substitute].filter(Boolean).join(' · ');
+  const mark = [MARKS[standing], player].filter(Boolean).join(' · ');
   const remark = standing === 'called' ? 'Called. Tap to cancel' : reason;
   return (
     <View style={styles.row}>

@@ -13,7 +13,7 @@ export function TheirPitcherButton({ briefing }: { briefing: Briefing }) {
         label={PITCHER_TITLES.them}
         text="Pitcher"
         kind="board"
-        paddingHorizontal="m"
+        paddingHorizontal="s"
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -20,9 +20,15 @@ export const LOOKS: Record<Standing, Look> = {
 };
 
 export const SHARE_WIDTH = 52;
-export const GAIN_WIDTH = 58;
+export const GAIN_WIDTH = 56;
 
-function createRowStyles({ colors, spacing, textVariants }: Theme, standing: Standing) {
+const LARGE_NAME = { fontSize: 20, lineHeight: 26 };
+
+function createRowStyles(
+  { colors, spacing, textVariants }: Theme,
+  standing: Standing,
+  isLarge: boolean,
+) {
   const look = LOOKS[standing];
   const ink = colors[look.ink];
   const quiet = colors[look.quiet];
@@ -40,18 +46,23 @@ function createRowStyles({ colors, spacing, textVariants }: Theme, standing: Sta
     },
     pressed: { opacity: 0.6 },
     words: { flex: 1 },
-    name: { ...textVariants.strong, color: ink, ...(isDimmed && { fontFamily: FONTS.regular }) },
+    name: {
+      ...textVariants.strong,
+      ...(isLarge && LARGE_NAME),
+      color: ink,
+      ...(isDimmed && { fontFamily: FONTS.regular }),
+    },
     mark: { ...textVariants.smallStrong, color: quiet },
     reason: { ...textVariants.small, color: quiet },
     bar: {
-      height: 8,
+      height: isLarge ? 12 : 8,
       marginVertical: spacing.xxs,
       backgroundColor: colors[look.bar],
       transformOrigin: 'left',
     },
     share: {
-      ...(isDimmed ? textVariants.small : textVariants.heading),
-      minWidth: SHARE_WIDTH,
+      ...(isDimmed ? textVariants.small : textVariants[isLarge ? 'title' : 'heading']),
+      minWidth: isLarge ? SHARE_WIDTH + spacing.m : SHARE_WIDTH,
       textAlign: 'right',
       fontVariant: ['tabular-nums'],
       color: ink,
@@ -70,10 +81,10 @@ function createRowStyles({ colors, spacing, textVariants }: Theme, standing: Sta
 export type RowStyles = ReturnType<typeof createRowStyles>;
 
 /** Plain style sheets, made once a theme: restyle would work them out again on every pitch. */
-export const rowStylesOf = (theme: Theme): Record<Standing, RowStyles> => ({
-  called: createRowStyles(theme, 'called'),
-  best: createRowStyles(theme, 'best'),
-  close: createRowStyles(theme, 'close'),
-  open: createRowStyles(theme, 'open'),
-  unavailable: createRowStyles(theme, 'unavailable'),
+export const rowStylesOf = (theme: Theme, isLarge: boolean): Record<Standing, RowStyles> => ({
+  called: createRowStyles(theme, 'called', isLarge),
+  best: createRowStyles(theme, 'best', isLarge),
+  close: createRowStyles(theme, 'close', isLarge),
+  open: createRowStyles(theme, 'open', isLarge),
+  unavailable: createRowStyles(theme, 'unavailable', isLarge),
 });

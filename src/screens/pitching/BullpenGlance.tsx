@@ -4,7 +4,7 @@ import { shortName } from '../../baseball/player-names';
 import { whyIneligible } from '../../baseball/scoring/eligibility';
 import type { PlayerId } from '../../baseball/vocabulary';
 import { useOpenGame } from '../../state/game';
-import { Row } from '../../ui/Box';
+import { Box, Row } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
@@ -44,13 +44,26 @@ const Glance = memo(function Glance({ rested, resting, setOpen }: GlanceProps) {
   );
 });
 
-/** Who could relieve our pitcher. */
-export const BullpenGlance = memo(function BullpenGlance() {
+/** Who could relieve our pitcher: in two lines, or whole where there is room. */
+export const BullpenGlance = memo(function BullpenGlance({ isWhole }: { isWhole?: boolean }) {
   const { state } = useOpenGame();
   const [isOpen, setOpen] = useState(false);
   const arms = useGameBullpen('us').filter(({ player }) => player.id !== state.teams.us.pitcher);
   const isOut = (player: PlayerId) =>
     whyIneligible(state, 'us', player, { as: 'pitcher' }) !== null;
+
+  if (isWhole) {
+    return (
+      <Box flexGrow={1}>
+        <Box paddingHorizontal="m" paddingVertical="s" backgroundColor="sunken">
+          <Text role="heading" variant="label">
+            Bullpen
+          </Text>
+        </Box>
+        <Bullpen arms={arms} isOut={isOut} />
+      </Box>
+    );
+  }
 
   const pitchers = arms.filter((arm) => hasPitched(arm) && !isOut(arm.player.id));
   const rested = pitchers.flatMap(({ player, readiness }) =>

@@ -31,9 +31,9 @@ function limitFigures({ allowance, limit, workload, day }: Mound) {
   const hasRestRule = limit.restThresholds.length > 0 || limit.daysInARow !== null;
   return [
     threshold && {
-      label: 'To more rest',
+      label: `To ${counted(restDays + 1, 'day')} off`,
       value: String(threshold.left),
-      note: `${counted(restDays + 1, 'day')} from ${threshold.most + 1}`,
+      note: `past pitch ${threshold.most}`,
     },
     cap && {
       label: cap.left < 0 ? 'Over the limit' : 'To the limit',
@@ -41,9 +41,9 @@ function limitFigures({ allowance, limit, workload, day }: Mound) {
       note: cap.rule === 'daily' ? `${cap.most} a day` : `${week} of ${cap.most} in 7 days`,
     },
     hasRestRule && {
-      label: 'Rest so far',
-      value: restDays === 0 ? 'None' : counted(restDays, 'day'),
-      note: `Ready ${shortDay(nextOutingDay(limit, { ...workload, [day]: today }, day))}`,
+      label: 'Rested from',
+      value: shortDay(nextOutingDay(limit, { ...workload, [day]: today }, day)),
+      note: 'if he stops now',
     },
   ].filter((figure) => !!figure);
 }

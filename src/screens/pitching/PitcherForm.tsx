@@ -25,7 +25,7 @@ export function PitcherForm({ side, outing }: { side: Side; outing: Mound['outin
           </Box>
         )}
       </Row>
-      <Stat label="Time through" value={ordinal(time)} flexGrow={1} flexBasis={104} />
+      <Stat label="Through order" value={`${ordinal(time)} time`} flexGrow={1} flexBasis={104} />
     </Row>
   );
 }

@@ -6,6 +6,9 @@ import { Icon } from '../../../ui/Icon';
 import { Figures, Text } from '../../../ui/Text';
 import { GAIN_TITLES } from '../verdict';
 
+/** Anything rarer would read 0.0%. */
+const LEAST_SHOWN = 0.0005;
+
 const FIGURE = { minWidth: 60, textAlign: 'right' } as const;
 
 function Line(props: BoxProps) {
@@ -63,9 +66,11 @@ export function Outcomes({ explanation }: { explanation: Explanation }) {
           {GAIN_TITLES[basis]}
         </Text>
       </Line>
-      {outcomes.map((outcome, index) => (
-        <Outcome key={index} outcome={outcome} basis={basis} />
-      ))}
+      {outcomes
+        .filter(({ chance }) => chance >= LEAST_SHOWN)
+        .map((outcome) => (
+          <Outcome key={outcome.label} outcome={outcome} basis={basis} />
+        ))}
       <Line backgroundColor="ground">
         <Text role="cell" variant="smallStrong" flex={1}>
           On average

@@ -14,9 +14,16 @@ export const VALUE_MEANINGS: Record<Basis, string> = {
   wins: 'This late, one run can matter more than a big inning, so calls are judged by the chance of winning. Each outcome raises or lowers it by the points shown: 50% to 53% is +3.0.',
 };
 
+function againstAverage(gain: number, basis: Basis): string {
+  const amount = amountOf(gain, basis);
+  if (!amount) return 'This matchup is about average.';
+  return `This matchup is worth ${amount} ${gain > 0 ? 'more' : 'less'} than an average one.`;
+}
+
 /** The call set beside letting the batter hit. */
 export function comparison({ tactic, gain, swingAwayGain, basis }: Explanation): string {
-  if (tactic === 'swingAway') return 'Every other call is measured against this one.';
+  if (tactic === 'swingAway')
+    return `Every other call has to beat this one. ${againstAverage(gain, basis)}`;
   const amount = amountOf(gain - swingAwayGain, basis);
   if (!amount) return 'On average it comes out the same as swinging away.';
   return `On average it ${gain > swingAwayGain ? 'gains' : 'costs'} ${amount}, against swinging away.`;
