@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { GameRow } from './GameRow';
 import { ResumeBoard } from './ResumeBoard';
+import { SampleNotice } from './SampleNotice';
 
 /** More games than this no longer fit a few swipes, and get a search field. */
 const SEARCH_FROM = 20;
@@ -40,6 +41,7 @@ export function GameList({ games }: { games: readonly GameHeader[] }) {
       ListHeaderComponent={
         <Box gap="m">
           {live && <ResumeBoard game={live} />}
+          <SampleNotice />
           {canSearch && (
             <TextField label="Find by opponent or year" value={search} onChangeText={setSearch} />
           )}

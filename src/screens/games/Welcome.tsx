@@ -8,6 +8,7 @@ import { useLayout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useStack } from '../navigation/routes';
 import { Ballpark } from './Ballpark';
+import { SampleButton } from './SampleButton';
 
 /** Leads a new coach from an empty app to the first pitch. */
 export function Welcome() {
@@ -58,6 +59,12 @@ export function Welcome() {
               onPress={() => stack.navigate('GameSetup', {})}
             />
           </Step>
+          <Row flexWrap="wrap" paddingTop="l" borderTopWidth={1} borderColor="line">
+            <Text variant="small" flexGrow={1} flexBasis={200}>
+              Or look around first, in a made-up season with a game in progress.
+            </Text>
+            <SampleButton />
+          </Row>
         </Box>
       </Card>
     </Box>

@@ -5,6 +5,7 @@ import { addDataSet, removeSample } from './data-sets';
 import { createGame, deleteGame, reloadGame, salvageGame } from './games';
 import { failureOf, type Outcome } from './outcome';
 import { deletePlayer, deleteTeam, restorePlayer, savePlayers, saveTeam } from './rosters';
+import { addSample } from './sample';
 import { applyGesture, undo } from './scoring';
 import { updateSettings } from './settings';
 
@@ -45,6 +46,7 @@ export function createCommands(scorebook: Scorebook) {
 
     updateSettings: command(queued(updateSettings)),
     addDataSet: command(queued(addDataSet)),
+    addSample: command(addSample),
     removeSample: command(queued(removeSample)),
 
     exportBackup: command(exportBackup, 'The backup was not made. Try again.'),

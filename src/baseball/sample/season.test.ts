@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+import { loadGame } from '../scoring/game';
+import { journalSchema } from '../scoring/journal';
+import { sampleSeason } from './season';
+
+const states = sampleSeason(new Date(2027, 4, 15)).games.map(
+  (play) => loadGame(journalSchema.parse(play().journal)).state,
+);
+
+test('the sample has finished games, one in progress today and one to come', () => {
+  expect(states.map(({ status }) => status)).toEqual([
+    ...Array(6).fill('final'),
+    'live',
+    'scheduled',
+  ]);
+  expect(states[6].setup.date).toBe('2027-05-15');
+  expect(states.flatMap(({ conflicts }) => conflicts)).toEqual([]);
+});
+
+test('it opens on a decision of ours, with answered calls behind it', () => {
+  expect(states[6].battingSide).toBe('us');
+  expect(states[6].runners).not.toEqual([]);
+  const outcomes = states.flatMap(({ calls }) => calls.map(({ outcome }) => outcome));
+  expect(outcomes).toEqual(expect.arrayContaining(['success', 'fail']));
+});
