@@ -66,6 +66,19 @@ test('a correction and a forfeit move the chart, but are no key play and nobodyâ
   expect(creditOf(report.teams.them, 'themP').total).toBeCloseTo(-report.flow[1].change, 9);
 });
 
+test('the visitorsâ€™ tiebreak runner is no credit to their next batter', () => {
+  const rules = { innings: 1, tiebreak: { fromInning: 2, bases: 2, outs: 0 } };
+  const outs = reportOf(play('K*9', { rules })).flow.slice(-3);
+  expect(outs.map(({ change }) => change < -0.05)).toEqual([true, true, true]);
+});
+
+test('a game played on after its end was never won, so the next hit still helps', () => {
+  const won = play('HR K*6', { rules: { innings: 1 } });
+  const { flow } = reportOf(carryOn(won, { type: 'playOn' }, 'HR'));
+  expect(Math.max(...flow.map(({ chance }) => chance))).toBeLessThan(1);
+  expect(flow.at(-1).change).toBeGreaterThan(0);
+});
+
 test('the key plays are the five largest swings, whichever way they went', () => {
   const { keyPlays } = reportOf(play('HR K*3 BB K K HR', { rules: { innings: 1 } }));
   expect(keyPlays).toHaveLength(5);

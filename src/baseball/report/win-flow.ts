@@ -31,14 +31,18 @@ const movesTheGame = ({ applied, appearance, before, after }: LogEntry) =>
  * is left out, so that a steal in mid-count is not credited with the pitches before it.
  */
 export function winFlow(state: GameState, expectancy: Expectancy): WinPoint[] {
-  const { rules, isHome } = state.setup;
-  const ourChance = (situation: Omit<Situation, 'balls' | 'strikes'>, batting: Side) => {
-    const wins = expectancy.wins({ ...situation, balls: 0, strikes: 0 });
+  // A game that was played on after its end counts as that long from the start.
+  const { innings } = state.situation;
+  const ourChance = (
+    situation: Omit<Situation, 'innings' | 'balls' | 'strikes'>,
+    batting: Side,
+  ) => {
+    const wins = expectancy.wins({ ...situation, innings, balls: 0, strikes: 0 });
     return batting === 'us' ? wins : 1 - wins;
   };
 
-  const opening = { innings: rules.innings, inning: 1, outs: 0, bases: EMPTY, lead: 0 };
-  const chance = ourChance({ ...opening, half: 'top' }, isHome ? 'them' : 'us');
+  const opening = { inning: 1, outs: 0, bases: EMPTY, lead: 0 };
+  const chance = ourChance({ ...opening, half: 'top' }, state.setup.isHome ? 'them' : 'us');
   let last: WinPoint = { entry: null, inning: 1, chance, change: 0 };
   const points = [last];
   const add = (point: Omit<WinPoint, 'change'>) => {

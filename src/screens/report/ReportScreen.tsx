@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { longDay } from '../../baseball/day';
 import { isPlaceholder } from '../../baseball/scoring/placeholders';
 import type { PlayerId } from '../../baseball/vocabulary';
-import { useGameId } from '../../state/game';
+import { useOpenGame } from '../../state/game';
 import { HeaderButton } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { useStack, type ScreenProps } from '../navigation/routes';
 import { GameGate } from '../recovery/GameGate';
+import { BoxScores } from './BoxScores';
 import { Calls } from './Calls';
 import { Corrections } from './Corrections';
 import { DecisionsSheet } from './DecisionsSheet';
@@ -15,14 +16,16 @@ import { ReportNotices } from './ReportNotices';
 import { ResultBoard } from './ResultBoard';
 import { ShareSheet } from './ShareSheet';
 import { Story } from './Story';
-import { TeamTables } from './TeamTables';
 import { useReport } from './use-report';
+import { WinCredits } from './WinCredits';
 
 type SheetName = 'share' | 'reopen' | 'decisions' | 'naming';
 
 function GameReport() {
   const stack = useStack();
-  const gameId = useGameId();
+  const { id: gameId, state } = useOpenGame();
+  // A league that allows a tablet for scoring only allows no win expectancy until the game is over.
+  const showsAnalysis = state.setup.showAdvice || state.status !== 'live';
   const report = useReport();
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const close = () => setSheet(null);
@@ -52,9 +55,10 @@ function GameReport() {
     >
       <ReportNotices onOpenPlays={openPlays} />
       <ResultBoard report={report} onChangeDecisions={() => setSheet('decisions')} />
-      <Story report={report} />
-      <Calls calls={report.calls} />
-      <TeamTables report={report} onOpenPlayer={openPlayer} />
+      {showsAnalysis && <Story report={report} />}
+      {showsAnalysis && <Calls calls={report.calls} />}
+      <BoxScores report={report} onOpenPlayer={openPlayer} />
+      {showsAnalysis && <WinCredits report={report} onOpenPlayer={openPlayer} />}
       <Corrections report={report} onOpenPlays={openPlays} onNameOpponents={nameOpponents} />
 
       {sheet === 'share' && <ShareSheet report={report} onClose={close} />}

@@ -1,12 +1,15 @@
 import { gain } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
+import type { Report } from '../../baseball/report/report';
 import type { Credit } from '../../baseball/report/team-report';
 import { ROLE_NAMES, ROLES } from '../../baseball/report/win-credit';
+import { CREDIT_NOTE } from '../../baseball/report/words';
 import type { PlayerId } from '../../baseball/vocabulary';
 import { Box, Row } from '../../ui/Box';
 import { useLayout } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Figures } from '../../ui/Text';
+import { TeamCards } from './TeamCards';
 
 const BAR_HEIGHT = 14;
 const AXIS_HEIGHT = 26;
@@ -36,36 +39,43 @@ function SwingBar({ share }: { share: number }) {
 }
 
 interface WinCreditsProps {
-  label: string;
-  credits: Credit[];
-  /** The credit that fills a bar, which both teams share. */
-  largest: number;
+  report: Report;
   onOpenPlayer: (player: PlayerId) => void;
 }
 
-export function WinCredits({ label, credits, largest, onOpenPlayer }: WinCreditsProps) {
+export function WinCredits({ report: { teams }, onOpenPlayer }: WinCreditsProps) {
   const { fontScale } = useLayout();
+  const sizes = [...teams.us.credits, ...teams.them.credits].map(({ total }) => Math.abs(total));
+  const largest = Math.max(0, ...sizes);
+  if (largest === 0) return null;
+
+  const row = (credit: Credit) => (
+    <ListRow
+      key={credit.player}
+      label={`${fullName(credit)}: ${gain(credit.total, 'wins')} points`}
+      title={fullName(credit)}
+      detail={breakdown(credit)}
+      paddingVertical="xs"
+      minHeight={50}
+      onPress={() => onOpenPlayer(credit.player)}
+      trailing={
+        <Row width="42%">
+          <SwingBar share={credit.total / largest} />
+          <Figures variant="strong" width={FIGURE_WIDTH * fontScale} textAlign="right">
+            {gain(credit.total, 'wins')}
+          </Figures>
+        </Row>
+      }
+    />
+  );
+
   return (
-    <Box role="group" aria-label={label}>
-      {credits.map((credit) => (
-        <ListRow
-          key={credit.player}
-          label={`${fullName(credit)}: ${gain(credit.total, 'wins')} points`}
-          title={fullName(credit)}
-          detail={breakdown(credit)}
-          paddingVertical="xs"
-          minHeight={50}
-          onPress={() => onOpenPlayer(credit.player)}
-          trailing={
-            <Row width="42%">
-              <SwingBar share={credit.total / largest} />
-              <Figures variant="strong" width={FIGURE_WIDTH * fontScale} textAlign="right">
-                {gain(credit.total, 'wins')}
-              </Figures>
-            </Row>
-          }
-        />
-      ))}
-    </Box>
+    <TeamCards teams={teams} subject="win probability added" note={CREDIT_NOTE}>
+      {(team, label) => (
+        <Box role="group" aria-label={label}>
+          {team.credits.map(row)}
+        </Box>
+      )}
+    </TeamCards>
   );
 }
