@@ -5,7 +5,7 @@ import { summarize } from '../../src/baseball/stats/summary';
 import { SIDES } from '../../src/baseball/vocabulary';
 import { CLUBS, splitPlayerId, type RecordedGame } from '../mlb/season';
 
-const BATTING: Record<string, keyof BattingLine> = {
+export const BATTING_COLUMNS: Record<string, keyof BattingLine> = {
   B_PA: 'plateAppearances',
   B_AB: 'atBats',
   B_R: 'runs',
@@ -25,7 +25,7 @@ const BATTING: Record<string, keyof BattingLine> = {
   B_XI: 'interference',
 };
 
-const PITCHING: Record<string, keyof PitchingLine> = {
+export const PITCHING_COLUMNS: Record<string, keyof PitchingLine> = {
   P_G: 'games',
   P_OUT: 'outs',
   P_TBF: 'battersFaced',
@@ -41,7 +41,7 @@ const PITCHING: Record<string, keyof PitchingLine> = {
   P_PITCH: 'pitches',
 };
 
-const COUNT_COLUMNS = Object.keys({ ...BATTING, ...PITCHING });
+const COUNT_COLUMNS = Object.keys({ ...BATTING_COLUMNS, ...PITCHING_COLUMNS });
 export const LINE_COLUMNS = ['GAME_ID', 'TEAM_ID', 'PLAYER_ID', ...COUNT_COLUMNS];
 
 /** One player's game, in the columns of Chadwick's `cwdaily`. */
@@ -53,9 +53,9 @@ export function linesOf(gameId: string, state: GameState): Line[] {
     Object.entries(players[side]).map(([id, { batting, pitching }]) => {
       const { team, retrosheetId } = splitPlayerId(id);
       const line: Line = { GAME_ID: gameId, TEAM_ID: team, PLAYER_ID: retrosheetId };
-      for (const [column, count] of Object.entries(BATTING))
+      for (const [column, count] of Object.entries(BATTING_COLUMNS))
         line[column] = `${batting?.[count] ?? 0}`;
-      for (const [column, count] of Object.entries(PITCHING))
+      for (const [column, count] of Object.entries(PITCHING_COLUMNS))
         line[column] = `${pitching?.[count] ?? 0}`;
       return line;
     }),

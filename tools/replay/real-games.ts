@@ -12,7 +12,7 @@ import {
   splitPlayerId,
   type RecordedGame,
 } from '../mlb/season';
-import { withRulings } from './rulings';
+import { applyRulings, insertRulingSteps } from './rulings';
 import { scoreGame } from './score-game';
 
 /** Retrosheet has no uniform numbers, so each team's players are numbered as they first appear. */
@@ -56,12 +56,18 @@ function rostersOf(dirs: readonly string[], games: readonly Game[]) {
   return { teams, players };
 }
 
-/** One game as a script for the screens, from the home team's side, with what it must come to. */
-export function gameScript(gameId: string) {
+/**
+ * Returns the screen steps that score `gameId` as the home team, and the expected box score. With
+ * `rulings`, the steps also enter the recorded RBI and earned runs as overrides.
+ */
+export function gameScript(gameId: string, { rulings = false } = {}) {
   const dir = seasonDir(Number(/\d{4}/.exec(gameId)?.[0]));
   const [recorded] = readSeason(dir, (row) => row.GAME_ID === gameId);
   if (!recorded) throw new Error(`${gameId} is not in ${dir}.`);
-  const { game, steps } = scoreGame(recorded);
+  const scored = scoreGame(recorded);
+  const { game, steps } = rulings
+    ? insertRulingSteps(scored, readRulings(dir).get(gameId))
+    : scored;
   const lines = readByGame<string>(dir, 'expected/lines', new Set([gameId])).get(gameId) ?? [];
   return {
     setup: game.state.setup,
@@ -94,7 +100,7 @@ export function realGames({ seasons, team, limit = Infinity, rulings = false }: 
       const scored = scoreGame(recorded, ourClub(recorded.row));
       games.push({
         id: recorded.id,
-        game: withRulings(scored, recordedRulings?.get(recorded.id)),
+        game: applyRulings(scored, recordedRulings?.get(recorded.id)),
       });
     }
   }

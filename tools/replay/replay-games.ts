@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { readByGame, readRulings, readSeason, type RecordedGame } from '../mlb/season';
 import { lineDifferences, linesOf, teamDifferences, type Line } from './lines';
-import { withRulings } from './rulings';
+import { applyRulings } from './rulings';
 import { scoreGame, type ScoredGame } from './score-game';
 import { tapsOf } from './scorer';
 
@@ -55,7 +55,7 @@ function replayGame(recorded: RecordedGame, answers: Answers | null): GameReport
   if (!answers) return { tally: effortOf(scored), lines, faults: [] };
 
   const expected = answers.lines.get(id) ?? [];
-  const ruled = withRulings(scored, answers.rulings.get(id)).state;
+  const ruled = applyRulings(scored, answers.rulings.get(id)).state;
   const automatic = [
     ...teamDifferences(recorded, scored.game.state),
     ...lineDifferences(lines, expected),
