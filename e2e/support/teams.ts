@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './controls';
 
 export const TEN_PLAYERS = [
   '1 Ren Abe L/R',
@@ -13,11 +14,9 @@ export const TEN_PLAYERS = [
   '10 Sam Quinn R/L',
 ];
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 /** Shows the list of teams, from any screen that has the tab bar. */
 export async function openTeams(page: Page) {
-  const tab = page.getByLabel('Teams', { exact: true });
+  const tab = page.getByRole('tab', { name: 'Teams' });
   // The first tap shows the tab as it was left. A tap on the open tab goes back to its list.
   await tab.click();
   await tab.click();

@@ -1,4 +1,4 @@
-import type { GameHeader } from '../game-header';
+import { sideOf, type GameHeader } from '../game-header';
 import type { TeamId } from '../vocabulary';
 import {
   isInRange,
@@ -28,10 +28,7 @@ export function teamGames(
   firstMonth: number,
   chosen?: Period,
 ): TeamGames {
-  const played = headers.filter(
-    ({ status, ourTeamId, opponentTeamId }) =>
-      status !== 'scheduled' && (ourTeamId === teamId || opponentTeamId === teamId),
-  );
+  const played = headers.filter((game) => game.status !== 'scheduled' && sideOf(game, teamId));
   const days = played.map(({ date }) => date);
   const seasons = seasonsOf(days, firstMonth);
   const [season] = seasons;

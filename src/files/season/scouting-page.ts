@@ -96,7 +96,7 @@ interface Section {
 }
 
 function section({ title, key, columns, players, rows }: Section) {
-  const more = players.length > rows && `${players.length - rows} more are in the app.`;
+  const more = players.length > rows && `${players.length - rows} more in the app.`;
   return html`<h2>
       ${title} <span class="note">${rows > 0 ? key : 'None known yet.'} ${more}</span>
     </h2>

@@ -11,7 +11,7 @@ import { IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { DataTable } from '../../../ui/DataTable';
 import { figureColumn, fitted } from '../season/table-columns';
-import { useGoToGame } from '../use-go-to-game';
+import { useGoToGame } from '../../navigation/use-go-to-game';
 
 /** A career can be a thousand games long, and only one page of it is ever drawn. */
 const PAGE_SIZE = 15;

@@ -9,15 +9,17 @@ import { Column, Columns } from '../../../ui/Columns';
 import { Screen } from '../../../ui/Screen';
 import { LeaveGuard } from '../../navigation/LeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
+import { useReturn } from '../../navigation/use-return';
 import { Gone } from '../Gone';
 import { RosterPreview } from './RosterPreview';
 import { RosterSource } from './RosterSource';
 import { SaveRosterButton } from './SaveRosterButton';
 import { useRosterDraft } from './use-roster-draft';
 
-export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRoster'>) {
+export function ImportRosterScreen({ route }: ScreenProps<'ImportRoster'>) {
   const { teamId } = route.params;
   const device = useDevice();
+  const goBack = useReturn();
   const { savePlayers } = useCommands();
   const team = useTeam(teamId);
   const draft = useRosterDraft(usePlayers(teamId));
@@ -27,7 +29,7 @@ export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRos
     const saved = await savePlayers(playersToSave(draft.changes, teamId, () => device.newId()));
     if (!saved.ok) return;
     device.toast({ kind: 'done', title: `${counted(count, 'player')} imported` });
-    navigation.popTo('Team', { teamId });
+    goBack();
   }
 
   if (!team) return <Gone what="Team" />;

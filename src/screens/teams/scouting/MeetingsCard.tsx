@@ -4,7 +4,7 @@ import { MEETINGS_LISTED } from '../../../baseball/season/scouting';
 import type { GameHeader } from '../../../state/game-headers';
 import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
-import { useGoToGame } from '../use-go-to-game';
+import { useGoToGame } from '../../navigation/use-go-to-game';
 import { dotted } from '../words';
 
 export function MeetingsCard({ games }: { games: readonly GameHeader[] }) {

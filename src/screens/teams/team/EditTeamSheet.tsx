@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { counted } from '../../../baseball/format';
+import { sideOf } from '../../../baseball/game-header';
 import type { Team } from '../../../baseball/team';
 import { useDevice } from '../../../device/context';
 import { useCommands } from '../../../state/commands';
@@ -37,9 +38,7 @@ export function EditTeamSheet({ team, onClose }: { team: Team; onClose: () => vo
   const { saveTeam } = useCommands();
   const { control, formState, handleSubmit } = useTeamForm({ name: team.name, isOwn: team.isOwn });
   const [isRefused, setRefused] = useState(false);
-  const games = useGameHeaders().filter(
-    ({ ourTeamId, opponentTeamId }) => ourTeamId === team.id || opponentTeamId === team.id,
-  ).length;
+  const gameCount = useGameHeaders().filter((game) => sideOf(game, team.id)).length;
 
   async function save(values: TeamValues) {
     if (!(await saveTeam({ ...team, ...values })).ok) return;
@@ -52,7 +51,7 @@ export function EditTeamSheet({ team, onClose }: { team: Team; onClose: () => vo
       title="Edit team"
       isDirty={formState.isDirty}
       removal={
-        games > 0 ? (
+        gameCount > 0 ? (
           <Button {...DELETE} onPress={() => setRefused(true)} />
         ) : (
           <DeleteTeamButton team={team} />
@@ -61,11 +60,11 @@ export function EditTeamSheet({ team, onClose }: { team: Team; onClose: () => vo
       onSave={handleSubmit(save)}
       onClose={onClose}
     >
-      <TeamFields control={control} isKindFixed={games > 0} />
+      <TeamFields control={control} isKindFixed={gameCount > 0} />
       {isRefused && (
         <Notice
           tone="bad"
-          text={`This team is used in ${counted(games, 'game')}, so it cannot be deleted. Delete its games first.`}
+          text={`This team is used in ${counted(gameCount, 'game')}, so it cannot be deleted. Delete its games first.`}
         />
       )}
     </FormSheet>

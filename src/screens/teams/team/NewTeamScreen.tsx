@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import type { TeamId } from '../../../baseball/vocabulary';
 import { useDevice } from '../../../device/context';
 import { playersToSave } from '../../../files/roster/merge';
@@ -8,6 +7,7 @@ import { Column, Columns } from '../../../ui/Columns';
 import { Screen } from '../../../ui/Screen';
 import { LeaveGuard } from '../../navigation/LeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
+import { useReturn } from '../../navigation/use-return';
 import { RosterPreview } from '../roster/RosterPreview';
 import { RosterSource } from '../roster/RosterSource';
 import { SaveRosterButton } from '../roster/SaveRosterButton';
@@ -16,6 +16,7 @@ import { TeamFields, useTeamForm, type TeamValues } from './TeamFields';
 
 export function NewTeamScreen({ navigation, route }: ScreenProps<'NewTeam'>) {
   const device = useDevice();
+  const goBack = useReturn();
   const { saveTeam } = useCommands();
   const { control, formState, handleSubmit } = useTeamForm({ name: '', isOwn: route.params.isOwn });
   const draft = useRosterDraft([]);
@@ -23,8 +24,8 @@ export function NewTeamScreen({ navigation, route }: ScreenProps<'NewTeam'>) {
   /** From the Teams list, on to the new team. From anywhere else, back to the job in hand. */
   function leave(teamId: TeamId) {
     const origin = navigation.getState().routes.at(-2);
-    if (!origin || origin.name === 'Teams') navigation.replace('Team', { teamId });
-    else navigation.dispatch(StackActions.popTo(origin.name, origin.params));
+    if (origin?.name === 'Teams') navigation.replace('Team', { teamId });
+    else goBack();
   }
 
   async function save(values: TeamValues) {
