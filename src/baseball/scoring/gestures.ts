@@ -64,6 +64,8 @@ export type Gesture =
   | { type: 'moveToNextHalf'; from: EventId }
   /** Makes a runner play part of the batted ball just before it, so that its runs are batted in. */
   | { type: 'joinPlays'; event: EventId }
-  | { type: 'insert'; before: EventId; gesture: FieldGesture };
+  | { type: 'insert'; before: EventId; gesture: FieldGesture }
+  /** Replaces `event` with the events of `gesture`, in one journal entry. */
+  | { type: 'replace'; event: EventId; gesture: FieldGesture };
 
 export type Proposal = { ok: true; entry: JournalEntry } | { ok: false; reason: string };

@@ -62,6 +62,6 @@ export function undoLabel(game: Game): string | null {
   const entry = game.journal.at(-1);
   if (!entry || !canUndo(game)) return null;
   const added = entry.add?.at(-1);
-  if (!added) return `Undo ${editNoun(game, entry)}`;
+  if (!added || entry.replace) return `Undo ${editNoun(game, entry)}`;
   return `Undo ${entry.before === undefined ? '' : 'inserted '}${noun(added)}`;
 }
