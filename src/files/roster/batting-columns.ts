@@ -6,7 +6,7 @@ type Count = keyof BattingLine;
 export type BattingColumns = [Count, number][];
 
 /** A missing one of these would count as zero, and flatter or wrong the player. */
-const NEEDED: [Count, string][] = [
+const REQUIRED: [Count, string][] = [
   ['atBats', 'ab'],
   ['hits', 'h'],
   ['doubles', '2b'],
@@ -24,31 +24,27 @@ const OPTIONAL: [Count, string][] = [
   ['reachedOnError', 'roe'],
   ['caughtStealing', 'cs'],
 ];
-const SECTION = /^(batting|pitching|fielding)$/;
+/** The first columns of GameChanger's Pitching and Fielding sections. */
+const SECTION_BOUNDARIES = ['ip', 'tc'];
 
 /**
- * GameChanger repeats H, BB, SO, HR, SB and CS under Pitching and Fielding. Batting is the section
- * that holds AB. A section starts under its name in the row above the header, or at IP.
+ * GameChanger repeats H, BB, SO, HR, SB and CS under Pitching and Fielding, so only the section that
+ * contains AB is searched. Returns null if a required column is missing.
  */
-export function findBattingColumns(
-  header: readonly string[],
-  rowAbove: readonly string[],
-): BattingColumns | null {
+export function findBattingColumns(header: readonly string[]): BattingColumns | null {
   const keys = header.map(headingKey);
-  const atBats = keys.indexOf('ab');
-  const starts = keys.flatMap((key, column) =>
-    key === 'ip' || SECTION.test(headingKey(rowAbove[column] ?? '')) ? [column] : [],
-  );
-  const start = starts.findLast((column) => column <= atBats) ?? 0;
-  const end = starts.find((column) => column > atBats);
-  const locate = (counts: [Count, string][]): BattingColumns =>
+  const atBatsIndex = keys.indexOf('ab');
+  const boundaries = keys.flatMap((key, index) => (SECTION_BOUNDARIES.includes(key) ? index : []));
+  const startIndex = boundaries.findLast((index) => index < atBatsIndex) ?? 0;
+  const endIndex = boundaries.find((index) => index > atBatsIndex);
+  const locateColumns = (counts: [Count, string][]): BattingColumns =>
     counts.flatMap(([count, key]) => {
-      const column = keys.slice(0, end).indexOf(key, start);
-      return column < 0 ? [] : [[count, column]];
+      const columnIndex = keys.slice(0, endIndex).indexOf(key, startIndex);
+      return columnIndex < 0 ? [] : [[count, columnIndex]];
     });
 
-  const needed = locate(NEEDED);
-  return needed.length === NEEDED.length ? [...needed, ...locate(OPTIONAL)] : null;
+  const required = locateColumns(REQUIRED);
+  return required.length === REQUIRED.length ? [...required, ...locateColumns(OPTIONAL)] : null;
 }
 
 /** Null where the figures are missing or cannot be true. They only suggest ratings. */

@@ -18,9 +18,9 @@ const mutation = fc.record({
   insert: fc.constantFrom(...INSERTS),
 });
 
-function mutate(bytes, { kind, at, length, insert }) {
-  const place = at % (bytes.length + 1);
-  const [before, after] = [bytes.subarray(0, place), bytes.subarray(place)];
+function applyMutation(bytes, { kind, at, length, insert }) {
+  const index = at % (bytes.length + 1);
+  const [before, after] = [bytes.subarray(0, index), bytes.subarray(index)];
   const rest = {
     'cut short': [],
     remove: [after.subarray(length)],
@@ -34,8 +34,8 @@ function mutate(bytes, { kind, at, length, insert }) {
 test('10,000 damaged files are each read as valid players or refused with a cause', async () => {
   const damaged = fc
     .tuple(fc.constantFrom(...SAMPLES), fc.array(mutation, { minLength: 1, maxLength: 4 }))
-    .map(([sample, mutations]) => mutations.reduce(mutate, Buffer.from(sample)));
-  let read = 0;
+    .map(([sample, mutations]) => mutations.reduce(applyMutation, Buffer.from(sample)));
+  let acceptedCount = 0;
 
   await fc.assert(
     fc.asyncProperty(fc.noBias(damaged), async (bytes) => {
@@ -43,15 +43,15 @@ test('10,000 damaged files are each read as valid players or refused with a caus
       const { entries, refusal } = await readRosterFile(file);
       expect(Boolean(refusal)).toBe(entries.length === 0);
 
-      const players = playersToSave(mergeRoster(entries, []), 'team', () => 'id');
+      const players = playersToSave(mergeRoster(entries, [], 'hs'), 'team', () => 'id');
       for (const player of players) {
         expect(playerSchema.parse(player).name).toBe(player.name);
         expect(player.name).not.toMatch(/[\p{Cc}\uFFFD]/u);
       }
-      expect(playersToSave(mergeRoster(entries, players), 'team', () => 'id')).toEqual([]);
-      if (!refusal) read += 1;
+      expect(playersToSave(mergeRoster(entries, players, 'hs'), 'team', () => 'id')).toEqual([]);
+      if (!refusal) acceptedCount += 1;
     }),
     { seed: 7, numRuns: 10_000 },
   );
-  expect(read).toBeGreaterThan(5000);
+  expect(acceptedCount).toBeGreaterThan(5000);
 });

@@ -1,42 +1,62 @@
 import { folded } from './cells';
 
-/** Each field's headings, surest first: beside "Jersey", a "#" column only counts the rows. */
-const HEADINGS = {
+/** Registration exports prefix the player's columns, to separate them from a parent's. */
+const PLAYER_PREFIX = /^(player|athlete|student|participant|member|child)s?(?=..|#)/;
+
+/** Patterns for each field, in priority order: beside "Jersey", a "#" column is a row index. */
+const HEADING_PATTERNS = {
   number: [
-    /^(player)?(jersey|uniform|uni|shirt|squad)(#|no|num|number)?$|^背番号$|^dorsal$/,
-    /^(player)?(#|no|nr|num|number)$|^番号$|^n[uú]mero$/,
+    /^(jersey|uniform|uni|shirt|squad)(#|no|num|number)$|^背番号$|^dorsal$/,
+    /^(jersey|uni)$/,
+    /^(#|no|nr|num|number|番号|n[uú]mero)$/,
+    /^(uniform|shirt)$/,
   ],
   name: [
-    /^(players?|athlete|student)?(full)?names?$|^(last(name)?first|first(name)?last)(name)?$/,
-    /^(player|athlete|batter)s?$|^(名前|氏名|選手名?)$|^(nombre|jugador)$/,
+    /^(full)?names?$|^(last(name)?\/?first|first(name)?\/?last)(name)?$/,
+    /^(player|athlete|batter|hitter)s?$|^(名前|氏名|選手名?|nombre|jugador)$/,
+    // Rosters that are grouped by position use the first group as the name heading.
+    /^(pitchers|catchers|infielders|outfielders)$/,
   ],
-  givenName: [/^(player)?(first|given|fore|f)name$|^first$|^名$/],
-  familyName: [/^(player)?(last|family|sur|l)name$|^last$|^姓$|^apellidos?$/],
-  bats: [
-    /^(bats?|batting|hitting)(hand|side|l\/?r(\/?s)?|r\/?l(\/?s)?)$|^(b|bats?|打|打席|batea)$/,
+  givenName: [/^(first|given|fore|f|vor)name$|^first$|^名$/],
+  familyName: [/^(last|family|sur|l|nach)name$|^last$|^姓$|^apellidos?$/],
+  bats: [/^(bats?|batting|hitting)(hand|side|l\/?r(\/?s)?|r\/?l(\/?s)?)$|^(b|bats?|打席?|batea)$/],
+  throws: [
+    /^(throws?|throwing|pitch|pitching)(hand|arm|side|l\/?r|r\/?l)$/,
+    /^(t|thr|throws?|throwing|投|利き腕|lanza)$/,
   ],
-  throws: [/^(throws?|throwing|pitching)(hand|arm|l\/?r|r\/?l)$|^(t|throws?|投|利き腕|lanza)$/],
-  batsThrows: [/^(b|bats?)\/?(t|thw|throws?)$|^投\/?打$/],
-  // The slash is needed: "TB" is total bases.
-  throwsBats: [/^t\/b$|^throws?\/?bats?$/],
+  batsThrows: [/^(b|bats?)\/?(t|thw|throws?)$/],
+  // "T/B" requires the slash, because "TB" is total bases.
+  throwsBats: [/^t\/b$|^throws?\/?bats?$|^投[/・]?打$/],
+  role: [/^(role|type)$/, /^(position|pos)s?$/],
+  isNonPlayer: [/^(is)?nonplayer$/],
 };
 
-export type Field = keyof typeof HEADINGS;
+export type Field = keyof typeof HEADING_PATTERNS;
+/** The column index of each field that a header has. */
 export type Columns = Partial<Record<Field, number>>;
 
 /** A heading without its case, spaces, punctuation and remarks in brackets. */
-export const headingKey = (cell: string) => folded(cell).replace(/\([^()]*\)|[\s.,:*_'’&-]/g, '');
+export const headingKey = (cell: string) => folded(cell).replace(/\([^()]*\)|[\s.,:*_'’&?-]/g, '');
 
-/** Which column holds each field, if these cells are a header. */
+/** "Hits", "Batting" and "Pitches" are statistics, except as two adjacent hand columns. */
+function findAdjacentHandColumns(keys: readonly string[]): Columns {
+  const bats = keys.findIndex(
+    (key, index) =>
+      /^(hits|bats|batting)$/.test(key) &&
+      /^(throws|throwing|pitches)$/.test(keys[index + 1] ?? ''),
+  );
+  return bats < 0 ? {} : { bats, throws: bats + 1 };
+}
+
 export function findColumns(cells: readonly string[]): Columns {
-  const keys = cells.map(headingKey);
-  const found = Object.entries(HEADINGS).flatMap(([field, patterns]) => {
-    const column = patterns
+  const keys = cells.map((cell) => headingKey(cell).replace(PLAYER_PREFIX, ''));
+  const entries = Object.entries(HEADING_PATTERNS).flatMap(([field, patterns]) => {
+    const columnIndex = patterns
       .map((pattern) => keys.findIndex((key) => pattern.test(key)))
       .find((index) => index >= 0);
-    return column === undefined ? [] : [[field, column] as const];
+    return columnIndex === undefined ? [] : [[field, columnIndex] as const];
   });
-  return Object.fromEntries(found);
+  return { ...findAdjacentHandColumns(keys), ...Object.fromEntries(entries) };
 }
 
 export const fieldCount = (columns: Columns) => Object.keys(columns).length;

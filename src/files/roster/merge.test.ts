@@ -4,7 +4,7 @@ import { mergeRoster, playersToSave } from './merge';
 import { readRoster } from './read-roster';
 import { GAMECHANGER, PLAIN } from './testing/samples';
 
-const merge = (text, players = []) => mergeRoster(readRoster(text).entries, players);
+const merge = (text, players = []) => mergeRoster(readRoster(text).entries, players, 'hs');
 function teamOf(text) {
   let count = 0;
   return playersToSave(merge(text), 'team', () => `p${++count}`);
@@ -28,6 +28,16 @@ test("keeps the coach's ratings, notes and archiving", () => {
   const ratings = { ...AVERAGE_RATINGS, speed: 1 };
   const player = { ...teamOf(PLAIN)[0], ratings, notes: 'Sore knee', archived: true };
   expect(merge(GAMECHANGER, [player])[0]).toEqual({ kind: 'unchanged', player });
+});
+
+test('suggests ratings from the batting columns', () => {
+  const [{ player }] = merge(GAMECHANGER);
+  expect(player.ratings).toMatchObject({ contact: 5, speed: 4 });
+});
+
+test('keeps the default ratings for a sample of two at-bats', () => {
+  const [, { player }] = merge(GAMECHANGER);
+  expect(player.ratings).toEqual(AVERAGE_RATINGS);
 });
 
 test('tells namesakes apart by number', () => {

@@ -1,5 +1,11 @@
-import { BLANK_PLAYER, type Player, type PlayerDetails } from '../../baseball/player';
-import type { TeamId } from '../../baseball/vocabulary';
+import {
+  BLANK_PLAYER,
+  hasHittingEstimate,
+  type Player,
+  type PlayerDetails,
+} from '../../baseball/player';
+import { suggestRatings } from '../../baseball/tactics/suggest-ratings';
+import type { LeagueLevel, TeamId } from '../../baseball/vocabulary';
 import { nameKey } from './names';
 import type { RosterEntry } from './roster';
 
@@ -7,13 +13,20 @@ import type { RosterEntry } from './roster';
 export type RosterChange =
   { kind: 'added'; player: PlayerDetails } | { kind: 'updated' | 'unchanged'; player: Player };
 
-/** The entry fills what is blank. It never replaces what the coach has set. */
-function filledIn<Known extends PlayerDetails>(player: Known, entry: RosterEntry): Known {
+/** Copies values from `entry` into the unset fields of `player`. Set fields are never replaced. */
+function fillUnsetFields<Details extends PlayerDetails>(
+  player: Details,
+  entry: RosterEntry,
+  level: LeagueLevel,
+): Details {
+  const suggestedRatings =
+    entry.batting && !hasHittingEstimate(player) ? suggestRatings(entry.batting, level) : {};
   return {
     ...player,
     number: player.number ?? entry.number,
     bats: player.bats ?? entry.bats,
     throws: player.throws ?? entry.throws,
+    ratings: { ...player.ratings, ...suggestedRatings },
   };
 }
 
@@ -35,19 +48,25 @@ function matchPlayers(entries: readonly RosterEntry[], players: readonly Player[
   return matches;
 }
 
-/** One change for each entry. `players` is the whole team, the archived included. */
+/**
+ * Returns one change per entry. `players` is the whole team, including archived players. Suggested
+ * ratings are relative to `level`.
+ */
 export function mergeRoster(
   entries: readonly RosterEntry[],
   players: readonly Player[],
+  level: LeagueLevel,
 ): RosterChange[] {
   const matches = matchPlayers(entries, players);
   return entries.map((entry) => {
-    const known = matches.get(entry);
-    if (!known)
-      return { kind: 'added', player: filledIn({ ...BLANK_PLAYER, name: entry.name }, entry) };
-    const player = filledIn(known, entry);
-    const isSame = JSON.stringify(player) === JSON.stringify(known);
-    return { kind: isSame ? 'unchanged' : 'updated', player };
+    const existingPlayer = matches.get(entry);
+    if (!existingPlayer) {
+      const newPlayer = { ...BLANK_PLAYER, name: entry.name };
+      return { kind: 'added', player: fillUnsetFields(newPlayer, entry, level) };
+    }
+    const player = fillUnsetFields(existingPlayer, entry, level);
+    const isUnchanged = JSON.stringify(player) === JSON.stringify(existingPlayer);
+    return { kind: isUnchanged ? 'unchanged' : 'updated', player };
   });
 }
 

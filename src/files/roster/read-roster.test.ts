@@ -34,12 +34,18 @@ describe('a quick list', () => {
     ['Abe, Ren', 'Ren Abe', null],
     ['"Abe, Ren"', 'Ren Abe', null],
     ['4 Abe, Ren', 'Ren Abe', 4],
+    ['4, Abe, Ren', 'Ren Abe', 4],
+    ['4-Ren Abe (shortstop)', 'Ren Abe', 4],
+    ['Ren (Ace) Abe', 'Ren (Ace) Abe', null],
     ['Abe, Ren #4', 'Ren Abe', 4],
     ['De la Cruz, Juan Carlos', 'Juan Carlos De la Cruz', null],
+    ['"Garcia Lopez, Juan Carlos"', 'Juan Carlos Garcia Lopez', null],
     ['Ken Reyes, Jr.', 'Ken Reyes, Jr.', null],
     ['Reyes, Ken, Jr.', 'Ken Reyes Jr.', null],
     ['4 Ren Abe SS/P', 'Ren Abe', 4],
     ['4 Ren Abe, C', 'Ren Abe', 4],
+    ['4 Ren Abe 2nd base', 'Ren Abe', 4],
+    ['4\tRen Abe\tJr.\tSS, P\t170 lbs', 'Ren Abe', 4],
     ['4 Sam C', 'Sam C', 4],
     ['9 Player 9', 'Player 9', 9],
     ['Player B', 'Player B', null],
@@ -56,6 +62,7 @@ describe('a quick list', () => {
     ['4 Ren, 12 Kai', ['Ren', 'Kai']],
     ['Ren Abe, Kai Lund, Bo Park', ['Ren Abe', 'Kai Lund', 'Bo Park']],
     ['Ren, Kai, Bo, Eli, Max', ['Ren', 'Kai', 'Bo', 'Eli', 'Max']],
+    ['Ren Abe, Kai Lund and Bo Park.', ['Ren Abe', 'Kai Lund', 'Bo Park']],
     ['Name\nRen Abe\nLund, Kai', ['Ren Abe', 'Kai Lund']],
     ['4 Sam Lee\n9 Sam Lee', ['Sam Lee', 'Sam Lee']],
   ])('finds each player in %j', (text, names) => {
@@ -84,15 +91,37 @@ describe('rows that cannot be read', () => {
     ['4 Ren Abe 12 Kai Lund', /one player on each line/],
     ['1000 Ren Abe', /0 to 999/],
     ['4 Ren Abe X/R', /batting side/],
-    ['1,4,Ren Abe', /Add a header row/],
+    ['3,4,Ren Abe', /Add a header row/],
     ['4,Ren Abe,L', /both hands/],
+    ['4 Ren Abe L', /both hands/],
     ['Tom\uFFFDs', /damaged characters/],
+    ['JosÃ© PeÃ±a', /damaged characters/],
+    ['Jos? Pe?a', /damaged characters/],
+    ['Ren Abe, Kai Lund', /one player or two/],
+    ['Ren Abe 4\tL/R\t200', /Add a header row/],
+    ['See you on Saturday!', /like a message/],
+    ['Head coach: Pat Lee', /coach or staff/],
     ['x'.repeat(81), /too long/],
     ['17', /no name/],
   ])('%s', (line, reason) => {
     const roster = readRoster(line);
     expect(roster.refusal).toBe('No players were found.');
     expect(roster.skipped[0].reason).toMatch(reason);
+  });
+});
+
+describe('rows that are not players', () => {
+  test.each([
+    ['a Non-Player column', 'Name,Non-Player\nRen Abe,No\nPat Lee,Yes\nKai Lund,', 3, /staff/],
+    ['a staff position', 'Name,Position\nRen Abe,SS\nKai Lund,Player/Coach\nPat,Coach', 4, /staff/],
+    ['a staff section', 'Coaches\nPat Lee\nPlayers\nRen Abe\nKai Lund', 2, /staff/],
+    ['a title before a blank line', 'Hawks\n\n4 Ren Abe\n15 Kai Lund', 1, /title/],
+    ['a title with an age group', 'Hawks 14U\n4 Ren Abe\n15 Kai Lund', 1, /title/],
+  ])('are reported for %s', (_, text, expectedRow, expectedReason) => {
+    expect(readRoster(text)).toMatchObject({
+      entries: [{ name: 'Ren Abe' }, { name: 'Kai Lund' }],
+      skipped: [{ row: expectedRow, reason: expect.stringMatching(expectedReason) }],
+    });
   });
 });
 
@@ -119,6 +148,8 @@ describe('refusals', () => {
     ['nothing', '', /No players/],
     ['a header alone', 'Number,Name\n', /No players/],
     ['no names', 'Number,Bats\n4,L', /no column of names/],
+    ['throws before bats in a spaced header', 'No Name Throws Bats\n4 Ren R L', /throws before/],
+    ['a long line without a header', 'x'.repeat(1001), /over 1,000 characters/],
     ['a backup', '{"version":1}', /not a roster list/],
     ['501 players', Array.from({ length: 501 }, (_, n) => `${n} Ren`).join('\n'), /limit is 500/],
     ['an endless row', 'x'.repeat(20_001), /Row 1 is over/],

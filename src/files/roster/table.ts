@@ -1,99 +1,111 @@
 import { findBattingColumns, readBatting } from './batting-columns';
-import { isBlank, readBats, readHands, readNumber, readThrows, splitHands } from './cells';
-import type { Hands } from './cells';
-import { fieldCount, findColumns, hasNames, headingKey } from './headings';
-import type { Columns, Field } from './headings';
+import { isBlank, readNumber } from './cells';
+import { readBats, readHandPair, readThrows, type Hands } from './hands';
+import { fieldCount, findColumns, hasNames, type Columns, type Field } from './headings';
 import { joinName, readName } from './names';
-import { Unreadable, type SourceRow } from './roster';
-import { SEPARATORS, splitLine, splitRows, UNCLOSED_QUOTE } from './split';
+import { hasStaffRole, isPlayerSection, isTotalsLabel, NON_PLAYER_MESSAGE } from './non-players';
+import { extractNumber } from './player-text';
+import { Unreadable, type RosterEntry, type SourceRow } from './roster';
+import { SEPARATORS, splitLine, splitRows, STRAY_QUOTE_MESSAGE } from './split';
 
-/** Titles and export details may come first, but not pages of them. */
-const LINES_BEFORE_HEADER = 30;
-const FOOTER = /^((team|grand)?totals?|team|opponents?|glossary)$/;
+/** Titles and export metadata may precede the header. */
+const MAX_HEADER_LINE_COUNT = 30;
+const TRUE_VALUE = /^(y|yes|true|1|x)$/i;
 
 interface Header {
-  line: number;
+  lineIndex: number;
   separator: string;
   cells: string[];
   columns: Columns;
 }
 
-/** The line, and the way of splitting it, that names the most fields. Null for a bare list. */
+/** Finds the line and separator that match the most fields. Returns null if no line is a header. */
 export function findHeader(lines: readonly string[]): Header | null {
   let best: Header | null = null;
-  for (const [line, text] of lines.slice(0, LINES_BEFORE_HEADER).entries()) {
-    for (const separator of SEPARATORS.filter((mark) => text.includes(mark))) {
-      const cells = splitLine(text, separator) ?? [];
+  for (const [lineIndex, line] of lines.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
+    for (const separator of SEPARATORS.filter((candidate) => line.includes(candidate))) {
+      const cells = splitLine(line, separator) ?? [];
       const columns = findColumns(cells);
       const isHeader =
         cells.filter(Boolean).length > 1 && (hasNames(columns) || fieldCount(columns) > 1);
       if (isHeader && fieldCount(columns) > fieldCount(best?.columns ?? {})) {
-        best = { line, separator, cells, columns };
+        best = { lineIndex, separator, cells, columns };
       }
     }
   }
   return best;
 }
 
-type Cell = (field: Field) => string;
+/** Returns a row's cell for `field`, or '' if the table has no such column. */
+type CellGetter = (field: Field) => string;
 
-function nameIn(cell: Cell): string {
-  const part = (field: Field) => (isBlank(cell(field)) ? '' : cell(field));
-  const [whole, given, family] = [part('name'), part('givenName'), part('familyName')];
-  const isWhole = whole !== '' && ` ${whole.replace(',', '')} `.includes(` ${given || family} `);
-  // Beside "Surname" alone, a column called "Name" holds the given name, and the other way round.
+function getFullName(getCell: CellGetter): string {
+  const getPart = (field: Field) => (isBlank(getCell(field)) ? '' : getCell(field));
+  const [given, family] = [getPart('givenName'), getPart('familyName')];
   if (given && family) return joinName(given, family);
-  return isWhole || !(given || family) ? whole : joinName(given || whole, family || whole);
+  if (!given && !family) return getCell('name');
+  // With only one of the two parts, the "Name" column is either the full name or the other part.
+  const name = getPart('name');
+  const isFullName = ` ${name.replace(',', '')} `.includes(` ${given || family} `);
+  return isFullName ? name : joinName(given || name, family || name);
 }
 
-function handsIn(cell: Cell): Hands {
-  const pair = readHands(cell('batsThrows'));
-  const [throws, bats] = splitHands(cell('throwsBats'));
+function readHandColumns(getCell: CellGetter): Hands {
+  const batsFirst = readHandPair(getCell('batsThrows'), 'batsFirst');
+  const throwsFirst = readHandPair(getCell('throwsBats'), 'throwsFirst');
   return {
-    bats: readBats(cell('bats') || bats) ?? pair.bats,
-    throws: readThrows(cell('throws') || throws) ?? pair.throws,
+    bats: readBats(getCell('bats')) ?? batsFirst.bats ?? throwsFirst.bats,
+    throws: readThrows(getCell('throws')) ?? batsFirst.throws ?? throwsFirst.throws,
   };
 }
 
-/** Blank rows, totals, and the header again at the top of a second page. */
-function holdsNoPlayer(cells: readonly string[], cell: Cell, header: Header): boolean {
-  const name = nameIn(cell);
-  const labels = name ? [name, cell('number')] : cells;
+function readPlayer(getCell: CellGetter, columns: Columns): Omit<RosterEntry, 'batting'> {
+  const role = getCell('role');
+  // A role such as "Player/Coach" or "SS, Manager" is a player's.
+  const isStaff = hasStaffRole(role) && !/player|[,/]/i.test(role);
+  if (isStaff || TRUE_VALUE.test(getCell('isNonPlayer'))) throw new Unreadable(NON_PLAYER_MESSAGE);
+
+  const fullName = getFullName(getCell);
+  const [number, name] =
+    columns.number === undefined ? extractNumber(fullName) : [getCell('number'), fullName];
+  return { name: readName(name), number: readNumber(number), ...readHandColumns(getCell) };
+}
+
+/** True for a blank row, a totals row and a repeated header. */
+function isIgnoredRow(cells: readonly string[], getCell: CellGetter, header: Header): boolean {
+  const name = getFullName(getCell);
+  const labels = isBlank(name) ? cells : [name, getCell('number')];
+  const isRepeatedHeader = cells.every(
+    (cell, index) => cell === header.cells[index] || isPlayerSection(cell),
+  );
   return (
-    cells.every(isBlank) ||
-    labels.some((label) => FOOTER.test(headingKey(label))) ||
-    cells.join() === header.cells.join()
+    cells.every(isBlank) || labels.some(isTotalsLabel) || (cells.length > 1 && isRepeatedHeader)
   );
 }
 
-export function tableRows(lines: readonly string[], header: Header): SourceRow[] {
-  const { line, separator, columns } = header;
+export function parseTableRows(lines: readonly string[], header: Header): SourceRow[] {
+  const { lineIndex, separator, columns } = header;
   if (!hasNames(columns)) {
     throw new Unreadable(
-      `The header in row ${line + 1} has no column of names. Call one Name, or two First and Last.`,
+      `The header in row ${lineIndex + 1} has no column of names. Call one Name, or two First and Last.`,
     );
   }
-  const rowAbove = splitLine(lines[line - 1] ?? '', separator) ?? [];
-  const batting = findBattingColumns(header.cells, rowAbove);
-  const body = lines.slice(line + 1);
+  const battingColumns = findBattingColumns(header.cells);
+  const bodyLines = lines.slice(lineIndex + 1);
 
-  return splitRows(body, separator).flatMap((cells, index) => {
-    const cell: Cell = (field) => cells?.[columns[field] ?? -1] ?? '';
-    if (cells && holdsNoPlayer(cells, cell, header)) return [];
+  return splitRows(bodyLines, separator).flatMap((cells, index) => {
+    const getCell: CellGetter = (field) => cells?.[columns[field] ?? -1] ?? '';
+    if (cells && isIgnoredRow(cells, getCell, header)) return [];
 
-    function read() {
-      if (!cells) throw new Unreadable(UNCLOSED_QUOTE);
+    function read(): RosterEntry {
+      if (!cells) throw new Unreadable(STRAY_QUOTE_MESSAGE);
       if (separator === ',' && !cells.slice(header.cells.length).every(isBlank)) {
         throw new Unreadable('It has more cells than the header. Quote a name that has a comma.');
       }
-      return {
-        name: readName(nameIn(cell)),
-        number: readNumber(cell('number')),
-        ...handsIn(cell),
-        batting: batting && readBatting(cells, batting),
-      };
+      const batting = battingColumns && readBatting(cells, battingColumns);
+      return { ...readPlayer(getCell, columns), batting };
     }
-    const text = cells?.filter(Boolean).join(', ') ?? body[index] ?? '';
-    return [{ row: line + index + 2, text, read }];
+    const text = cells?.filter(Boolean).join(', ') ?? bodyLines[index] ?? '';
+    return [{ row: lineIndex + index + 2, text, read }];
   });
 }

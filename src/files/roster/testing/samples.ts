@@ -32,5 +32,24 @@ export const SAME_AS_PLAIN = {
   'pasted rows without a header': "4\tAbe, Ren\tSS\tL/R\t5-10\nTomás\tD'Arcy\t0\tSwitch\tLeft",
   'a header with only spaces': "No. Player B/T\n4 Ren Abe L/R\n0  Tomás D'Arcy  S L",
   'a quick list': "Fall roster\n\nRen Abe #4 L/R\n- #0 - Tomás D'Arcy (s/l)",
+  'a batting order': "1 4 Ren Abe LR\n2 0 Tomás D'Arcy bats S, throws L",
+  'lines with height, weight and home town':
+    "4 Ren Abe IF L/R 5-10 170 Kobe, Japan\nTomás D'Arcy (0, S/L)",
+  'Batting and Throwing headings': PLAIN.replace('Bats,Throws', 'Batting,Throwing'),
+  'rows saved from one column': PLAIN.replace(/.+/g, '"$&"'),
+  'hands spelled out': "4 Ren Abe, bats L, throws R\nTomás D'Arcy, No. 0, S / L",
   'a numbered list': "1. Ren Abe 4 SS L/R\n2. D'Arcy, Tomás (0) S/L",
+  'snake_case headings': PLAIN.replace(/.+/, 'jersey_no,player_name,bat_hand,throw_side'),
+  'a registration export':
+    "Parent First Name,Participant First Name,Participant Last Name,Shirt,Number,Bats,Throws\nMo,Ren,Abe,YL,04,Left,Right\nAna,Tomás,D'Arcy,AM,0,Both,Left",
+  'a web table grouped by position':
+    "Pitchers\tB/T\tWt\nRen Abe 4\tL/R\t200\nCatchers\tB/T\tWt\nTomás D'Arcy (C) 0\tS/L\t190",
+  'section and totals rows':
+    "No,Name,B/T\nPitchers,,\n4,Ren Abe,L/R\n,Catchers,\n0,Tomás D'Arcy,S/L\n,2 players,",
+  'full-width characters':
+    "背番号，氏名，投／打\n４，Ｒｅｎ　Ａｂｅ，右／左\n０，Tomás D'Arcy，左両",
+  'a Japanese list': "４番　Ren Abe　投手　３年　右投左打\n背番号0 Tomás D'Arcy（左投両打）",
+  'a chat message':
+    "[1/9/27, 10:15] Pat: **4** Ren Abe, second base, L/R ⚾\nBench:\n✅ 0 Tomás D'Arcy throws L bats S",
+  'contact details': "Ren Abe #4 L/R <ren@example.com>\nTomás D'Arcy #0 S/L (555) 010-0199",
 };

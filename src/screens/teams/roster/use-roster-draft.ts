@@ -4,12 +4,14 @@ import { useDevice } from '../../../device/context';
 import { mergeRoster } from '../../../files/roster/merge';
 import { readRoster, readRosterFile } from '../../../files/roster/read-roster';
 import type { Roster } from '../../../files/roster/roster';
+import { useSettings } from '../../../state/settings';
 
 export type RosterDraft = ReturnType<typeof useRosterDraft>;
 
 /** A roster being typed or picked, and what saving it would do to a team of `players`. */
 export function useRosterDraft(players: readonly Player[]) {
   const device = useDevice();
+  const { leagueLevel } = useSettings();
   const [text, setText] = useState('');
   // A file stands in front of the typed list, which is still there when the file is put away.
   const [file, setFile] = useState<{ name: string; roster: Roster } | null>(null);
@@ -32,6 +34,6 @@ export function useRosterDraft(players: readonly Player[]) {
     removeFile: () => setFile(null),
     isEmpty: !file && text.trim() === '',
     roster,
-    changes: mergeRoster(roster.entries, players),
+    changes: mergeRoster(roster.entries, players, leagueLevel),
   };
 }
