@@ -63,6 +63,7 @@ export const pitchingDay = ({ outs, hits, runs, earnedRuns, walks, strikeouts }:
 const HOW_IT_ENDED: Partial<Record<Ending['reason'], string>> = {
   walkOff: ' on a walk-off',
   runRule: ' by the run rule',
+  timeLimit: ' at the time limit',
   called: ' in a called game',
 };
 

@@ -117,7 +117,7 @@ const CALL_OUTCOMES = ['pending', 'success', 'fail'] as const;
 export type CallOutcome = (typeof CALL_OUTCOMES)[number];
 
 /** `ended` is the plain "End game", with no reason given. */
-export const END_REASONS = ['ended', 'runRule', 'tie', 'called', 'forfeit'] as const;
+export const END_REASONS = ['ended', 'runRule', 'tie', 'timeLimit', 'called', 'forfeit'] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
 /** A pitcher, null for nobody, or left out to let the rules decide. */

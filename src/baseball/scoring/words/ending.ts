@@ -6,6 +6,7 @@ export const ENDING_NAMES: Record<Ending['reason'], string> = {
   ended: 'Game ended',
   runRule: 'Run rule',
   tie: 'Tie',
+  timeLimit: 'Time limit',
   called: 'Game called',
   forfeit: 'Forfeit',
 };
