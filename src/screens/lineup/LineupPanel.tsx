@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { counted, ordinal } from '../../baseball/format';
+import type { LineupGesture } from '../../baseball/scoring/gestures';
+import { LONGEST_LINEUP } from '../../baseball/scoring/rules';
+import {
+  findLostDhChange,
+  getLineupChanges,
+  setSlotPlayer,
+} from '../../baseball/substitutions/lineup-draft';
+import { useGameSelector } from '../../state/game';
+import { useNameOf } from '../../state/players';
+import { ActionBar } from '../../ui/ActionBar';
+import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { BatterRow } from './BatterRow';
+import type { LineupDraftProps } from './lineup-draft-props';
+import { PitcherRow } from './PitcherRow';
+import { PlayerPickerSheet } from './PlayerPickerSheet';
+
+function LostDhNotice({ side, draft, onChange }: LineupDraftProps) {
+  const team = useGameSelector(({ state }) => state.teams[side]);
+  const getName = useNameOf();
+  const change = findLostDhChange(team, draft);
+  if (!change) return null;
+  return (
+    <Box padding="s" borderTopWidth={1} borderColor="line">
+      <Notice tone="warning" text={`The DH is lost, so ${getName(change.pitcher)} must bat.`}>
+        <Button
+          label={`Bat the pitcher ${ordinal(change.index + 1)}`}
+          onPress={() => onChange(setSlotPlayer(draft, change.index, change.pitcher))}
+        />
+      </Notice>
+    </Box>
+  );
+}
+
+function AddBatterButton({ side, draft, onChange }: LineupDraftProps) {
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const index = draft.slots.length;
+  return (
+    <>
+      <Button
+        label="Add batter"
+        icon="add"
+        disabled={index >= LONGEST_LINEUP}
+        onPress={() => setPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <PlayerPickerSheet
+          title={`Batting ${ordinal(index + 1)}`}
+          side={side}
+          role={{ as: 'batter', slot: index }}
+          lineup={draft}
+          includesBatters={false}
+          onChoose={(player) => onChange(setSlotPlayer(draft, index, player))}
+          onClose={() => setPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+type LineupPanelProps = LineupDraftProps & { onSubmit: (gesture: LineupGesture) => void };
+
+/** Edits any number of players and positions, and submits them as one substitution. */
+export function LineupPanel({ onSubmit, ...draftProps }: LineupPanelProps) {
+  const { side, draft } = draftProps;
+  const team = useGameSelector(({ state }) => state.teams[side]);
+  const changes = getLineupChanges(team, draft);
+  const hasChanges = changes.length > 0;
+
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Text variant="small" padding="m">
+          Tap a name to replace or move a player, or a position to change it. For a double switch,
+          replace both players, then move one to the other’s slot.
+        </Text>
+        {draft.slots.map((slot, index) => (
+          <BatterRow key={index} {...draftProps} slot={slot} index={index} />
+        ))}
+        <PitcherRow {...draftProps} />
+      </ScrollView>
+      <LostDhNotice {...draftProps} />
+      <ActionBar>
+        <AddBatterButton {...draftProps} />
+        <Button
+          label={hasChanges ? `Save ${counted(changes.length, 'change')}` : 'Save changes'}
+          kind="primary"
+          disabled={!hasChanges}
+          onPress={() => onSubmit({ type: 'substitute', side, changes })}
+        />
+      </ActionBar>
+    </>
+  );
+}

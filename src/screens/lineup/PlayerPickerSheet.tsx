@@ -1,0 +1,22 @@
+import { Sheet } from '../../ui/Sheet';
+import { PlayerPicker, type PlayerPickerProps } from './PlayerPicker';
+
+interface PlayerPickerSheetProps extends PlayerPickerProps {
+  title: string;
+  onClose: () => void;
+}
+
+/** A `PlayerPicker` in a sheet that closes when a player is chosen. */
+export function PlayerPickerSheet({ title, onChoose, onClose, ...picker }: PlayerPickerSheetProps) {
+  return (
+    <Sheet title={title} size="large" scrolls={false} onClose={onClose}>
+      <PlayerPicker
+        {...picker}
+        onChoose={(player, violation) => {
+          onClose();
+          onChoose(player, violation);
+        }}
+      />
+    </Sheet>
+  );
+}
