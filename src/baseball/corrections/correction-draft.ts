@@ -17,11 +17,16 @@ export interface CorrectionDraft {
   pitches: number | null;
 }
 
-export function createCorrectionDraft(state: GameState): CorrectionDraft {
-  const { balls, strikes, outs } = state.situation;
-  const slot = state.teams[state.battingSide].dueUp;
-  const runners = getBaseRunners(state);
-  return { balls, strikes, outs, slot, runners, score: state.score, pitches: null };
+export function createCorrectionDraft(state: GameState, initial: Correction = {}): CorrectionDraft {
+  return {
+    balls: initial.balls ?? state.situation.balls,
+    strikes: initial.strikes ?? state.situation.strikes,
+    outs: initial.outs ?? state.situation.outs,
+    slot: initial.slot ?? state.teams[state.battingSide].dueUp,
+    runners: initial.runners ?? getBaseRunners(state),
+    score: { ...state.score, ...initial.score },
+    pitches: initial.pitches ?? null,
+  };
 }
 
 /** The current pitcher's pitch count, including the pitches that a longer count in `draft` adds. */

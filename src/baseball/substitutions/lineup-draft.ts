@@ -52,7 +52,8 @@ export function setSlotPlayer(draft: LineupDraft, index: number, player: PlayerI
   const targetSlot = draft.slots[index] ?? EMPTY_SLOT;
   const sourceIndex = findPlayerIndex(draft, player);
   const sourceSlot = draft.slots[sourceIndex];
-  if (sourceSlot) return replaceSlot(replaceSlot(draft, sourceIndex, targetSlot), index, sourceSlot);
+  if (sourceSlot)
+    return replaceSlot(replaceSlot(draft, sourceIndex, targetSlot), index, sourceSlot);
   const position = player === getPitcher(draft) ? 'P' : targetSlot.position;
   return replaceSlot(draft, index, { player, position });
 }

@@ -14,7 +14,9 @@ export const listMatches = (game: Game, placeholder: PlayerId, roster: readonly 
 
 /** For example "Batting 3rd · 1 for 2 · 14 pitches". Empty if `player` has not played. */
 export function describeParticipation(team: TeamState, player: PlayerId): string {
-  const slot = team.stints.findLast((stint) => stint.player === player && stint.slot !== null)?.slot;
+  const slot = team.stints.findLast(
+    (stint) => stint.player === player && stint.slot !== null,
+  )?.slot;
   const batting = team.batting[player];
   const pitching = team.outings.find(({ pitcher }) => pitcher === player)?.line;
   const details: string[] = [];

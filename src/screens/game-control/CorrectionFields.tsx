@@ -8,7 +8,6 @@ import { ordinal } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
 import { MOST_PITCHES, MOST_RUNS } from '../../baseball/scoring/events';
 import { BASES, SIDES } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Box, Row } from '../../ui/Box';
 import { numberOptions, Segmented } from '../../ui/Segmented';
@@ -16,6 +15,7 @@ import { Select } from '../../ui/Select';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { useTeamName } from '../live/team-names';
+import { useEditedGame } from '../lineup/edited-game';
 import { RunnerSelect } from './RunnerSelect';
 
 const COUNT_FIELDS = [
@@ -50,7 +50,7 @@ export function CountFields({ draft, onChange }: FieldsProps) {
 }
 
 export function TotalFields({ draft, onChange }: FieldsProps) {
-  const game = useOpenGame();
+  const game = useEditedGame();
   const getName = useNameOf();
   const teamNames = { us: useTeamName('us'), them: useTeamName('them') };
   return (
@@ -82,7 +82,7 @@ export function TotalFields({ draft, onChange }: FieldsProps) {
 }
 
 export function PlayerFields({ draft, onChange }: FieldsProps) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const getName = useNameOf(fullName);
   const batterChoices = state.teams[state.battingSide].lineup.map(({ player }, slot) => ({
     value: slot,

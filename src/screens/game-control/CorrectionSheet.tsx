@@ -13,15 +13,21 @@ import { useLayout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { useRecordGesture } from '../lineup/use-record-gesture';
 import { ConfirmDiscard } from '../navigation/LeaveGuard';
+import { EditedStateContext, type GestureSheetProps } from '../lineup/edited-game';
 import { CountFields, PlayerFields, TotalFields } from './CorrectionFields';
 
-export function CorrectionSheet({ onClose }: { onClose: () => void }) {
+interface CorrectionSheetProps extends GestureSheetProps {
+  /** An existing correction, whose values prefill the form. */
+  initial?: Correction;
+}
+
+export function CorrectionSheet({ state, initial, onSubmit, onClose }: CorrectionSheetProps) {
   const device = useDevice();
   const { isNarrow } = useLayout();
-  const game = useOpenGame();
-  const [draft, setDraft] = useState(() => createCorrectionDraft(game.state));
+  const game = { ...useOpenGame(), state };
+  const [draft, setDraft] = useState(() => createCorrectionDraft(state, initial));
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
-  const recordGesture = useRecordGesture(() => {
+  const recordGesture = useRecordGesture(onSubmit, () => {
     device.toast({ kind: 'done', title: 'Correction saved' });
     onClose();
   });
@@ -31,41 +37,43 @@ export function CorrectionSheet({ onClose }: { onClose: () => void }) {
   const columnFlex = isNarrow ? undefined : 1;
 
   return (
-    <Sheet
-      title="Correct the state"
-      subtitle={`${halfInningName(game.state.situation)} · Set things as they stand now.`}
-      size="large"
-      onClose={hasChanges ? () => setConfirmingDiscard(true) : onClose}
-      footer={
-        <>
-          <Button
-            label="End the half"
-            kind="caution"
-            onPress={() => saveCorrection({ ...changes, endHalf: true })}
-          />
-          <Box flexGrow={1} />
-          <Button
-            label="Save"
-            icon="check"
-            kind="primary"
-            disabled={!hasChanges}
-            onPress={() => saveCorrection(changes)}
-          />
-        </>
-      }
-    >
-      <Box flexDirection={isNarrow ? 'column' : 'row'} gap={isNarrow ? 'l' : 'xl'}>
-        <Box flex={columnFlex} gap="s">
-          <CountFields draft={draft} onChange={setDraft} />
-          <TotalFields draft={draft} onChange={setDraft} />
+    <EditedStateContext value={state}>
+      <Sheet
+        title="Correct the state"
+        subtitle={`${halfInningName(state.situation)} · Set things as they stand now.`}
+        size="large"
+        onClose={hasChanges ? () => setConfirmingDiscard(true) : onClose}
+        footer={
+          <>
+            <Button
+              label="End the half"
+              kind="caution"
+              onPress={() => saveCorrection({ ...changes, endHalf: true })}
+            />
+            <Box flexGrow={1} />
+            <Button
+              label="Save"
+              icon="check"
+              kind="primary"
+              disabled={!hasChanges}
+              onPress={() => saveCorrection(changes)}
+            />
+          </>
+        }
+      >
+        <Box flexDirection={isNarrow ? 'column' : 'row'} gap={isNarrow ? 'l' : 'xl'}>
+          <Box flex={columnFlex} gap="s">
+            <CountFields draft={draft} onChange={setDraft} />
+            <TotalFields draft={draft} onChange={setDraft} />
+          </Box>
+          <Box flex={columnFlex} gap="m">
+            <PlayerFields draft={draft} onChange={setDraft} />
+          </Box>
         </Box>
-        <Box flex={columnFlex} gap="m">
-          <PlayerFields draft={draft} onChange={setDraft} />
-        </Box>
-      </Box>
-      {isConfirmingDiscard && (
-        <ConfirmDiscard onConfirm={onClose} onCancel={() => setConfirmingDiscard(false)} />
-      )}
-    </Sheet>
+        {isConfirmingDiscard && (
+          <ConfirmDiscard onConfirm={onClose} onCancel={() => setConfirmingDiscard(false)} />
+        )}
+      </Sheet>
+    </EditedStateContext>
   );
 }

@@ -9,11 +9,11 @@ import { ordinal } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
 import { slotOf } from '../../baseball/scoring/lineup';
 import type { Base, PlayerId } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import type { Choice } from '../../ui/ChoiceSheet';
 import { Select } from '../../ui/Select';
 import { useSideRoster } from '../lineup/use-side-roster';
+import { useEditedGame } from '../lineup/edited-game';
 
 const EMPTY_BASE: Choice<PlayerId | null> = { value: null, label: 'Empty' };
 
@@ -27,7 +27,7 @@ interface RunnerSelectProps {
 
 /** Selects the runner on `base`. Lists current runners, then previous batters, then the bench. */
 export function RunnerSelect({ base, runners, isTiebreak = false, onChange }: RunnerSelectProps) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const getName = useNameOf(fullName);
   const roster = useSideRoster(state.battingSide);
   const currentRunners = state.runners.map(({ player }) => player);

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { getBaseRunners, getPlayerOnBase } from '../../baseball/corrections/base-runners';
 import { halfInningName } from '../../baseball/format';
 import { BASES } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useRecordGesture } from '../lineup/use-record-gesture';
 import { useTeamName } from '../live/team-names';
+import { EditedStateContext, type GestureSheetProps } from '../lineup/edited-game';
 import { RunnerSelect } from './RunnerSelect';
 
-export function TiebreakSheet({ onClose }: { onClose: () => void }) {
-  const { state } = useOpenGame();
+export function TiebreakSheet({ state, onSubmit, onClose }: GestureSheetProps) {
   const teamName = useTeamName(state.battingSide);
-  const recordGesture = useRecordGesture(onClose);
+  const recordGesture = useRecordGesture(onSubmit, onClose);
   const [runners, setRunners] = useState(() => getBaseRunners(state));
   const occupiedBases = BASES.filter((base) => getPlayerOnBase(state.runners, base));
   const hasChanges = runners.some(
@@ -26,19 +25,21 @@ export function TiebreakSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet
-      title="Tiebreak runners"
-      subtitle={`${halfInningName(state.situation)} · ${teamName}`}
-      size="small"
-      footer={<Button label="Save" icon="check" kind="primary" onPress={saveRunners} />}
-      onClose={onClose}
-    >
-      {occupiedBases.map((base) => (
-        <RunnerSelect key={base} base={base} runners={runners} isTiebreak onChange={setRunners} />
-      ))}
-      <Text variant="small">
-        The lineup stays as it is. For a runner who stays in the game, use Substitution.
-      </Text>
-    </Sheet>
+    <EditedStateContext value={state}>
+      <Sheet
+        title="Tiebreak runners"
+        subtitle={`${halfInningName(state.situation)} · ${teamName}`}
+        size="small"
+        footer={<Button label="Save" icon="check" kind="primary" onPress={saveRunners} />}
+        onClose={onClose}
+      >
+        {occupiedBases.map((base) => (
+          <RunnerSelect key={base} base={base} runners={runners} isTiebreak onChange={setRunners} />
+        ))}
+        <Text variant="small">
+          The lineup stays as it is. For a runner who stays in the game, use Substitution.
+        </Text>
+      </Sheet>
+    </EditedStateContext>
   );
 }

@@ -8,10 +8,10 @@ import {
   setSlotPosition,
   vacateSlot,
 } from '../../baseball/substitutions/lineup-draft';
-import { useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Button } from '../../ui/Button';
 import { PositionSheet } from '../../ui/PositionSheet';
+import { useEditedGame } from './edited-game';
 import type { LineupDraftProps } from './lineup-draft-props';
 import { LineupRow } from './LineupRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
@@ -28,7 +28,7 @@ function describeSlotChange(saved: Slot | undefined, edited: Slot, getName: Name
 type BatterRowProps = LineupDraftProps & { slot: Slot; index: number };
 
 export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps) {
-  const { teams, setup } = useOpenGame().state;
+  const { teams, setup } = useEditedGame().state;
   const getShortName = useNameOf();
   const getFullName = useNameOf(fullName);
   const [openSheet, setOpenSheet] = useState<'player' | 'position' | null>(null);
@@ -72,7 +72,9 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
           lineup={draft}
           includesBatters
           action={
-            slot.player !== null && <Button label="Leave empty" kind="caution" onPress={clearSlot} />
+            slot.player !== null && (
+              <Button label="Leave empty" kind="caution" onPress={clearSlot} />
+            )
           }
           onChoose={(player) => onChange(setSlotPlayer(draft, index, player))}
           onClose={closeSheet}

@@ -8,20 +8,20 @@ import {
   getLineupChanges,
   setSlotPlayer,
 } from '../../baseball/substitutions/lineup-draft';
-import { useGameSelector } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { ActionBar } from '../../ui/ActionBar';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useEditedGame } from './edited-game';
 import { BatterRow } from './BatterRow';
 import type { LineupDraftProps } from './lineup-draft-props';
 import { PitcherRow } from './PitcherRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 
 function LostDhNotice({ side, draft, onChange }: LineupDraftProps) {
-  const team = useGameSelector(({ state }) => state.teams[side]);
+  const team = useEditedGame().state.teams[side];
   const getName = useNameOf();
   const change = findLostDhChange(team, draft);
   if (!change) return null;
@@ -68,7 +68,7 @@ type LineupPanelProps = LineupDraftProps & { onSubmit: (gesture: LineupGesture) 
 /** Edits any number of players and positions, and submits them as one substitution. */
 export function LineupPanel({ onSubmit, ...draftProps }: LineupPanelProps) {
   const { side, draft } = draftProps;
-  const team = useGameSelector(({ state }) => state.teams[side]);
+  const team = useEditedGame().state.teams[side];
   const changes = getLineupChanges(team, draft);
   const hasChanges = changes.length > 0;
 

@@ -6,7 +6,7 @@ import {
   listPlaceholders,
 } from '../../baseball/substitutions/unnamed-players';
 import type { PlayerId } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
+import { useGameCommands, useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
@@ -29,7 +29,8 @@ function PlaceholderSheet({ placeholder, onClose }: Required<NamingSheetProps>) 
   const game = useOpenGame();
   const getName = useNameOf();
   const roster = useSideRoster('them');
-  const recordGesture = useRecordGesture(onClose);
+  const { apply } = useGameCommands();
+  const recordGesture = useRecordGesture(apply, onClose);
   const identifyAs = (player: PlayerId) => recordGesture({ type: 'identify', placeholder, player });
   const options = listMatches(game, placeholder, roster).map((player) => ({
     player,

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { fullName } from '../../baseball/player-names';
 import { pitcherSlot } from '../../baseball/scoring/eligibility';
 import { getPitcher, setPitcher } from '../../baseball/substitutions/lineup-draft';
-import { useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
+import { useEditedGame } from './edited-game';
 import type { LineupDraftProps } from './lineup-draft-props';
 import { LineupRow } from './LineupRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 
 export function PitcherRow({ side, draft, onChange }: LineupDraftProps) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const getFullName = useNameOf(fullName);
   const savedPitcher = state.teams[side].pitcher;
   const savedPitcherName = useNameOf()(savedPitcher);

@@ -3,11 +3,11 @@ import { ScrollView } from 'react-native';
 import { createPlaceholder, type CandidateQuery } from '../../baseball/substitutions/candidates';
 import { findPlayerIndex } from '../../baseball/substitutions/lineup-draft';
 import type { PlayerId } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { ActionBar } from '../../ui/ActionBar';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { useEditedGame } from './edited-game';
 import { NewPlayerSheet } from './NewPlayerSheet';
 import { PlayerGrid, type PlayerOption } from './PlayerGrid';
 import { useCandidateOptions } from './use-candidate-options';
@@ -35,7 +35,7 @@ export function PlayerPicker({
   onChoose,
   ...query
 }: PlayerPickerProps) {
-  const game = useOpenGame();
+  const game = useEditedGame();
   const [isAddingPlayer, setAddingPlayer] = useState(false);
   const options = useCandidateOptions(query).filter(
     ({ player }) => includesBatters || findPlayerIndex(query.lineup, player) < 0,

@@ -5,10 +5,10 @@ import type { Runner } from '../../baseball/scoring/state';
 import { isCourtesyRunnerLikely } from '../../baseball/substitutions/candidates';
 import { createLineupDraft } from '../../baseball/substitutions/lineup-draft';
 import { otherSide, type Situation } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { namedOptions, Segmented } from '../../ui/Segmented';
 import { useTeamName } from '../live/team-names';
+import { useEditedGame } from './edited-game';
 import { PanelHeading } from './PanelHeading';
 import { PlayerPicker } from './PlayerPicker';
 
@@ -21,7 +21,7 @@ const getEntryHint = ({ balls, strikes }: Situation) =>
   balls + strikes === 0 ? 'Tap who comes in.' : `Tap who takes over the ${balls}–${strikes} count.`;
 
 export function BatterPanel({ onSubmit }: PanelProps) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const getName = useNameOf();
   const side = state.battingSide;
   const teamName = useTeamName(side);
@@ -43,7 +43,7 @@ export function BatterPanel({ onSubmit }: PanelProps) {
 }
 
 export function PitcherPanel({ onSubmit }: PanelProps) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const getName = useNameOf();
   const side = otherSide(state.battingSide);
   const teamName = useTeamName(side);
@@ -66,7 +66,7 @@ export function PitcherPanel({ onSubmit }: PanelProps) {
 const RUNNER_TYPE_NAMES = { pinchRun: 'Pinch runner', courtesyRun: 'Courtesy runner' };
 
 export function RunnerPanel({ runner, onSubmit }: PanelProps & { runner: Runner }) {
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const runnerName = useNameOf()(runner.player);
   const side = state.battingSide;
   const teamName = useTeamName(side);

@@ -15,6 +15,7 @@ import { useLayout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { useTeamName } from '../live/team-names';
 import { ConfirmDiscard } from '../navigation/LeaveGuard';
+import { EditedStateContext, type GestureSheetProps } from './edited-game';
 import { LineupPanel } from './LineupPanel';
 import { BatterPanel, PitcherPanel, RunnerPanel } from './ReplacementPanels';
 import { getInitialTab, listTabs, type SubstitutionTab } from './substitution-tabs';
@@ -29,18 +30,17 @@ interface OverrideRequest {
   message: string;
 }
 
-export function SubstitutionSheet({ onClose }: { onClose: () => void }) {
+export function SubstitutionSheet({ state, onSubmit, onClose }: GestureSheetProps) {
   const device = useDevice();
   const { isNarrow } = useLayout();
-  const game = useOpenGame();
-  const { state } = game;
+  const game = { ...useOpenGame(), state };
   const getName = useNameOf();
   const teamNames = { us: useTeamName('us'), them: useTeamName('them') };
   const [tab, setTab] = useState(() => getInitialTab(state, getName));
   const [draft, setDraft] = useState<LineupDraft | null>(null);
   const [blockedTarget, setBlockedTarget] = useState<SubstitutionTab | 'close' | null>(null);
   const [overrideRequest, setOverrideRequest] = useState<OverrideRequest | null>(null);
-  const recordGesture = useRecordGesture(() => {
+  const recordGesture = useRecordGesture(onSubmit, () => {
     device.toast({ kind: 'done', title: 'Substitution saved' });
     onClose();
   });
@@ -69,50 +69,52 @@ export function SubstitutionSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet
-      title="Substitution"
-      size="large"
-      scrolls={false}
-      onClose={() => requestNavigation('close')}
-    >
-      <Box height={BODY_HEIGHT} flexShrink={1} flexDirection={isNarrow ? 'column' : 'row'}>
-        <SubstitutionTabList
-          tabs={listTabs(state, getName, teamNames)}
-          selectedTab={tab}
-          onSelect={requestNavigation}
-        />
-        <Box key={tab.title} role="tabpanel" aria-label={tab.title} flex={1}>
-          {tab.type === 'batter' && <BatterPanel onSubmit={submitGesture} />}
-          {tab.type === 'pitcher' && <PitcherPanel onSubmit={submitGesture} />}
-          {tab.type === 'runner' && <RunnerPanel runner={tab.runner} onSubmit={submitGesture} />}
-          {tab.type === 'lineup' && (
-            <LineupPanel
-              side={tab.side}
-              draft={draft ?? createLineupDraft(state.teams[tab.side])}
-              onChange={setDraft}
-              onSubmit={submitGesture}
-            />
-          )}
+    <EditedStateContext value={state}>
+      <Sheet
+        title="Substitution"
+        size="large"
+        scrolls={false}
+        onClose={() => requestNavigation('close')}
+      >
+        <Box height={BODY_HEIGHT} flexShrink={1} flexDirection={isNarrow ? 'column' : 'row'}>
+          <SubstitutionTabList
+            tabs={listTabs(state, getName, teamNames)}
+            selectedTab={tab}
+            onSelect={requestNavigation}
+          />
+          <Box key={tab.title} role="tabpanel" aria-label={tab.title} flex={1}>
+            {tab.type === 'batter' && <BatterPanel onSubmit={submitGesture} />}
+            {tab.type === 'pitcher' && <PitcherPanel onSubmit={submitGesture} />}
+            {tab.type === 'runner' && <RunnerPanel runner={tab.runner} onSubmit={submitGesture} />}
+            {tab.type === 'lineup' && (
+              <LineupPanel
+                side={tab.side}
+                draft={draft ?? createLineupDraft(state.teams[tab.side])}
+                onChange={setDraft}
+                onSubmit={submitGesture}
+              />
+            )}
+          </Box>
         </Box>
-      </Box>
-      {overrideRequest && (
-        <Confirm
-          title="Against this game’s rules"
-          message={`${overrideRequest.message} If the umpire allows it, record it anyway.`}
-          action="Record anyway"
-          onConfirm={() => {
-            setOverrideRequest(null);
-            return recordGesture({ ...overrideRequest.gesture, anyway: true });
-          }}
-          onCancel={() => setOverrideRequest(null)}
-        />
-      )}
-      {blockedTarget && (
-        <ConfirmDiscard
-          onConfirm={() => navigateTo(blockedTarget)}
-          onCancel={() => setBlockedTarget(null)}
-        />
-      )}
-    </Sheet>
+        {overrideRequest && (
+          <Confirm
+            title="Against this game’s rules"
+            message={`${overrideRequest.message} If the umpire allows it, record it anyway.`}
+            action="Record anyway"
+            onConfirm={() => {
+              setOverrideRequest(null);
+              return recordGesture({ ...overrideRequest.gesture, anyway: true });
+            }}
+            onCancel={() => setOverrideRequest(null)}
+          />
+        )}
+        {blockedTarget && (
+          <ConfirmDiscard
+            onConfirm={() => navigateTo(blockedTarget)}
+            onCancel={() => setBlockedTarget(null)}
+          />
+        )}
+      </Sheet>
+    </EditedStateContext>
   );
 }

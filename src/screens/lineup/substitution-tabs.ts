@@ -5,18 +5,23 @@ import type { Side } from '../../baseball/vocabulary';
 
 /** `title` is unique, and serves as the tab's key. */
 export type SubstitutionTab = { title: string; detail: string } & (
-  { type: 'batter' | 'pitcher' } | { type: 'runner'; runner: Runner } | { type: 'lineup'; side: Side }
+  | { type: 'batter' | 'pitcher' }
+  | { type: 'runner'; runner: Runner }
+  | { type: 'lineup'; side: Side }
 );
 
-const createBatterTab = ({ batter }: GameState, getName: NameOf): SubstitutionTab => ({
+const createBatterTab = ({ batter, battingSide }: GameState, getName: NameOf): SubstitutionTab => ({
   type: 'batter',
-  title: 'Batter',
+  title: battingSide === 'us' ? 'Our batter' : 'Their batter',
   detail: batter ? getName(batter) : 'Empty slot',
 });
 
-const createPitcherTab = ({ pitcher }: GameState, getName: NameOf): SubstitutionTab => ({
+const createPitcherTab = (
+  { pitcher, battingSide }: GameState,
+  getName: NameOf,
+): SubstitutionTab => ({
   type: 'pitcher',
-  title: 'Pitcher',
+  title: battingSide === 'us' ? 'Their pitcher' : 'Our pitcher',
   detail: getName(pitcher),
 });
 

@@ -11,10 +11,10 @@ import {
   type LineupDraft,
 } from '../../baseball/substitutions/lineup-draft';
 import type { PlayerId } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
 import { useHistory } from '../../state/history';
 import { usePlayerLookup } from '../../state/players';
 import { useGameBullpen } from '../pitching/use-game-bullpen';
+import { useEditedGame } from './edited-game';
 import type { PlayerOption } from './PlayerGrid';
 import { useSideRoster } from './use-side-roster';
 
@@ -32,7 +32,7 @@ function describeAssignment(lineup: LineupDraft, player: PlayerId): string | nul
 /** Pitchers come with their rest status, sorted by season pitch count; others by jersey number. */
 export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
   const { side, role, lineup } = query;
-  const { state } = useOpenGame();
+  const { state } = useEditedGame();
   const players = usePlayerLookup();
   const roster = useSideRoster(side);
   const bullpen = useGameBullpen(side);

@@ -1,10 +1,18 @@
 import { useState, type ReactNode } from 'react';
+import { useGameCommands, useOpenGame } from '../../state/game';
+import { CorrectionSheet } from '../game-control/CorrectionSheet';
+import { EndGameSheet } from '../game-control/EndGameSheet';
+import { TiebreakSheet } from '../game-control/TiebreakSheet';
+import { NamingSheet } from '../lineup/NamingSheet';
+import { SubstitutionSheet } from '../lineup/SubstitutionSheet';
 import { LastPlayEditor, RunnerEditor } from './editor/LiveEditors';
 import { GameMenu } from './GameMenu';
 import { OpenSheetContext, type LiveSheet } from './live-sheet';
 import { MoreSheet } from './pads/MoreSheet';
 
 function OpenSheet({ sheet, onClose }: { sheet: LiveSheet; onClose: () => void }) {
+  const { state } = useOpenGame();
+  const { apply } = useGameCommands();
   switch (sheet.name) {
     case 'more':
       return <MoreSheet onClose={onClose} />;
@@ -14,8 +22,16 @@ function OpenSheet({ sheet, onClose }: { sheet: LiveSheet; onClose: () => void }
       return <LastPlayEditor onClose={onClose} />;
     case 'runner':
       return <RunnerEditor runner={sheet.runner} onClose={onClose} />;
-    default:
-      return null;
+    case 'substitution':
+      return <SubstitutionSheet state={state} onSubmit={apply} onClose={onClose} />;
+    case 'correction':
+      return <CorrectionSheet state={state} onSubmit={apply} onClose={onClose} />;
+    case 'tiebreak':
+      return <TiebreakSheet state={state} onSubmit={apply} onClose={onClose} />;
+    case 'end':
+      return <EndGameSheet onClose={onClose} />;
+    case 'naming':
+      return <NamingSheet placeholder={sheet.placeholder} onClose={onClose} />;
   }
 }
 

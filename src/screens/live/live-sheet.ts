@@ -6,7 +6,8 @@ import type { PlayerId } from '../../baseball/vocabulary';
 export type LiveSheet =
   | { name: 'more' | 'menu' | 'lastPlay' | 'substitution' | 'correction' | 'tiebreak' | 'end' }
   | { name: 'runner'; runner: RunnerId }
-  | { name: 'naming'; placeholder: PlayerId };
+  /** Without `placeholder`, lists every unnamed opponent. */
+  | { name: 'naming'; placeholder?: PlayerId };
 
 export const OpenSheetContext = createContext<((sheet: LiveSheet) => void) | null>(null);
 
