@@ -19,6 +19,7 @@ const RUN_RULE: EndingOption = {
   detail: 'The lead ends it early',
 };
 const UNCONDITIONAL_OPTIONS: EndingOption[] = [
+  { reason: 'timeLimit', title: 'Time limit', detail: 'The clock ran out' },
   { reason: 'called', title: 'Called', detail: 'Weather or darkness' },
   { reason: 'forfeit', title: 'Forfeit', detail: 'You choose the winner' },
   { reason: 'suspend', title: 'Suspended', detail: 'Resume later, from this pitch' },

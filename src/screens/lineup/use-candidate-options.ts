@@ -59,6 +59,7 @@ export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
   }
 
   if (role.as !== 'pitcher') return listCandidates(state, query, roster).map(createBatterOption);
-  const pitchers = bullpen.map(({ player }) => player.id);
+  // `bullpen` is empty until earlier games are loaded, so it only determines the order.
+  const pitchers = [...bullpen.map(({ player }) => player.id), ...roster];
   return listCandidates(state, query, pitchers).map(createPitcherOption);
 }
