@@ -1,7 +1,7 @@
 import type { Device } from '../src/device/device';
 import { randomId } from '../src/device/random-id';
 import { DayPicker } from './DayPicker';
-import { download, pickFile } from './files';
+import { createFileWriter, download, pickFile } from './files';
 import { keepAwake } from './keep-awake';
 import { printPage, removePrintedPage } from './print';
 import { createDatabase } from './sqlite/database';
@@ -11,6 +11,7 @@ export function createBrowserDevice(): Device {
   return {
     database: createDatabase(),
     share: download,
+    createFileWriter,
     sharePdf: printPage,
     eraseTemporaryFiles: removePrintedPage,
     pickFile,

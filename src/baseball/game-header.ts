@@ -46,7 +46,10 @@ function runsAndOuts({ teams }: GameState) {
   return total;
 }
 
-export function headerOf(id: GameId, { journal, state }: Game): GameHeader {
+export function headerOf(
+  id: GameId,
+  { journal, state }: Pick<Game, 'journal' | 'state'>,
+): GameHeader {
   const { date, ourTeamId, opponentTeamId, isHome } = state.setup;
   return {
     date,

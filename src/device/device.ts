@@ -30,6 +30,19 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+/** Random access to a file that may be too large to hold in memory. */
+export interface RangeReader {
+  /** The bytes from `start` up to `end`, exclusive. Fewer, or none, at the end of the file. */
+  readRange(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** A temporary file that is written in chunks, because it may be too large to hold in memory. */
+export interface FileWriter {
+  appendBytes(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Opens the system share sheet on the finished file. Cancelling the sheet is not an error. */
+  shareFile(anchor?: Anchor): Promise<void>;
+}
+
 export interface Toast {
   kind: 'done' | 'error';
   /** The whole message: Android shows nothing else. */
@@ -49,12 +62,14 @@ export interface Device {
   database: Database;
   /** Hands a file to the system share sheet. Cancelling the sheet is not an error. */
   share(file: TextFile, anchor?: Anchor): Promise<void>;
+  /** Creates an empty temporary file, replacing any of the same name. */
+  createFileWriter(file: Omit<TextFile, 'text'>): FileWriter;
   /** Prints HTML to a PDF and hands that to the share sheet. */
   sharePdf(file: PrintedFile, anchor?: Anchor): Promise<void>;
   /** Deletes every temporary file that sharing or picking has left. */
   eraseTemporaryFiles(): Promise<void>;
   /** Null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(): Promise<(PickedFile & RangeReader) | null>;
   toast(toast: Toast): void;
   /** Keeps the display on until the returned function is called. */
   keepAwake(): () => void;

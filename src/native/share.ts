@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Anchor, PrintedFile, TextFile } from '../device/device';
+import type { Anchor, FileWriter, PrintedFile, TextFile } from '../device/device';
 import { FILE_TYPES } from '../device/file-types';
 import { temporaryFile } from './temporary-files';
 
@@ -15,12 +15,28 @@ const UNSCALED_TEXT = 100;
 
 // A shared file stays afterwards: Android closes the sheet before the other app has read it.
 
-export async function share({ name, type, text }: TextFile, anchor?: Anchor) {
+export function createFileWriter({ name, type }: Omit<TextFile, 'text'>): FileWriter {
   const file = temporaryFile(name);
   file.create({ overwrite: true });
+  return {
+    // Not `write` with `append`: on iOS that raises an uncatchable exception when the disk is full.
+    async appendBytes(bytes) {
+      const handle = file.open(FileMode.Append);
+      try {
+        await handle.writeBytes(bytes);
+      } finally {
+        handle.close();
+      }
+    },
+    shareFile: (anchor) => shareAsync(file.uri, { ...FILE_TYPES[type], anchor }),
+  };
+}
+
+export async function share(file: TextFile, anchor?: Anchor) {
+  const writer = createFileWriter(file);
   // As bytes, so that no conversion to a native string can drop the byte order mark Excel needs.
-  await file.write(new TextEncoder().encode(text));
-  await shareAsync(file.uri, { ...FILE_TYPES[type], anchor });
+  await writer.appendBytes(new TextEncoder().encode(file.text));
+  await writer.shareFile(anchor);
 }
 
 export async function sharePdf({ name, html, paper }: PrintedFile, anchor?: Anchor) {

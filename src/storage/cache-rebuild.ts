@@ -1,5 +1,5 @@
 import { gameHeaderSchema, headerOf } from '../baseball/game-header';
-import { loadGame } from '../baseball/scoring/game';
+import { stateOf } from '../baseball/scoring/game';
 import type { Journal } from '../baseball/scoring/journal';
 import { summarize } from '../baseball/stats/summary';
 import type { GameId } from '../baseball/vocabulary';
@@ -16,10 +16,10 @@ const CACHE_VERSION = 1;
 
 /** A game's header, and its summary if it is settled. */
 export function gameCacheRows(id: GameId, journal: Journal): Row[] {
-  const game = loadGame(journal);
-  const header = headerOf(id, game);
+  const state = stateOf(journal);
+  const header = headerOf(id, { journal, state });
   return isSettled(header)
-    ? [headerRow(header), summaryRow({ header, summary: summarize(game.state) })]
+    ? [headerRow(header), summaryRow({ header, summary: summarize(state) })]
     : [headerRow(header)];
 }
 
@@ -37,9 +37,9 @@ export async function completeCaches(book: Disk): Promise<void> {
 async function damagedGameChange(book: Disk, id: GameId): Promise<Change> {
   const [json] = await book.get([keys.header(id)]);
   if (parseRow(gameHeaderSchema, json)) return {};
-  const readable = await salvageJournal(book, id);
-  return readable
-    ? { put: [headerRow(headerOf(id, loadGame(readable)))] }
+  const journal = await salvageJournal(book, id);
+  return journal
+    ? { put: [headerRow(headerOf(id, { journal, state: stateOf(journal) }))] }
     : { drop: [keys.header(id)] };
 }
 

@@ -20,4 +20,5 @@ export async function inBatches<Item>(
     if (done > 0) await pause();
     await work(items.slice(done, done + BATCH_SIZE));
   }
+  if (items.length > 0) onProgress?.({ done: items.length, total: items.length });
 }

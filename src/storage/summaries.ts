@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { GameHeader, SummarizedGame } from '../baseball/game-header';
-import { loadGame } from '../baseball/scoring/game';
+import { stateOf } from '../baseball/scoring/game';
 import { summarize, type GameSummary } from '../baseball/stats/summary';
 import type { Disk } from './disk';
 import { keys } from './keys';
@@ -17,7 +17,7 @@ const summaryOutline = outlined<GameSummary>(
 
 async function summarizeLog(book: Disk, { id }: GameHeader) {
   const journal = await readJournal(book, id);
-  return journal && summarize(loadGame(journal).state);
+  return journal && summarize(stateOf(journal));
 }
 
 /** From the cache, or failing that from the log. A game that has neither is left out. */

@@ -27,10 +27,12 @@ const NOT_COUNTED = { done: 0, total: 0 };
 export async function exportBackup(scorebook: Scorebook, onProgress?: OnProgress, anchor?: Anchor) {
   const { device, storage, queue } = scorebook;
   const now = device.now();
-  const { text, leftOut } = await queue(() => exportBook(storage, now, onProgress));
-  await device.share({ name: `scorebook-backup-${dayOf(now)}.json`, type: 'backup', text }, anchor);
+  const name = `scorebook-backup-${dayOf(now)}.json`;
+  const writer = device.createFileWriter({ name, type: 'backup' });
+  const damagedGames = await queue(() => exportBook(storage, writer, now, onProgress));
+  await writer.shareFile(anchor);
   await queue(() => updateSettings(scorebook, { lastBackupAt: now.toISOString() }));
-  return leftOut;
+  return damagedGames;
 }
 
 /**
@@ -43,12 +45,12 @@ export async function prepareImport(
 ): Promise<PreparedImport | null> {
   const file = await device.pickFile();
   if (!file) return null;
-  checkImportSize({ bytes: file.size });
+  checkImportSize({ fileBytes: file.size });
   onProgress?.(NOT_COUNTED);
-  const backup = await readBackup(await file.bytes());
+  const backup = await readBackup(file);
   await queue(() => storage.stageBook((book) => fillBook(book, backup, onProgress)));
-  const { exportedAt, teams, players, games } = backup;
-  const contents = { teams: teams.size, players: players.size, games: games.length };
+  const { exportedAt, teams, players, gameReaders } = backup;
+  const contents = { teams: teams.size, players: players.size, games: gameReaders.length };
   return { fileName: file.name, exportedAt, contents };
 }
 

@@ -1,8 +1,9 @@
 import type { Pad } from '../../baseball/scoring/pads';
 import type { GameId } from '../../baseball/vocabulary';
-import type { Device, PickedFile, TextFile } from '../../device/device';
+import type { Device, TextFile } from '../../device/device';
 import type { DataSet } from '../../storage/data-set';
 import { createTestDatabase, type TestDatabase } from '../../storage/testing/database';
+import { createMemoryWriter, createPickedFile } from '../../storage/testing/files';
 import { createCommands } from '../commands/create-commands';
 import type { Outcome } from '../commands/outcome';
 import { openScorebook } from '../scorebook';
@@ -19,11 +20,12 @@ export async function succeed<Value>(command: Promise<Outcome<Value>>): Promise<
 export async function openApp(database: TestDatabase = createTestDatabase()) {
   const toasts: string[] = [];
   const temporaryFiles: TextFile[] = [];
-  let picked: PickedFile | null = null;
+  let picked: ReturnType<typeof createPickedFile> | null = null;
   let ids = 0;
   const device: Partial<Device> = {
     database,
-    share: (file) => Promise.resolve(void temporaryFiles.push(file)),
+    createFileWriter: (file) =>
+      createMemoryWriter((text) => temporaryFiles.push({ ...file, text })),
     eraseTemporaryFiles: () => Promise.resolve(void temporaryFiles.splice(0)),
     pickFile: () => Promise.resolve(picked),
     toast: ({ title }) => void toasts.push(title),
@@ -34,12 +36,8 @@ export async function openApp(database: TestDatabase = createTestDatabase()) {
   const commands = createCommands(scorebook);
 
   function pickBackup(content: string | Uint8Array, size?: number) {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    picked = {
-      name: 'backup.json',
-      size: size ?? bytes.length,
-      bytes: () => Promise.resolve(bytes),
-    };
+    const file = createPickedFile(content);
+    picked = { ...file, size: size ?? file.size };
     return commands.prepareImport();
   }
 

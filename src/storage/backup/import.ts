@@ -14,16 +14,18 @@ async function writeRows(book: Disk, rows: Row[]) {
   }
 }
 
+async function writeGames(book: Disk, gameReaders: Backup['gameReaders']) {
+  const rows: Row[] = [];
+  for (const readGame of gameReaders) {
+    const { id, journal } = await readGame();
+    rows.push(...logRows(id, journal), ...gameCacheRows(id, journal));
+  }
+  await writeRows(book, rows);
+}
+
 /** Writes a backup into an empty book that is not in use, over many commits. */
 export async function fillBook(book: Disk, backup: Backup, onProgress?: OnProgress) {
-  const writeGames = (games: Backup['games']) =>
-    writeRows(
-      book,
-      games
-        .map((read) => read())
-        .flatMap(({ id, journal }) => [...logRows(id, journal), ...gameCacheRows(id, journal)]),
-    );
-  await inBatches(backup.games, writeGames, onProgress);
+  await inBatches(backup.gameReaders, (gameReaders) => writeGames(book, gameReaders), onProgress);
   await writeRows(book, [
     settingsRow({ ...backup.settings, lastBackupAt: backup.exportedAt }),
     ...[...backup.teams.values()].map(teamRow),

@@ -4,21 +4,25 @@ import { playerSchema } from '../../baseball/player';
 import { journalSchema } from '../../baseball/scoring/journal';
 import { isPlaceholder } from '../../baseball/scoring/placeholders';
 import { teamSchema } from '../../baseball/team';
+import type { GameId } from '../../baseball/vocabulary';
+import type { RangeReader } from '../../device/device';
 import type { RecordedGame } from '../data-set';
 import { brokenReference, type Rosters } from '../references';
 import { parseJson } from '../rows';
 import { settingsSchema, type Settings } from '../settings';
-import { BACKUP_FORMAT, BACKUP_VERSION, checkImportSize, refuseImport } from './format';
-import { CUT_SHORT, decode, outlineOf, type Span } from './outline';
+import { CHUNK_BYTES, createBufferedReader } from './buffered-reader';
+import { BACKUP_FORMAT, BACKUP_VERSION, checkImportSize, refuseImport, TRUNCATED } from './format';
+import { findJournalSpans, type Span } from './journal-spans';
 
 export interface Backup extends Rosters {
   exportedAt: string;
   settings: Settings;
-  /** Each parses and checks one game, and refuses the file if that game is unsound. */
-  games: (() => RecordedGame)[];
+  /** Each reads and validates one game, and rejects with a `Refusal` if it is invalid. */
+  gameReaders: (() => Promise<RecordedGame>)[];
 }
 
-const NOT_A_BACKUP = 'The file is not a backup from this app.';
+const NOT_A_BACKUP =
+  'The file is not a backup from this app. A backup is a .json file in UTF-8, made by “Export a backup”.';
 
 const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const outlineSchema = z.object({
@@ -60,12 +64,40 @@ function checkPlayers({ teams, players }: Rosters): void {
   }
 }
 
-async function readOutline(bytes: Uint8Array) {
-  if (bytes.length === 0) refuseImport('The file is empty.');
-  checkImportSize({ bytes: bytes.length });
-  const text = await outlineOf(bytes);
+function decodeUtf8(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return refuseImport('The file is not UTF-8 text, so it is damaged or is not a backup.');
+  }
+}
+
+/** Refuses a file that does not start as a JSON object, before the rest of it is scanned. */
+async function checkFileStart(reader: RangeReader): Promise<void> {
+  const firstChunk = await reader.readRange(0, CHUNK_BYTES);
+  const text = new TextDecoder().decode(firstChunk).trimStart();
+  if (text === '') refuseImport('The file is empty.');
+  if (!/^\{\s*"/.test(text)) refuseImport(NOT_A_BACKUP);
+}
+
+/** Returns the backup's JSON with each journal replaced by its span. */
+async function readOutlineText(reader: RangeReader): Promise<string> {
+  const { spans, byteCount } = await findJournalSpans(reader);
+  const parts: string[] = [];
+  let offset = 0;
+  for (const [start, end] of spans) {
+    parts.push(decodeUtf8(await reader.readRange(offset, start)), JSON.stringify([start, end]));
+    offset = end;
+  }
+  parts.push(decodeUtf8(await reader.readRange(offset, byteCount)));
+  return parts.join('');
+}
+
+async function readOutline(reader: RangeReader) {
+  await checkFileStart(reader);
+  const text = await readOutlineText(reader);
   const json = parseJson(text);
-  if (json === undefined && text.includes(BACKUP_FORMAT)) refuseImport(CUT_SHORT);
+  if (json === undefined && text.includes(BACKUP_FORMAT)) refuseImport(TRUNCATED);
 
   const { version } = labelSchema.safeParse(json).data ?? refuseImport(NOT_A_BACKUP);
   if (version > BACKUP_VERSION) {
@@ -74,29 +106,32 @@ async function readOutline(bytes: Uint8Array) {
   return check(outlineSchema, json, 'The backup');
 }
 
-function readJournal(bytes: Uint8Array, [start, end]: Span, rosters: Rosters, what: string) {
-  checkImportSize({ journalBytes: end - start });
-  const json = parseJson(decode(bytes.subarray(start, end)));
-  if (json === undefined) refuseImport(`${what} is damaged: its plays cannot be read.`);
-  const journal = check(journalSchema, json, what);
-  const fault = brokenReference(journal, rosters);
-  return fault ? refuseImport(`${what} ${fault}.`) : journal;
+function parseJournal(bytes: Uint8Array, rosters: Rosters, gameLabel: string) {
+  const json = parseJson(decodeUtf8(bytes));
+  if (json === undefined) refuseImport(`${gameLabel} is damaged: its plays cannot be read.`);
+  const journal = check(journalSchema, json, gameLabel);
+  const referenceError = brokenReference(journal, rosters);
+  return referenceError ? refuseImport(`${gameLabel} ${referenceError}.`) : journal;
 }
 
-/** Reads a backup as valid data, or throws a `Refusal` that names the cause. */
-export async function readBackup(bytes: Uint8Array): Promise<Backup> {
-  const { exportedAt, settings, ...lists } = await readOutline(bytes);
+/**
+ * Reads a backup as valid data, or rejects with a `Refusal` that names the cause. Journals are
+ * nearly all of the file, so each stays on disk until its entry of `gameReaders` is called.
+ */
+export async function readBackup(file: RangeReader): Promise<Backup> {
+  const reader = createBufferedReader(file);
+  const { exportedAt, settings, ...lists } = await readOutline(reader);
   const rosters = {
     teams: checkEach(teamSchema, lists.teams, 'Team'),
     players: checkEach(playerSchema, lists.players, 'Player'),
   };
   checkPlayers(rosters);
-  const games = [...checkEach(gameSchema, lists.games, 'Game').values()].map(
-    ({ id, journal }, index) =>
-      () => ({
-        id,
-        journal: readJournal(bytes, journal, rosters, `Game ${index + 1} of the backup`),
-      }),
-  );
-  return { exportedAt, settings, ...rosters, games };
+  const games = [...checkEach(gameSchema, lists.games, 'Game').values()];
+
+  async function readGame(id: GameId, span: Span, index: number): Promise<RecordedGame> {
+    const bytes = await reader.readRange(...span);
+    return { id, journal: parseJournal(bytes, rosters, `Game ${index + 1} of the backup`) };
+  }
+  const gameReaders = games.map((game, index) => () => readGame(game.id, game.journal, index));
+  return { exportedAt, settings, ...rosters, gameReaders };
 }

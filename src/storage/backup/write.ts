@@ -1,50 +1,58 @@
 import type { DataSet, RecordedGame } from '../data-set';
-import { Refusal } from '../refusal';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
-import { BACKUP_FORMAT, BACKUP_VERSION, limitPassed } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, checkExportSize } from './format';
 
 type Outline = Pick<DataSet, 'teams' | 'players'> & { settings?: Settings; exportedAt?: Date };
 
-/** What a game adds to the outline: its id, and the span that stands for its journal. */
-const MOST_OUTLINE_BYTES_A_GAME = 128;
+/** An upper bound on a game's line without its journal: the id, the keys and the punctuation. */
+const MAX_GAME_OUTLINE_BYTES = 128;
 
-const list = (lines: string[]) => `[\n${lines.join(',\n')}\n]`;
-const toLine = (item: unknown) => JSON.stringify(item);
-const byteLength = (text: string) => new TextEncoder().encode(text).length;
+const FOOTER = '\n]}\n';
 
-export const gameLine = ({ id, journal }: RecordedGame) => toLine({ id, journal });
+const formatList = (items: readonly unknown[]) =>
+  `[\n${items.map((item) => JSON.stringify(item)).join(',\n')}\n]`;
 
-function checkExportSize(opening: string, gameLines: string[]): void {
-  const sizes = gameLines.map(byteLength);
-  const outlineBytes = byteLength(opening) + (sizes.length + 1) * MOST_OUTLINE_BYTES_A_GAME;
-  const limit = limitPassed({
-    bytes: sizes.reduce((total, size) => total + size, outlineBytes),
-    outlineBytes,
-    journalBytes: sizes.reduce((most, size) => Math.max(most, size), 0),
-    games: sizes.length,
-  });
-  if (limit) throw new Refusal('There is too much for one backup.', limit);
-}
-
-/** One JSON document, with a line for each team, player and game. */
-export function assembleBackup(
-  { teams, players, settings = DEFAULT_SETTINGS, exportedAt = new Date(0) }: Outline,
-  gameLines: string[],
-): string {
-  const opening = [
-    `{"format":${toLine(BACKUP_FORMAT)}`,
+function formatHeader(outline: Outline): string {
+  const { teams, players, settings = DEFAULT_SETTINGS, exportedAt = new Date(0) } = outline;
+  return [
+    `{"format":${JSON.stringify(BACKUP_FORMAT)}`,
     `"version":${BACKUP_VERSION}`,
-    `"exportedAt":${toLine(exportedAt)}`,
-    `"settings":${toLine(settings)}`,
-    `"teams":${list(teams.map(toLine))}`,
-    `"players":${list(players.map(toLine))}`,
-    '"games":',
+    `"exportedAt":${JSON.stringify(exportedAt)}`,
+    `"settings":${JSON.stringify(settings)}`,
+    `"teams":${formatList(teams)}`,
+    `"players":${formatList(players)}`,
+    '"games":[',
   ].join(',\n');
-
-  checkExportSize(opening, gameLines);
-  return `${opening}${list(gameLines)}}\n`;
 }
 
-/** A backup file's text, from data that is all at hand. */
-export const writeBackup = (data: DataSet & Outline) =>
-  assembleBackup(data, data.games.map(gameLine));
+/**
+ * Encodes one JSON document, with a line for each team, player and game. The file is `header`, the
+ * result of each `encodeGame` call, then `footer`. Throws a `Refusal` past a size limit.
+ */
+export function createBackupEncoder(outline: Outline) {
+  const textEncoder = new TextEncoder();
+  const header = textEncoder.encode(formatHeader(outline));
+  const footer = textEncoder.encode(FOOTER);
+  const emptyBytes = header.length + footer.length;
+  const size = { fileBytes: emptyBytes, outlineBytes: emptyBytes, gameCount: 0 };
+  checkExportSize(size);
+
+  function encodeGame({ id, journal }: RecordedGame) {
+    const separator = size.gameCount === 0 ? '\n' : ',\n';
+    const bytes = textEncoder.encode(separator + JSON.stringify({ id, journal }));
+    size.fileBytes += bytes.length;
+    size.outlineBytes += MAX_GAME_OUTLINE_BYTES;
+    size.gameCount += 1;
+    checkExportSize({ ...size, journalBytes: bytes.length });
+    return bytes;
+  }
+
+  return { header, encodeGame, footer };
+}
+
+/** Returns the text of a backup file, for data that is already in memory. */
+export function writeBackup(data: DataSet & Outline): string {
+  const { header, encodeGame, footer } = createBackupEncoder(data);
+  const chunks = [header, ...data.games.map(encodeGame), footer];
+  return chunks.map((chunk) => new TextDecoder().decode(chunk)).join('');
+}
