@@ -1,4 +1,4 @@
-import type { Database, SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import type { Database, SAHPoolUtil, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 
 // The pool cannot rename a file. Files are numbered instead: the highest is the one in use, and
 // the others have been set aside.
@@ -14,8 +14,10 @@ const FILES_PER_DATABASE = 4;
 // during a large write corrupts the file.
 const DURABLE = 'PRAGMA locking_mode=EXCLUSIVE; PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL';
 
-export function openNewestFile(pool: SAHPoolUtil): Database {
+export function openNewestFile(pool: SAHPoolUtil, capi: Sqlite3Static['capi']): Database {
   const database = new pool.OpfsSAHPoolDb(fileName(newestGeneration(pool)));
+  // By default `close` deletes the write-ahead log, even a corrupt one that is to be set aside.
+  capi.sqlite3_db_config(database, capi.SQLITE_DBCONFIG_NO_CKPT_ON_CLOSE, 1, 0);
   try {
     return database.exec(DURABLE);
   } catch (error) {

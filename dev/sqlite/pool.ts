@@ -1,4 +1,4 @@
-import initSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite from '@sqlite.org/sqlite-wasm';
 
 const FOLDER = 'scorebook';
 const RETRY_MS = 25;
@@ -27,9 +27,9 @@ async function untilAllReleased(folder: FileSystemDirectoryHandle): Promise<void
  * A closed page's worker can outlive it for a moment. If the pool then finds a file still held, it
  * tries to delete its whole folder, so it is started only once every file is free.
  */
-export async function startPool(): Promise<SAHPoolUtil> {
+export async function startPool() {
   const root = await navigator.storage.getDirectory();
   const folder = await root.getDirectoryHandle(FOLDER, { create: true });
   const [sqlite] = await Promise.all([initSqlite(), untilAllReleased(folder)]);
-  return sqlite.installOpfsSAHPoolVfs({ directory: FOLDER });
+  return { pool: await sqlite.installOpfsSAHPoolVfs({ directory: FOLDER }), capi: sqlite.capi };
 }

@@ -7,7 +7,7 @@ import { connect } from './connect';
 import { openNewestFile, startNewFile } from './files';
 import { startPool } from './pool';
 
-const pool = startPool();
+const sqlite = startPool();
 let database: Database | undefined;
 
 function connection(): Connection {
@@ -30,8 +30,8 @@ async function persist(action: 'load' | 'save', store: Store, config: DpcTabular
 
 const sqliteWorker = {
   async open() {
-    const files = await pool;
-    database ??= openNewestFile(files);
+    const { pool, capi } = await sqlite;
+    database ??= openNewestFile(pool, capi);
   },
   query: (...statement: Parameters<Connection['query']>) => connection().query(...statement),
   async load(config: DpcTabular) {
@@ -43,11 +43,11 @@ const sqliteWorker = {
     persist('save', createStore().setContent(content), config),
   async setAside() {
     close();
-    await startNewFile(await pool);
+    await startNewFile((await sqlite).pool);
   },
   async erase() {
     close();
-    await (await pool).wipeFiles();
+    await (await sqlite).pool.wipeFiles();
   },
 };
 

@@ -32,9 +32,10 @@ export function createDatabase(): Database {
       return connect(sqlite);
     },
     async setAside() {
-      await close();
       // Not `rename`, which on Android 7 leaves a folder's files behind.
       await currentFolder().move(new Directory(allFolders, `set-aside-${randomUUID()}`));
+      // After the move: closing an unmoved database deletes its write-ahead log, even a corrupt one.
+      await close();
     },
     async erase() {
       await close();
