@@ -6,7 +6,7 @@ import { HeaderRow, TableRow, type Sort, type TableColumn } from './TableRow';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
-interface DataTableProps<Item> {
+export interface DataTableProps<Item> {
   label: string;
   /** The first names its row, and stays in view while the rest scroll sideways. */
   columns: readonly TableColumn<Item>[];
@@ -15,6 +15,8 @@ interface DataTableProps<Item> {
   /** A last row in bold, which sorting leaves in place. */
   totals?: Item;
   initialSort?: Sort;
+  /** Applied after sorting. */
+  maxRowCount?: number;
   onPressRow?: (row: Item) => void;
 }
 
@@ -25,6 +27,7 @@ export function DataTable<Item>({
   keyOf,
   totals,
   initialSort,
+  maxRowCount,
   onPressRow,
 }: DataTableProps<Item>) {
   const [sort, setSort] = useState(initialSort);
@@ -46,7 +49,7 @@ export function DataTable<Item>({
     >
       <Box role="table" aria-label={label} flexGrow={1}>
         <HeaderRow {...shared} sort={sort} onSort={setSort} />
-        {sorted.map((row) => (
+        {sorted.slice(0, maxRowCount).map((row) => (
           <TableRow key={keyOf(row)} {...shared} row={row} onPress={onPressRow} />
         ))}
         {totals && <TableRow {...shared} row={totals} isTotal />}

@@ -1,4 +1,4 @@
-import type { Day } from '../day';
+import { dayWithYear, shortDay, type Day } from '../day';
 import type { SummarizedGame } from '../game-header';
 import type { Rate } from '../stats/rates';
 import { addRecord, emptyRecord, sumRecords, type PlayerRecord } from '../stats/record';
@@ -16,6 +16,12 @@ export const gameLog = (games: readonly SummarizedGame[], player: PlayerId): Log
     const lines = SIDES.flatMap((side) => game.summary.players[side][player] ?? []);
     return lines.length > 0 ? [{ ...game, record: sumRecords(lines) }] : [];
   });
+
+/** Returns a formatter that includes the year only if `log` spans several calendar years. */
+export function createDayFormatter(log: readonly LoggedGame[]): (day: Day) => string {
+  const years = new Set(log.map(({ header }) => header.date.slice(0, 4)));
+  return years.size > 1 ? dayWithYear : shortDay;
+}
 
 export const RECENT_GAMES = 5;
 

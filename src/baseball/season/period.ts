@@ -37,6 +37,8 @@ export const seasonsOf = (days: readonly Day[], firstMonth: number): Season[] =>
 export type Period =
   { kind: 'season'; season: Season } | { kind: 'dates'; range: DayRange } | { kind: 'all' };
 
+export const ALL_SEASONS: Period = { kind: 'all' };
+
 /** Undefined where there is no bound. */
 export function periodRange(period: Period, firstMonth: number): DayRange | undefined {
   if (period.kind === 'all') return undefined;

@@ -1,11 +1,7 @@
 import { dayWithYear, type Day } from '../../baseball/day';
 import { counted } from '../../baseball/format';
 import { resultText, type GameResult } from '../../baseball/season/results';
-import {
-  MEETINGS_LISTED,
-  type ScoutedPlayer,
-  type ScoutingSheet,
-} from '../../baseball/season/scouting';
+import { MEETINGS_LISTED, type ScoutingSheet } from '../../baseball/season/scouting';
 import {
   HITTER_KEY,
   hitterColumns,
@@ -16,27 +12,25 @@ import {
 import { css, html } from '../html';
 import { printPage } from '../print-page';
 import { printTable } from '../print-table';
+import {
+  estimateTextWidth,
+  fitSheetToPage,
+  NOTE_LINE_HEIGHT,
+  type PrintedRow,
+} from './scouting-layout';
 
-/** Heights in points. The room is that of both tables' rows on Letter, the shorter paper. */
-const HEIGHT = { room: 448, row: 14, noteLine: 10 };
-const MOST_ROWS = Math.floor(HEIGHT.room / HEIGHT.row);
-/** When not everyone fits, pitchers are sure of this many rows. */
-const PITCHER_ROWS = 10;
+/** A longer team name is set in a smaller font, so that two lines fit the same height. */
+const MAX_FULL_SIZE_TITLE_WIDTH = 36;
+const SMALL_TITLE_STYLE = css`
+  h1 {
+    font-size: 13pt;
+  }
+`;
 
-/** Keeps the sheet to one page: first by shortening notes, then by dropping the least seen players. */
-function fitToPage({ hitters, pitchers }: ScoutingSheet) {
-  const pitcherRows = Math.min(pitchers.length, Math.max(PITCHER_ROWS, MOST_ROWS - hitters.length));
-  const hitterRows = Math.min(hitters.length, MOST_ROWS - pitcherRows);
-  const rows = [...hitters.slice(0, hitterRows), ...pitchers.slice(0, pitcherRows)];
-  const notes = rows.filter(({ player }) => player.notes.trim() !== '').length;
-  const spareLines = (HEIGHT.room - rows.length * HEIGHT.row) / HEIGHT.noteLine;
-  return { hitterRows, pitcherRows, noteLines: 1 + Math.floor(spareLines / Math.max(1, notes)) };
-}
-
-const styleFor = (noteLines: number) => css`
+const STYLE = css`
   h1 {
     overflow: hidden;
-    max-height: 1.1em;
+    max-height: 29pt;
   }
   .figures {
     padding: 6pt 12pt;
@@ -56,13 +50,16 @@ const styleFor = (noteLines: number) => css`
     font-weight: 400;
   }
   .data td {
-    padding: 1.5pt 3.5pt;
-    font-size: 8.5pt;
-    line-height: ${HEIGHT.noteLine}pt;
+    padding: 1.5pt 3pt;
+    font-size: 8pt;
+    line-height: ${NOTE_LINE_HEIGHT}pt;
     vertical-align: top;
   }
+  .data th {
+    padding: 2pt 3pt;
+  }
   .data td:first-child {
-    width: 22%;
+    width: 18%;
     max-width: 0;
     overflow: hidden;
     font-weight: 700;
@@ -70,37 +67,38 @@ const styleFor = (noteLines: number) => css`
     text-overflow: ellipsis;
   }
   .data :is(td, th):last-child {
-    width: 35%;
+    width: 44%;
     padding-left: 9pt;
   }
   .remarks {
     display: -webkit-box;
     overflow: hidden;
     -webkit-box-orient: vertical;
-    -webkit-line-clamp: ${noteLines};
+    font-size: 7.5pt;
   }
 `;
 
-const NOTES = {
+const NOTES_COLUMN = {
   title: 'Notes',
   isWords: true,
-  text: ({ player }: ScoutedPlayer) => html`<div class="remarks">${player.notes}</div>`,
+  text: ({ player, noteLineCount }: PrintedRow) =>
+    html`<div class="remarks" style="-webkit-line-clamp: ${noteLineCount}">${player.notes}</div>`,
 };
 
 interface Section {
   title: string;
-  key: string;
+  legend: string;
   columns: ScoutingColumn[];
-  players: ScoutedPlayer[];
-  rows: number;
+  rows: PrintedRow[];
+  /** Includes the players who do not fit on the page. */
+  playerCount: number;
 }
 
-function section({ title, key, columns, players, rows }: Section) {
-  const more = players.length > rows && `${players.length - rows} more in the app.`;
-  return html`<h2>
-      ${title} <span class="note">${rows > 0 ? key : 'None known yet.'} ${more}</span>
-    </h2>
-    ${rows > 0 && printTable([...columns, NOTES], players.slice(0, rows))}`;
+function renderSection({ title, legend, columns, rows, playerCount }: Section) {
+  if (rows.length === 0) return html`<h2>${title} <span class="note">None known yet.</span></h2>`;
+  const omitted = playerCount > rows.length && `(${playerCount - rows.length} more in the app)`;
+  return html`<h2>${title} <span class="note">${omitted} ${legend}</span></h2>
+    ${printTable([...columns, NOTES_COLUMN], rows)}`;
 }
 
 interface ScoutingPage {
@@ -113,7 +111,7 @@ interface ScoutingPage {
 }
 
 export function scoutingPage({ teamName, periodName, sheet, games, eraInnings }: ScoutingPage) {
-  const { hitterRows, pitcherRows, noteLines } = fitToPage(sheet);
+  const { hitterRows, pitcherRows } = fitSheetToPage(sheet);
   const figures = sheet.figures.map(
     ({ label, value, note }) =>
       html`<div>
@@ -134,22 +132,22 @@ export function scoutingPage({ teamName, periodName, sheet, games, eraInnings }:
     kicker: 'Scouting sheet',
     title: teamName,
     subtitle: `${periodName} · ${counted(games.length, 'game')} against us`,
-    style: styleFor(noteLines),
+    style: [STYLE, estimateTextWidth(teamName) > MAX_FULL_SIZE_TITLE_WIDTH && SMALL_TITLE_STYLE],
     body: [
       html`<div class="columns figures">${figures}</div>`,
       html`<div class="columns meetings">${meetings}</div>`,
-      section({
+      renderSection({
         title: 'Hitters',
-        key: HITTER_KEY,
+        legend: HITTER_KEY,
         columns: hitterColumns(),
-        players: sheet.hitters,
+        playerCount: sheet.hitters.length,
         rows: hitterRows,
       }),
-      section({
+      renderSection({
         title: 'Pitchers',
-        key: PITCHER_KEY,
+        legend: PITCHER_KEY,
         columns: pitcherColumns(eraInnings),
-        players: sheet.pitchers,
+        playerCount: sheet.pitchers.length,
         rows: pitcherRows,
       }),
     ],

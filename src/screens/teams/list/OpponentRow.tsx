@@ -1,6 +1,6 @@
 import { standingOf, winsAndLosses } from '../../../baseball/season/results';
-import type { TeamGames } from '../../../baseball/season/team-games';
 import type { Team } from '../../../baseball/team';
+import { useGameHeaders } from '../../../state/game-headers';
 import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
@@ -9,10 +9,12 @@ import { dotted } from '../words';
 import { Crest } from './Crest';
 import { useRosterSize } from './use-roster-size';
 
-export function OpponentRow({ team, season: { games, name } }: { team: Team; season: TeamGames }) {
+export function OpponentRow({ team }: { team: Team }) {
   const stack = useStack();
-  const hasMet = games.some(({ status }) => status === 'final');
-  const record = hasMet && `We are ${winsAndLosses(standingOf(games))} in ${name}`;
+  const finalGames = useGameHeaders().filter(
+    ({ opponentTeamId, status }) => opponentTeamId === team.id && status === 'final',
+  );
+  const record = finalGames.length > 0 && `Our record ${winsAndLosses(standingOf(finalGames))}`;
 
   return (
     <ListRow

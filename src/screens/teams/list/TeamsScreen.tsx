@@ -91,7 +91,7 @@ export function TeamsScreen() {
             paddingBottom="s"
             paddingLeft={index % columns > 0 ? 's' : 'none'}
           >
-            <OpponentRow team={item} season={latestSeason(item)} />
+            <OpponentRow team={item} />
           </Box>
         )}
       />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { dayWithYear, shortDay } from '../../../baseball/day';
 import { counted } from '../../../baseball/format';
 import type { Player } from '../../../baseball/player';
-import type { LoggedGame } from '../../../baseball/season/game-log';
+import { createDayFormatter, type LoggedGame } from '../../../baseball/season/game-log';
 import { BATTING, pitchingStatistics, type Discipline } from '../../../baseball/season/statistics';
 import { useSettings } from '../../../state/settings';
 import { useTeamLookup } from '../../../state/teams';
@@ -10,7 +9,7 @@ import { Row } from '../../../ui/Box';
 import { IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { DataTable } from '../../../ui/DataTable';
-import { figureColumn, fitted } from '../season/table-columns';
+import { figureColumn, fitColumns } from '../season/table-columns';
 import { useGoToGame } from '../../navigation/use-go-to-game';
 
 /** A career can be a thousand games long, and only one page of it is ever drawn. */
@@ -41,13 +40,13 @@ export function GameLogCard({ discipline, player, log }: GameLogCardProps) {
   const pages = Math.ceil(log.length / PAGE_SIZE);
   const page = Math.min(wantedPage, pages - 1);
   const rows = [...log].reverse().slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE);
-  const spansYears = new Set(log.map(({ header }) => header.date.slice(0, 4))).size > 1;
+  const formatDay = createDayFormatter(log);
 
   /** "Apr 17 at Millers", from the side of the player's own team. */
   function gameName({ header }: LoggedGame) {
     const isOurs = header.ourTeamId === player.teamId;
     const other = teams.get(isOurs ? header.opponentTeamId : header.ourTeamId);
-    const day = (spansYears ? dayWithYear : shortDay)(header.date);
+    const day = formatDay(header.date);
     return `${day} ${header.isHome === isOurs ? 'vs' : 'at'} ${other?.name ?? ''}`;
   }
 
@@ -74,7 +73,10 @@ export function GameLogCard({ discipline, player, log }: GameLogCardProps) {
     <Card title="Game log" note={note} action={pager} isFlush>
       <DataTable
         label="Game log"
-        columns={fitted([{ title: 'Game', text: gameName }, ...statistics.map(figureColumn)], rows)}
+        columns={fitColumns(
+          [{ title: 'Game', text: gameName }, ...statistics.map(figureColumn)],
+          rows,
+        )}
         rows={rows}
         keyOf={({ header }) => header.id}
         onPressRow={({ header }) => goToGame(header)}

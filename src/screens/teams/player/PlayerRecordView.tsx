@@ -49,7 +49,9 @@ export function PlayerRecordView({ player, choice, log, total, pending }: Player
           />
         </Card>
       )}
-      {played.length > 1 && <TrendCard key={discipline} discipline={discipline} log={played} />}
+      {played.length > 1 && (
+        <TrendCard key={`${discipline} ${choice.name}`} discipline={discipline} log={played} />
+      )}
       {played.length > 0 && (
         <>
           <TotalsCard discipline={discipline} record={total} />

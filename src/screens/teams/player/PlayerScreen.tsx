@@ -7,9 +7,11 @@ import type { Team } from '../../../baseball/team';
 import { usePlayer } from '../../../state/players';
 import { useSummaries } from '../../../state/summaries';
 import { useTeamLookup } from '../../../state/teams';
+import { Button } from '../../../ui/Button';
 import { Column, Columns } from '../../../ui/Columns';
 import { HeaderButton } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
+import { LeaveGuard } from '../../navigation/LeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { Gone } from '../Gone';
 import { FiguresPending } from '../season/FiguresPending';
@@ -21,10 +23,12 @@ import { PlayerRecordView } from './PlayerRecordView';
 import { PlayerSheet } from './PlayerSheet';
 import { ScoutingCard } from './ScoutingCard';
 import { TacticsCard } from './TacticsCard';
+import { useScoutingForm } from './use-scouting-form';
 
 function PlayerDetail({ player, team, period }: { player: Player; team: Team; period?: Period }) {
   const [isEditing, setEditing] = useState(false);
-  const choice = usePeriod(team.id, period);
+  const scoutingForm = useScoutingForm(player);
+  const choice = usePeriod(team, period);
   const games = useSummaries({ teamId: team.id, playerId: player.id, range: choice.range });
   const log = gameLog(games.data ?? [], player.id);
   const total = sumRecords(log.map(({ record }) => record));
@@ -34,6 +38,16 @@ function PlayerDetail({ player, team, period }: { player: Player; team: Team; pe
       title={player.name}
       subtitle={team.name}
       actions={<HeaderButton label="Edit player" icon="edit" onPress={() => setEditing(true)} />}
+      footer={
+        scoutingForm.isDirty && (
+          <Button
+            label="Save scouting"
+            icon="check"
+            kind="primary"
+            onPress={scoutingForm.submitForm}
+          />
+        )
+      }
     >
       {player.archived && <ArchivedNotice playerId={player.id} />}
       <PlayerBoard
@@ -44,7 +58,7 @@ function PlayerDetail({ player, team, period }: { player: Player; team: Team; pe
       <Columns>
         {!team.isOwn && (
           <Column>
-            <ScoutingCard player={player} />
+            <ScoutingCard control={scoutingForm.control} />
           </Column>
         )}
         <Column weight={2}>
@@ -66,6 +80,7 @@ function PlayerDetail({ player, team, period }: { player: Player; team: Team; pe
       {isEditing && (
         <PlayerSheet teamId={team.id} player={player} onClose={() => setEditing(false)} />
       )}
+      <LeaveGuard when={scoutingForm.isDirty} />
     </Screen>
   );
 }

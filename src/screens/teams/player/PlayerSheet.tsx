@@ -8,7 +8,7 @@ import { FormTextField } from '../../../ui/TextField';
 import { useStack } from '../../navigation/routes';
 import { FormSheet } from '../FormSheet';
 import { usePlayerForm, type PlayerValues } from './player-form';
-import { ScoutingFields } from './ScoutingFields';
+import { NotesField, ScoutingFields } from './ScoutingFields';
 
 function DeletePlayerButton({ player, onDone }: { player: Player; onDone: () => void }) {
   const device = useDevice();
@@ -70,6 +70,7 @@ export function PlayerSheet({ teamId, player, onClose }: PlayerSheetProps) {
         </Box>
       </Row>
       <ScoutingFields control={control} />
+      <NotesField control={control} lineCount={3} />
     </FormSheet>
   );
 }

@@ -40,35 +40,38 @@ function ChoiceField({ control, name, label, options, isOptional }: ChoiceFieldP
   );
 }
 
-/** What a coach knows of a player before any game: hands, an estimate, and notes. */
+/** The fields for `bats`, `throws` and `ratings`. */
 export function ScoutingFields({ control }: { control: PlayerControl }) {
   const hand = { control, isOptional: true };
   return (
-    <>
-      <Row flexWrap="wrap" alignItems="flex-end" gap="m">
-        <ChoiceField {...hand} name="bats" label="Bats" options={handOptions(BATTING_HANDS)} />
-        <ChoiceField {...hand} name="throws" label="Throws" options={handOptions(THROWING_HANDS)} />
-        {RATING_NAMES.map(([rating, label]) => (
-          <ChoiceField
-            key={rating}
-            control={control}
-            name={`ratings.${rating}`}
-            label={label}
-            options={RATINGS}
-          />
-        ))}
-        <Box {...CELL} paddingBottom="xs">
-          <Text variant="small">{RATINGS_NOTE}</Text>
-        </Box>
-      </Row>
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        multiline
-        numberOfLines={3}
-        autoCorrect
-      />
-    </>
+    <Row flexWrap="wrap" alignItems="flex-end" gap="m">
+      <ChoiceField {...hand} name="bats" label="Bats" options={handOptions(BATTING_HANDS)} />
+      <ChoiceField {...hand} name="throws" label="Throws" options={handOptions(THROWING_HANDS)} />
+      {RATING_NAMES.map(([rating, label]) => (
+        <ChoiceField
+          key={rating}
+          control={control}
+          name={`ratings.${rating}`}
+          label={label}
+          options={RATINGS}
+        />
+      ))}
+      <Box {...CELL} paddingBottom="xs">
+        <Text variant="small">{RATINGS_NOTE}</Text>
+      </Box>
+    </Row>
+  );
+}
+
+export function NotesField({ control, lineCount }: { control: PlayerControl; lineCount: number }) {
+  return (
+    <FormTextField
+      control={control}
+      name="notes"
+      label="Notes"
+      multiline
+      numberOfLines={lineCount}
+      autoCorrect
+    />
   );
 }

@@ -5,7 +5,7 @@ import { BATTING, BATTING_RATES, type Discipline } from '../../../baseball/seaso
 import { usePlayerLookup } from '../../../state/players';
 import { Card } from '../../../ui/Card';
 import { DataTable } from '../../../ui/DataTable';
-import { figureColumn, fitted } from '../season/table-columns';
+import { figureColumn, fitColumns } from '../season/table-columns';
 
 const { plateAppearances, hits, homeRuns, walks, strikeouts } = BATTING;
 const COLUMNS = [
@@ -32,7 +32,7 @@ export function SplitsCard({ discipline, player, log }: SplitsCardProps) {
     <Card title="Splits" note={note} isFlush>
       <DataTable
         label="Splits"
-        columns={fitted(COLUMNS, splits)}
+        columns={fitColumns(COLUMNS, splits)}
         rows={splits}
         keyOf={({ name }) => name}
       />

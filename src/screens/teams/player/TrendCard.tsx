@@ -1,7 +1,11 @@
 import { useState } from 'react';
-import { shortDay } from '../../../baseball/day';
 import { average, decimal } from '../../../baseball/format';
-import { RECENT_GAMES, trendOf, type LoggedGame } from '../../../baseball/season/game-log';
+import {
+  createDayFormatter,
+  RECENT_GAMES,
+  trendOf,
+  type LoggedGame,
+} from '../../../baseball/season/game-log';
 import {
   BATTING,
   BATTING_RATES,
@@ -13,62 +17,91 @@ import { useSettings } from '../../../state/settings';
 import { Card } from '../../../ui/Card';
 import { Chart } from '../../../ui/Chart';
 import { Segmented } from '../../../ui/Segmented';
+import { useTheme } from '../../../ui/theme';
+import { dotted } from '../words';
 
-const HEIGHT = 220;
-const RECENT = `Last ${RECENT_GAMES} games`;
+const CHART_HEIGHT = 230;
+/** Above this point count, the dots would overlap on a phone. */
+const MAX_DOT_COUNT = 25;
 
-export function TrendCard({
-  discipline,
-  log,
-}: {
+interface TrendCardProps {
   discipline: Discipline;
+  /** Oldest first. */
   log: readonly LoggedGame[];
-}) {
-  const { era, whip } = pitchingStatistics(useSettings().eraInnings);
-  const isBatting = discipline === 'batting';
-  const offered = isBatting ? BATTING_RATES : [era, whip];
-  const [chosen, choose] = useState<string>();
-  const statistic =
-    offered.find(({ title }) => title === chosen) ?? (isBatting ? BATTING.average : era);
-  const format = (value: Rate = null) =>
-    isBatting ? average(value) : decimal(value, statistic.places);
+}
 
-  const points = trendOf(log, statistic).map((point, index) => ({
-    ...point,
-    game: `Game ${index + 1}`,
-  }));
-  const latest = points.at(-1);
-  const note = `${format(latest?.toDate)} so far · ${format(latest?.recent)} lately`;
+export function TrendCard({ discipline, log }: TrendCardProps) {
+  const { colors } = useTheme();
+  const { era, whip } = pitchingStatistics(useSettings().eraInnings);
+  const [selectedTitle, setSelectedTitle] = useState<string>();
+  const [tappedIndex, setTappedIndex] = useState(Infinity);
+
+  const isBatting = discipline === 'batting';
+  const statistics = isBatting ? BATTING_RATES : [era, whip];
+  const statistic =
+    statistics.find(({ title }) => title === selectedTitle) ?? (isBatting ? BATTING.average : era);
+  const formatValue = (value: Rate) =>
+    isBatting ? average(value) : decimal(value, statistic.places);
+  const formatDay = createDayFormatter(log);
+
+  // The x value is the game's index, so that the two games of a doubleheader stay separate.
+  const points = trendOf(log, statistic).map((point, index) => ({ ...point, index }));
+  const selected = points[tappedIndex] ?? points.at(-1);
+  if (!selected) return null;
+
+  // Up to RECENT_GAMES games, the two series are identical.
+  const hasRecentSeries = points.length > RECENT_GAMES;
+  const summary = dotted(
+    `${formatValue(selected.toDate)} through ${formatDay(selected.date)}`,
+    selected.index >= RECENT_GAMES && `${formatValue(selected.recent)} in the last ${RECENT_GAMES}`,
+  );
+  const cumulativeSeries = {
+    yKey: 'toDate',
+    label: 'So far',
+    color: colors.primary,
+    strokeWidth: 3,
+    dot: points.length <= MAX_DOT_COUNT,
+  } as const;
+  const recentSeries = {
+    yKey: 'recent',
+    label: `Last ${RECENT_GAMES} games`,
+    color: colors.outline,
+    strokeWidth: 1.5,
+    strokeDasharray: [4, 3],
+    dot: false,
+  } as const;
 
   return (
     <Card
       title="Trend"
-      note={note}
+      note={summary}
       action={
         <Segmented
           label="Trend of"
-          options={offered.map(({ title }) => ({ value: title, label: title }))}
+          options={statistics.map(({ title }) => ({ value: title, label: title }))}
           value={statistic.title}
-          onChange={choose}
+          onChange={setSelectedTitle}
         />
       }
     >
       <Chart
-        label={`${statistic.title} by game: ${note}`}
-        height={HEIGHT}
+        label={`${statistic.title} by game: ${summary}`}
+        height={CHART_HEIGHT}
         data={points}
-        xKey="game"
-        series={[
-          { yKey: 'toDate', label: 'So far', strokeWidth: 3.5 },
-          { yKey: 'recent', label: RECENT, strokeWidth: 1.5, strokeDasharray: [4, 4] },
-        ]}
-        showDots={false}
-        legend
-        formatXLabel={(game) => {
-          const point = points.find((candidate) => candidate.game === game);
-          return point ? shortDay(point.date) : '';
+        xKey="index"
+        series={hasRecentSeries ? [recentSeries, cumulativeSeries] : [cumulativeSeries]}
+        legend={hasRecentSeries && { position: 'bottom' }}
+        selectedIndex={selected.index}
+        activeDot={{ radius: 5, fill: colors.accent, stroke: colors.ink, strokeWidth: 2 }}
+        crosshair={{ color: colors.outline }}
+        tooltip={false}
+        interaction={{ mode: 'tap', onSelect: ({ index }) => setTappedIndex(index) }}
+        labelMinGap={24}
+        formatXLabel={(index) => {
+          const point = points[Number(index)];
+          return point ? formatDay(point.date) : '';
         }}
-        formatYLabel={format}
+        formatYLabel={formatValue}
       />
     </Card>
   );

@@ -8,6 +8,7 @@ import { Card } from '../../../ui/Card';
 import { Jersey } from '../../../ui/Jersey';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { RowLimit } from '../RowLimit';
 import { dotted, handsText } from '../words';
 import type { RosterDraft } from './use-roster-draft';
 
@@ -29,7 +30,7 @@ function PreviewRow({ change: { kind, player } }: { change: RosterChange }) {
       role="listitem"
       gap="m"
       paddingHorizontal="l"
-      paddingVertical="xs"
+      paddingVertical="s"
       borderTopWidth={1}
       borderColor="line"
     >
@@ -74,11 +75,15 @@ export function RosterPreview({ draft: { isEmpty, roster, changes } }: { draft: 
   return (
     <Card title="Preview" note={note} isFlush>
       <Faults roster={roster} />
-      <Box role="list" aria-label="Preview">
-        {changes.map((change, index) => (
-          <PreviewRow key={index} change={change} />
-        ))}
-      </Box>
+      <RowLimit rowCount={changes.length}>
+        {(maxRowCount) => (
+          <Box role="list" aria-label="Preview">
+            {changes.slice(0, maxRowCount).map((change, index) => (
+              <PreviewRow key={index} change={change} />
+            ))}
+          </Box>
+        )}
+      </RowLimit>
     </Card>
   );
 }

@@ -14,11 +14,11 @@ import { useSettings } from '../../../state/settings';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Column, Columns } from '../../../ui/Columns';
-import { DataTable } from '../../../ui/DataTable';
 import { useStack } from '../../navigation/routes';
 import { useShare } from '../../sharing/use-share';
 import { Board } from '../Board';
-import { fitted } from '../season/table-columns';
+import { BoundedTable } from '../season/BoundedTable';
+import { fitColumns } from '../season/table-columns';
 import type { TeamSeason } from '../season/team-season';
 import { MeetingsCard } from './MeetingsCard';
 import { NotesCard } from './NotesCard';
@@ -36,9 +36,9 @@ function ScoutedTable({ title, note, whenEmpty, columns, rows, onOpen }: Scouted
   return (
     <Card title={title} note={rows.length > 0 ? note : whenEmpty} isFlush>
       {rows.length > 0 && (
-        <DataTable
+        <BoundedTable
           label={title}
-          columns={fitted(columns, rows)}
+          columns={fitColumns(columns, rows)}
           rows={rows}
           keyOf={({ player }) => player.id}
           onPressRow={onOpen}

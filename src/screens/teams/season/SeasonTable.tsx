@@ -11,14 +11,19 @@ import { linesIn, type PlayerLine } from '../../../baseball/season/team-table';
 import { seasonCsv } from '../../../files/season/season-csv';
 import { useSettings } from '../../../state/settings';
 import { Card } from '../../../ui/Card';
-import { DataTable } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useLayout } from '../../../ui/layout';
 import { useStack } from '../../navigation/routes';
 import { Board } from '../Board';
 import { DISCIPLINE_NAMES, dotted } from '../words';
+import { BoundedTable } from './BoundedTable';
 import { ExportButton } from './ExportButton';
-import { figureColumn, fitted, PLAYER_COLUMN } from './table-columns';
+import { figureColumn, fitColumns, PLAYER_COLUMN } from './table-columns';
 import type { TeamSeason } from './team-season';
+
+const NARROW_NAME_WIDTH = 130;
+/** The page padding on both sides, plus the table's right padding. */
+const TABLE_MARGINS = 48;
 
 interface SeasonTableProps {
   discipline: Discipline;
@@ -42,6 +47,7 @@ function TeamBoard({ discipline, season: { team, games, table } }: SeasonTablePr
 
 export function SeasonTable({ discipline, season }: SeasonTableProps) {
   const stack = useStack();
+  const { isNarrow, width: windowWidth } = useLayout();
   const { team, table, games, period } = season;
   const statistics = statisticsOf(discipline, useSettings().eraInnings);
   const lines = linesIn(table, discipline);
@@ -54,11 +60,21 @@ export function SeasonTable({ discipline, season }: SeasonTableProps) {
     return <EmptyState icon="table" title="No games to add up" message={message} />;
   }
 
-  const columns = statistics.map((statistic) => ({
+  const statisticColumns = statistics.map((statistic) => ({
     ...figureColumn(statistic),
     sortKey: ({ record }: PlayerLine) => statistic.value(record),
     isStrong: statistic.places > 1,
   }));
+  const nameColumn = isNarrow ? { ...PLAYER_COLUMN, width: NARROW_NAME_WIDTH } : PLAYER_COLUMN;
+  const columns = fitColumns([nameColumn, ...statisticColumns], [...lines, table.total]);
+  const tableWidth = columns.reduce((total, { width = 0 }) => total + width, 0);
+  const unfinishedCount = games.filter(({ status }) => status !== 'final').length;
+  const note = dotted(
+    counted(games.length, 'game'),
+    unfinishedCount > 0 && `${unfinishedCount} unfinished`,
+    'Tap a heading to sort',
+    tableWidth + TABLE_MARGINS > windowWidth && 'Swipe for more columns',
+  );
   const title = DISCIPLINE_NAMES[discipline];
   const csv = () => seasonCsv([...lines, table.total], statistics);
   return (
@@ -66,13 +82,13 @@ export function SeasonTable({ discipline, season }: SeasonTableProps) {
       <TeamBoard discipline={discipline} season={season} />
       <Card
         title={team.isOwn ? title : `${title} against us`}
-        note={dotted(season.name, counted(games.length, 'game'), 'Tap a heading to sort')}
+        note={note}
         action={<ExportButton season={season} subject={discipline} csv={csv} />}
         isFlush
       >
-        <DataTable
+        <BoundedTable
           label={title}
-          columns={fitted([PLAYER_COLUMN, ...columns], [...lines, table.total])}
+          columns={columns}
           rows={lines}
           totals={table.total}
           keyOf={({ playerId, name }) => playerId ?? name}

@@ -3,6 +3,7 @@ import type { Statistic } from '../../../baseball/season/statistics';
 import type { PlayerLine } from '../../../baseball/season/team-table';
 import type { PlayerRecord } from '../../../baseball/stats/record';
 import type { TableColumn } from '../../../ui/TableRow';
+import { TAP_SIZE } from '../../../ui/theme';
 
 const DIGIT_WIDTH = 9.5;
 const TITLE_LETTER_WIDTH = 8.5;
@@ -21,11 +22,13 @@ export const figureColumn = ({ title, text }: Statistic) => ({
   text: ({ record }: { record: PlayerRecord }) => text(record),
 });
 
-/** Gives each column of figures just the width that its longest needs, so that most fit in view. */
-export const fitted = <Item>(columns: readonly TableColumn<Item>[], rows: readonly Item[]) =>
+/** Sets the width of every column but the first from its longest text in `rows`. */
+export const fitColumns = <Item>(columns: readonly TableColumn<Item>[], rows: readonly Item[]) =>
   columns.map((column, index) => {
     if (index === 0) return column;
-    const longest = Math.max(0, ...rows.map((row) => String(column.text(row)).length));
-    const width = Math.max(longest * DIGIT_WIDTH, column.title.length * TITLE_LETTER_WIDTH);
-    return { ...column, width: width + GUTTER };
+    const maxLength = Math.max(0, ...rows.map((row) => String(column.text(row)).length));
+    const textWidth = Math.max(maxLength * DIGIT_WIDTH, column.title.length * TITLE_LETTER_WIDTH);
+    // The heading of a sortable column is a tap target.
+    const minWidth = column.sortKey ? TAP_SIZE : 0;
+    return { ...column, width: Math.max(minWidth, textWidth + GUTTER) };
   });

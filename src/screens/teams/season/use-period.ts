@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { Period } from '../../../baseball/season/period';
+import { ALL_SEASONS, type Period } from '../../../baseball/season/period';
 import { teamGames, type TeamGames } from '../../../baseball/season/team-games';
-import type { TeamId } from '../../../baseball/vocabulary';
+import type { Team } from '../../../baseball/team';
 import { useGameHeaders } from '../../../state/game-headers';
 import { useSettings } from '../../../state/settings';
 
@@ -9,13 +9,16 @@ export interface PeriodChoice extends TeamGames {
   choose: (period: Period) => void;
 }
 
-/** The stretch of a team's games that is on show, latest first. */
-export function usePeriod(teamId: TeamId, initial?: Period): PeriodChoice {
+/**
+ * The selected period and the games of `team` in it, latest first. The default is the latest season
+ * for an own team, and all seasons for an opponent, who has few games in any one season.
+ */
+export function usePeriod(team: Team, initialPeriod?: Period): PeriodChoice {
   const { seasonFirstMonth } = useSettings();
   const headers = useGameHeaders();
-  const [chosen, choose] = useState(initial);
+  const [period, setPeriod] = useState(initialPeriod ?? (team.isOwn ? undefined : ALL_SEASONS));
   return useMemo(
-    () => ({ ...teamGames(headers, teamId, seasonFirstMonth, chosen), choose }),
-    [headers, teamId, seasonFirstMonth, chosen],
+    () => ({ ...teamGames(headers, team.id, seasonFirstMonth, period), choose: setPeriod }),
+    [headers, team.id, seasonFirstMonth, period],
   );
 }

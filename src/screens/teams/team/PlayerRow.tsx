@@ -17,7 +17,7 @@ function Headline({ record }: { record: PlayerRecord }) {
   const shown =
     mainDiscipline(record) === 'batting' ? [BATTING.average, BATTING.ops] : [era, innings];
   return shown.slice(0, isNarrow ? 1 : undefined).map(({ title, text }) => (
-    <Box key={title} minWidth={48} alignItems="flex-end">
+    <Box key={title} minWidth={54} alignItems="flex-end">
       <Figures variant="heading">{text(record)}</Figures>
       <Text variant="label">{title}</Text>
     </Box>

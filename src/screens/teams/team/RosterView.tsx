@@ -12,6 +12,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { useLayout } from '../../../ui/layout';
 import { useStack } from '../../navigation/routes';
 import { PlayerSheet } from '../player/PlayerSheet';
+import { RowLimit } from '../RowLimit';
 import { PlayerRow } from './PlayerRow';
 
 interface RosterViewProps {
@@ -39,31 +40,35 @@ export function RosterView({ team, table, period }: RosterViewProps) {
       <Button label="Add player" icon="addPlayer" kind="primary" onPress={() => setAdding(true)} />
     </Row>
   );
-  const listOf = (listed: readonly Player[]) => (
-    <Box flexDirection="row" flexWrap="wrap">
-      {listed.map((player, index) => (
-        <Box
-          key={player.id}
-          width={isWide ? '50%' : '100%'}
-          borderRightWidth={isWide && index % 2 === 0 ? 1 : 0}
-          borderColor="line"
-        >
-          <PlayerRow
-            player={player}
-            record={table?.lines.find(({ playerId }) => playerId === player.id)?.record}
-            onPress={() => stack.navigate('Player', { playerId: player.id, period })}
-          />
+  const renderPlayers = (listed: readonly Player[]) => (
+    <RowLimit rowCount={listed.length}>
+      {(maxRowCount) => (
+        <Box flexDirection="row" flexWrap="wrap">
+          {listed.slice(0, maxRowCount).map((player, index) => (
+            <Box
+              key={player.id}
+              width={isWide ? '50%' : '100%'}
+              borderRightWidth={isWide && index % 2 === 0 ? 1 : 0}
+              borderColor="line"
+            >
+              <PlayerRow
+                player={player}
+                record={table?.lines.find(({ playerId }) => playerId === player.id)?.record}
+                onPress={() => stack.navigate('Player', { playerId: player.id, period })}
+              />
+            </Box>
+          ))}
+          <Box flexGrow={1} borderTopWidth={1} borderColor="line" />
         </Box>
-      ))}
-      <Box flexGrow={1} borderTopWidth={1} borderColor="line" />
-    </Box>
+      )}
+    </RowLimit>
   );
 
   return (
     <>
       {active.length > 0 ? (
         <Card title={counted(active.length, 'player')} action={actions} isFlush>
-          {listOf(active)}
+          {renderPlayers(active)}
         </Card>
       ) : (
         <EmptyState
@@ -80,7 +85,7 @@ export function RosterView({ team, table, period }: RosterViewProps) {
           note="They keep their history. Open a player to restore them."
           isFlush
         >
-          {listOf(archived)}
+          {renderPlayers(archived)}
         </Card>
       )}
       {isAdding && <PlayerSheet teamId={team.id} onClose={() => setAdding(false)} />}

@@ -42,7 +42,7 @@ function SeasonView({ view, season }: { view: Exclude<View, 'roster'>; season: T
 function TeamDetail({ team }: { team: Team }) {
   const [view, setView] = useState<View>('roster');
   const [isEditing, setEditing] = useState(false);
-  const choice = usePeriod(team.id);
+  const choice = usePeriod(team);
   const players = usePlayerLookup();
   const totals = useTeamTotals({ teamId: team.id, range: choice.range });
   const table = totals.data && teamTable(totals.data.players, players, choice.games.length);
