@@ -138,10 +138,6 @@ export async function correctState(page, correction, getName = (name) => name) {
   const { balls, strikes, outs, runners, score, slot, pitches, endHalf } = correction;
   await fromGameMenu(page, 'Correct the state');
   const form = getDialog(page, 'Correct the state');
-  for (const [name, value] of Object.entries({ Balls: balls, Strikes: strikes, Outs: outs })) {
-    if (value === undefined) continue;
-    await getRadio(form.getByRole('radiogroup', { name }), String(value)).click();
-  }
   for (const base of runners ? [1, 2, 3] : []) {
     const runner = runners.find((candidate) => candidate.base === base);
     await choose(page, `Runner on ${baseName(base)}`, runner ? getName(runner.player) : 'Empty');
@@ -151,6 +147,10 @@ export async function correctState(page, correction, getName = (name) => name) {
     await sheet(page)
       .getByText(`Batting ${ordinal(slot + 1)}`, { exact: true })
       .click();
+  }
+  for (const [name, value] of Object.entries({ Balls: balls, Strikes: strikes, Outs: outs })) {
+    if (value === undefined) continue;
+    await getRadio(form.getByRole('radiogroup', { name }), String(value)).click();
   }
   const totals = { 'Our score': score?.us, 'Their score': score?.them, 'Pitch count': pitches };
   for (const [label, value] of Object.entries(totals)) {

@@ -64,10 +64,10 @@ export function isBatterOnBase({ teams, battingSide }: GameState, draft: Correct
   return draft.runners.some(({ player }) => player === batter);
 }
 
-/** If `runners` include the batter, his appearance is over and the next slot is due up. */
+/** If `runners` include the batter, his appearance is over and the next slot is up at 0–0. */
 export function setDraftRunners(state: GameState, draft: CorrectionDraft, runners: BaseRunner[]) {
   const updated = { ...draft, runners };
   if (!isBatterOnBase(state, updated)) return updated;
   const slotCount = state.teams[state.battingSide].lineup.length;
-  return { ...updated, slot: (draft.slot + 1) % slotCount };
+  return { ...updated, balls: 0, strikes: 0, slot: (draft.slot + 1) % slotCount };
 }

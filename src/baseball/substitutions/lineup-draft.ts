@@ -8,6 +8,8 @@ export interface LineupDraft {
   slots: readonly Slot[];
   /** The pitcher while no slot has position P. Null if there is none. */
   nonBattingPitcher: PlayerId | null;
+  /** By slot index, the field position last played from that slot. */
+  lastFieldPositions: readonly (Position | null)[];
 }
 
 const EMPTY_SLOT: Slot = { player: null, position: null };
@@ -24,10 +26,20 @@ export const findPlayerIndex = ({ slots }: LineupDraft, player: PlayerId) =>
 export const getPitcher = ({ slots, nonBattingPitcher }: LineupDraft) =>
   slots.find(({ position }) => position === 'P')?.player ?? nonBattingPitcher;
 
+const getLastFieldPosition = ({ stints }: TeamState, index: number) =>
+  stints
+    .filter(({ slot }) => slot === index)
+    .flatMap(({ positions }) => positions)
+    .findLast(isFieldPosition) ?? null;
+
 export function createLineupDraft(team: TeamState): LineupDraft {
   const hasNonBattingPitcher =
     isInGame(team, team.pitcher) && findPositionIndex(team.lineup, 'P') < 0;
-  return { slots: team.lineup, nonBattingPitcher: hasNonBattingPitcher ? team.pitcher : null };
+  return {
+    slots: team.lineup,
+    nonBattingPitcher: hasNonBattingPitcher ? team.pitcher : null,
+    lastFieldPositions: team.lineup.map((_, index) => getLastFieldPosition(team, index)),
+  };
 }
 
 function replaceSlot(draft: LineupDraft, index: number, slot: Slot): LineupDraft {
@@ -44,6 +56,14 @@ export const removeSlot = (draft: LineupDraft, index: number): LineupDraft => ({
   slots: draft.slots.filter((_, slotIndex) => slotIndex !== index),
 });
 
+/** The replacement of a PH or PR takes the field position that the slot left unfilled. */
+function getInheritedPosition({ slots, lastFieldPositions }: LineupDraft, index: number) {
+  const position = slots[index]?.position ?? null;
+  if (position !== 'PH' && position !== 'PR') return position;
+  const lastPosition = lastFieldPositions[index];
+  return lastPosition && findPositionIndex(slots, lastPosition) < 0 ? lastPosition : null;
+}
+
 /**
  * A `player` from another slot swaps slots and keeps his position, the pitcher stays at P, and any
  * other player inherits the slot's position. An `index` equal to the slot count appends a slot.
@@ -54,7 +74,7 @@ export function setSlotPlayer(draft: LineupDraft, index: number, player: PlayerI
   const sourceSlot = draft.slots[sourceIndex];
   if (sourceSlot)
     return replaceSlot(replaceSlot(draft, sourceIndex, targetSlot), index, sourceSlot);
-  const position = player === getPitcher(draft) ? 'P' : targetSlot.position;
+  const position = player === getPitcher(draft) ? 'P' : getInheritedPosition(draft, index);
   return replaceSlot(draft, index, { player, position });
 }
 

@@ -10,6 +10,7 @@ import { MOST_PITCHES, MOST_RUNS } from '../../baseball/scoring/events';
 import { BASES, SIDES } from '../../baseball/vocabulary';
 import { useNameOf } from '../../state/players';
 import { Box, Row } from '../../ui/Box';
+import { Button } from '../../ui/Button';
 import { numberOptions, Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { Stepper } from '../../ui/Stepper';
@@ -24,6 +25,7 @@ const COUNT_FIELDS = [
   { field: 'outs', label: 'Outs', options: numberOptions<number>([0, 1, 2]) },
 ] as const;
 
+const PITCH_COUNT_STEP = 10;
 const SCORE_LABELS = { us: 'Our score', them: 'Their score' };
 
 interface FieldsProps {
@@ -53,6 +55,8 @@ export function TotalFields({ draft, onChange }: FieldsProps) {
   const game = useEditedGame();
   const getName = useNameOf();
   const teamNames = { us: useTeamName('us'), them: useTeamName('them') };
+  const pitchCount = draft.pitches ?? getPitchCount(game, draft);
+  const setPitchCount = (pitches: number) => onChange({ ...draft, pitches });
   return (
     <Box gap="s" marginTop="xs" paddingTop="m" borderTopWidth={1} borderColor="line">
       {SIDES.map((side) => {
@@ -72,11 +76,27 @@ export function TotalFields({ draft, onChange }: FieldsProps) {
       <Stepper
         label="Pitch count"
         hint={getName(game.state.pitcher)}
-        value={draft.pitches ?? getPitchCount(game, draft)}
+        value={pitchCount}
         min={0}
         max={MOST_PITCHES}
-        onChange={(pitches) => onChange({ ...draft, pitches })}
+        onChange={setPitchCount}
       />
+      <Row justifyContent="flex-end">
+        <Button
+          label={`${PITCH_COUNT_STEP} fewer pitches`}
+          text={`−${PITCH_COUNT_STEP}`}
+          minWidth={68}
+          disabled={pitchCount < PITCH_COUNT_STEP}
+          onPress={() => setPitchCount(pitchCount - PITCH_COUNT_STEP)}
+        />
+        <Button
+          label={`${PITCH_COUNT_STEP} more pitches`}
+          text={`+${PITCH_COUNT_STEP}`}
+          minWidth={68}
+          disabled={pitchCount + PITCH_COUNT_STEP > MOST_PITCHES}
+          onPress={() => setPitchCount(pitchCount + PITCH_COUNT_STEP)}
+        />
+      </Row>
     </Box>
   );
 }

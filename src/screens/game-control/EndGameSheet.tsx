@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { counted, halfInningName } from '../../baseball/format';
+import { scoreName } from '../../baseball/report/words';
 import type { FieldGesture } from '../../baseball/scoring/gestures';
 import { SIDES, type Side } from '../../baseball/vocabulary';
 import { useGameCommands, useOpenGame } from '../../state/game';
 import { Box, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
+import { useLayout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Figures, Text } from '../../ui/Text';
 import { useRecordGesture } from '../lineup/use-record-gesture';
@@ -32,6 +34,7 @@ function TeamScore({ side, runs }: { side: Side; runs: number }) {
 
 export function EndGameSheet({ onClose }: { onClose: () => void }) {
   const stack = useStack();
+  const { isShort } = useLayout();
   const { id: gameId, state } = useOpenGame();
   const { apply } = useGameCommands();
   const [reason, setReason] = useState(getDefaultEnding(state).reason);
@@ -64,15 +67,17 @@ export function EndGameSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title="End game"
-      subtitle={`${halfInningName(state.situation)} · ${counted(state.situation.outs, 'out')}`}
+      subtitle={`${halfInningName(state.situation)} · ${counted(state.situation.outs, 'out')} · ${scoreName(state.score)}`}
       footer={renderActions()}
       onClose={onClose}
     >
-      <Box paddingHorizontal="l" paddingVertical="s" borderRadius="m" backgroundColor="board">
-        {SIDES.map((side) => (
-          <TeamScore key={side} side={side} runs={state.score[side]} />
-        ))}
-      </Box>
+      {!isShort && (
+        <Box paddingHorizontal="l" paddingVertical="s" borderRadius="m" backgroundColor="board">
+          {SIDES.map((side) => (
+            <TeamScore key={side} side={side} runs={state.score[side]} />
+          ))}
+        </Box>
+      )}
       <EndingPicker options={listEndingOptions(state)} value={reason} onChange={setReason} />
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { ordinal } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
-import type { NameOf, Slot } from '../../baseball/scoring/state';
+import type { Slot } from '../../baseball/scoring/state';
+import { describeSlotChange } from '../../baseball/substitutions/describe-slot-change';
 import {
   removeSlot,
   setSlotPlayer,
@@ -16,24 +17,15 @@ import type { LineupDraftProps } from './lineup-draft-props';
 import { LineupRow } from './LineupRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
 
-function describeSlotChange(saved: Slot | undefined, edited: Slot, getName: NameOf) {
-  if (saved?.player !== edited.player) {
-    if (!saved?.player) return 'Joins the order';
-    return edited.player ? `In for ${getName(saved.player)}` : `${getName(saved.player)} leaves`;
-  }
-  if (saved.position === edited.position) return null;
-  return saved.position ? `Was ${saved.position}` : 'New position';
-}
-
 type BatterRowProps = LineupDraftProps & { slot: Slot; index: number };
 
 export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps) {
-  const { teams, setup } = useEditedGame().state;
+  const { state } = useEditedGame();
   const getShortName = useNameOf();
   const getFullName = useNameOf(fullName);
   const [openSheet, setOpenSheet] = useState<'player' | 'position' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const savedSlot = teams[side].lineup[index];
+  const savedSlot = state.teams[side].lineup[index];
   const label = `Batting ${ordinal(index + 1)}`;
   const playerName = slot.player && getFullName(slot.player);
 
@@ -48,8 +40,8 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
         marker={String(index + 1)}
         label={label}
         playerName={playerName}
-        emptyText={setup.rules.emptySlotIsOut ? 'Empty, an out each turn' : 'Empty, skipped'}
-        changeNote={describeSlotChange(savedSlot, slot, getShortName)}
+        emptyText={state.setup.rules.emptySlotIsOut ? 'Empty, an out each turn' : 'Empty, skipped'}
+        changeNote={describeSlotChange(state, side, { ...slot, slot: index }, getShortName)}
         onPress={() => setOpenSheet('player')}
         trailing={
           slot.player !== null && (
@@ -67,6 +59,7 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
       {openSheet === 'player' && (
         <PlayerPickerSheet
           title={playerName ? `${label}, for ${playerName}` : label}
+          subtitle="A player already in the order trades batting slots, and keeps the position."
           side={side}
           role={{ as: 'batter', slot: index }}
           lineup={draft}
@@ -85,7 +78,7 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
           title={playerName ?? label}
           value={slot.position}
           taken={['P', ...draft.slots.map(({ position }) => position)]}
-          hasDesignatedHitter={setup.rules.designatedHitter !== 'none'}
+          hasDesignatedHitter={state.setup.rules.designatedHitter !== 'none'}
           onChoose={(position) => onChange(setSlotPosition(draft, index, position))}
           onClose={closeSheet}
         />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { counted, ordinal } from '../../baseball/format';
-import type { LineupGesture } from '../../baseball/scoring/gestures';
 import { LONGEST_LINEUP } from '../../baseball/scoring/rules';
 import {
   findLostDhChange,
@@ -14,11 +13,14 @@ import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useGameBullpen } from '../pitching/use-game-bullpen';
 import { useEditedGame } from './edited-game';
 import { BatterRow } from './BatterRow';
 import type { LineupDraftProps } from './lineup-draft-props';
+import type { PanelProps } from './panel-props';
 import { PitcherRow } from './PitcherRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { getRestViolation } from './rest-violation';
 
 function LostDhNotice({ side, draft, onChange }: LineupDraftProps) {
   const team = useEditedGame().state.teams[side];
@@ -63,26 +65,35 @@ function AddBatterButton({ side, draft, onChange }: LineupDraftProps) {
   );
 }
 
-type LineupPanelProps = LineupDraftProps & { onSubmit: (gesture: LineupGesture) => void };
-
 /** Edits any number of players and positions, and submits them as one substitution. */
-export function LineupPanel({ onSubmit, ...draftProps }: LineupPanelProps) {
+export function LineupPanel({ onSubmit, ...draftProps }: LineupDraftProps & PanelProps) {
   const { side, draft } = draftProps;
   const team = useEditedGame().state.teams[side];
   const changes = getLineupChanges(team, draft);
   const hasChanges = changes.length > 0;
+  const bullpen = useGameBullpen(side);
+
+  function submitChanges() {
+    const player = changes.find(({ position }) => position === 'P')?.player;
+    const reason = player && player !== team.pitcher ? getRestViolation(bullpen, player) : null;
+    onSubmit({ type: 'substitute', side, changes }, player && reason ? { player, reason } : null);
+  }
 
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Text variant="small" padding="m">
-          Tap a name to replace or move a player, or a position to change it. For a double switch,
-          replace both players, then move one to the other’s slot.
+          Tap a name or a position to change it.
         </Text>
         {draft.slots.map((slot, index) => (
           <BatterRow key={index} {...draftProps} slot={slot} index={index} />
         ))}
         <PitcherRow {...draftProps} />
+        <Box padding="m" borderTopWidth={1} borderColor="line">
+          <Text variant="small">
+            For a double switch, replace both players, then move one to the other’s slot.
+          </Text>
+        </Box>
       </ScrollView>
       <LostDhNotice {...draftProps} />
       <ActionBar>
@@ -91,7 +102,7 @@ export function LineupPanel({ onSubmit, ...draftProps }: LineupPanelProps) {
           label={hasChanges ? `Save ${counted(changes.length, 'change')}` : 'Save changes'}
           kind="primary"
           disabled={!hasChanges}
-          onPress={() => onSubmit({ type: 'substitute', side, changes })}
+          onPress={submitChanges}
         />
       </ActionBar>
     </>

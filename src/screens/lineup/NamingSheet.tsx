@@ -47,7 +47,7 @@ function PlaceholderSheet({ placeholder, onClose }: Required<NamingSheetProps>) 
     >
       {options.length > 0 && (
         <PlayerGrid
-          title="Or tap one of their roster"
+          title="Or choose from their roster"
           options={options}
           maxColumnCount={2}
           onChoose={({ player }) => void identifyAs(player)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { BLANK_PLAYER } from '../../baseball/player';
 import type { PlayerId, Side } from '../../baseball/vocabulary';
 import { useDevice } from '../../device/context';
+import { numberIn } from '../../files/roster/cells';
 import { nameKey } from '../../files/roster/names';
 import { useCommands } from '../../state/commands';
 import { usePlayers } from '../../state/players';
@@ -43,7 +44,10 @@ export function NewPlayerSheet({ title, side, children, onSaved, onClose }: NewP
 
   function submitForm() {
     const { name, number } = getValues();
-    if (!name.trim() && number.trim()) setValue('name', DEFAULT_NAME);
+    if (!name.trim() && number.trim()) {
+      const match = roster.find((player) => !player.archived && player.number === numberIn(number));
+      setValue('name', match?.name ?? DEFAULT_NAME);
+    }
     return handleSubmit(savePlayer)();
   }
 
@@ -61,10 +65,17 @@ export function NewPlayerSheet({ title, side, children, onSaved, onClose }: NewP
             />
           </Box>
           <Box flex={5}>
-            <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
+            <FormTextField
+              control={control}
+              name="name"
+              label="Name"
+              autoCapitalize="words"
+              returnKeyType="done"
+              onSubmitEditing={() => void submitForm()}
+            />
           </Box>
         </Row>
-        <Text variant="small">The player joins the roster. A number alone will do for now.</Text>
+        <Text variant="small">A number alone will do. Anyone new joins the roster.</Text>
       </Box>
       {children}
     </FormSheet>

@@ -9,8 +9,16 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useEditedGame } from './edited-game';
 import { NewPlayerSheet } from './NewPlayerSheet';
+import type { PlayerViolation } from './panel-props';
 import { PlayerGrid, type PlayerOption } from './PlayerGrid';
-import { useCandidateOptions } from './use-candidate-options';
+import { CANDIDATE_GROUPS, useCandidateOptions } from './use-candidate-options';
+
+const GROUP_TITLES = {
+  pitchers: 'Pitchers',
+  bench: 'On the bench',
+  lineup: 'In the game',
+  ineligible: 'Not eligible',
+};
 
 const EMPTY_BENCH_MESSAGES = {
   us: 'No one on the bench can come in. Has someone just arrived? Add the player below.',
@@ -24,7 +32,7 @@ export interface PlayerPickerProps extends CandidateQuery {
   children?: ReactNode;
   /** An extra button for the action bar. */
   action?: ReactNode;
-  onChoose: (player: PlayerId, violation: string | null) => void;
+  onChoose: (player: PlayerId, violation: PlayerViolation | null) => void;
 }
 
 /** Chooses a player for a role: from the roster, newly added to it, or an opposing placeholder. */
@@ -40,20 +48,24 @@ export function PlayerPicker({
   const options = useCandidateOptions(query).filter(
     ({ player }) => includesBatters || findPlayerIndex(query.lineup, player) < 0,
   );
-  const benchOptions = options.filter(({ violation, isInLineup }) => !violation && !isInLineup);
-  const lineupOptions = options.filter(({ violation, isInLineup }) => !violation && isInLineup);
-  const ineligibleOptions = options.filter(({ violation }) => violation);
-  const chooseOption = ({ player, violation }: PlayerOption) => onChoose(player, violation);
+  const hasNoSubstitute = !options.some(({ group }) => group === 'bench' || group === 'pitchers');
+  const chooseOption = ({ player, violation }: PlayerOption) =>
+    onChoose(player, violation ? { player, reason: violation } : null);
 
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Box padding="m" gap="m">
           {children}
-          {benchOptions.length === 0 && <Notice text={EMPTY_BENCH_MESSAGES[query.side]} />}
-          <PlayerGrid title="On the bench" options={benchOptions} onChoose={chooseOption} />
-          <PlayerGrid title="In the game" options={lineupOptions} onChoose={chooseOption} />
-          <PlayerGrid title="Not eligible" options={ineligibleOptions} onChoose={chooseOption} />
+          {hasNoSubstitute && <Notice text={EMPTY_BENCH_MESSAGES[query.side]} />}
+          {CANDIDATE_GROUPS.map((group) => (
+            <PlayerGrid
+              key={group}
+              title={GROUP_TITLES[group]}
+              options={options.filter((option) => option.group === group)}
+              onChoose={chooseOption}
+            />
+          ))}
         </Box>
       </ScrollView>
       <ActionBar>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { ordinal } from '../../baseball/format';
-import type { LineupGesture } from '../../baseball/scoring/gestures';
 import type { Runner } from '../../baseball/scoring/state';
 import { isCourtesyRunnerLikely } from '../../baseball/substitutions/candidates';
 import { createLineupDraft } from '../../baseball/substitutions/lineup-draft';
@@ -9,13 +8,9 @@ import { useNameOf } from '../../state/players';
 import { namedOptions, Segmented } from '../../ui/Segmented';
 import { useTeamName } from '../live/team-names';
 import { useEditedGame } from './edited-game';
+import type { PanelProps } from './panel-props';
 import { PanelHeading } from './PanelHeading';
 import { PlayerPicker } from './PlayerPicker';
-
-interface PanelProps {
-  /** `violation` is the rule that the chosen player was shown to break, or null. */
-  onSubmit: (gesture: LineupGesture, violation: string | null) => void;
-}
 
 const getEntryHint = ({ balls, strikes }: Situation) =>
   balls + strikes === 0 ? 'Tap who comes in.' : `Tap who takes over the ${balls}–${strikes} count.`;

@@ -17,13 +17,14 @@ import { useTeamName } from '../live/team-names';
 import { ConfirmDiscard } from '../navigation/LeaveGuard';
 import { EditedStateContext, type GestureSheetProps } from './edited-game';
 import { LineupPanel } from './LineupPanel';
+import type { PlayerViolation } from './panel-props';
 import { BatterPanel, PitcherPanel, RunnerPanel } from './ReplacementPanels';
 import { getInitialTab, listTabs, type SubstitutionTab } from './substitution-tabs';
 import { SubstitutionTabList } from './SubstitutionTabList';
 import { useRecordGesture } from './use-record-gesture';
 
 /** The same for every panel, so that the tabs do not move. It shrinks to fit the window. */
-const BODY_HEIGHT = 680;
+const BODY_HEIGHT = 760;
 
 interface OverrideRequest {
   gesture: LineupGesture;
@@ -59,11 +60,10 @@ export function SubstitutionSheet({ state, onSubmit, onClose }: GestureSheetProp
     else navigateTo(target);
   }
 
-  function submitGesture(gesture: LineupGesture, playerViolation: string | null = null) {
-    const message =
-      playerViolation && gesture.type !== 'substitute'
-        ? `${getName(gesture.player)}: ${playerViolation}.`
-        : getRuleViolation(game, gesture);
+  function submitGesture(gesture: LineupGesture, violation: PlayerViolation | null) {
+    const message = violation
+      ? `${getName(violation.player)}: ${violation.reason}.`
+      : getRuleViolation(game, gesture);
     if (message) setOverrideRequest({ gesture, message });
     else void recordGesture(gesture);
   }

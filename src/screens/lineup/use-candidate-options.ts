@@ -13,12 +13,23 @@ import {
 import type { PlayerId } from '../../baseball/vocabulary';
 import { useHistory } from '../../state/history';
 import { usePlayerLookup } from '../../state/players';
+import { hasPitched } from '../pitching/use-bullpen';
 import { useGameBullpen } from '../pitching/use-game-bullpen';
 import { useEditedGame } from './edited-game';
 import type { PlayerOption } from './PlayerGrid';
+import { getRestViolation } from './rest-violation';
 import { useSideRoster } from './use-side-roster';
 
-type CandidateOption = Candidate & PlayerOption;
+/** In display order. `pitchers` holds the players with a pitching record, eligible or not. */
+export const CANDIDATE_GROUPS = ['pitchers', 'bench', 'lineup', 'ineligible'] as const;
+type CandidateGroup = (typeof CANDIDATE_GROUPS)[number];
+
+type CandidateOption = PlayerOption & { group: CandidateGroup };
+
+function getGroup({ violation, isInLineup }: Candidate): CandidateGroup {
+  if (violation) return 'ineligible';
+  return isInLineup ? 'lineup' : 'bench';
+}
 
 const joinDetails = (...details: (string | null | undefined)[]) =>
   details.filter(Boolean).join(' · ');
@@ -39,15 +50,23 @@ export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
   const seasonRecords = useHistory().data?.season;
 
   function createPitcherOption(candidate: Candidate): CandidateOption {
-    const readiness = bullpen.find(({ player }) => player.id === candidate.player)?.readiness;
-    const throws = players.get(candidate.player)?.throws;
-    const position = lineup.slots[findPlayerIndex(lineup, candidate.player)]?.position;
-    const detail = joinDetails(position, throws && `${throws}HP`);
-    if (candidate.violation || !readiness) return { ...candidate, detail };
-    if (readiness.resting) return { ...candidate, detail, violation: readinessNote(readiness) };
+    const { player } = candidate;
+    const arm = bullpen.find((entry) => entry.player.id === player);
+    const throws = players.get(player)?.throws;
+    const position = lineup.slots[findPlayerIndex(lineup, player)]?.position;
+    const violation = candidate.violation ?? getRestViolation(bullpen, player);
     // An opponent's other games are not recorded, so he is never described as rested.
-    const workload = side === 'us' ? readinessNote(readiness) : recentWork(readiness);
-    return { ...candidate, detail: joinDetails(detail, workload) };
+    const describeWorkload = side === 'us' && !violation ? readinessNote : recentWork;
+    return {
+      player,
+      violation,
+      detail: joinDetails(
+        position,
+        throws && `${throws}HP`,
+        arm && describeWorkload(arm.readiness),
+      ),
+      group: arm && hasPitched(arm) ? 'pitchers' : getGroup(candidate),
+    };
   }
 
   function createBatterOption(candidate: Candidate): CandidateOption {
@@ -55,7 +74,8 @@ export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
     const batting = seasonRecords?.get(candidate.player)?.batting;
     const rates = batting?.plateAppearances ? slashLine(batting) : null;
     const assignment = describeAssignment(lineup, candidate.player);
-    return { ...candidate, detail: assignment ?? joinDetails(bats && `Bats ${bats}`, rates) };
+    const detail = assignment ?? joinDetails(bats && `Bats ${bats}`, rates);
+    return { ...candidate, detail, group: getGroup(candidate) };
   }
 
   if (role.as !== 'pitcher') return listCandidates(state, query, roster).map(createBatterOption);
