@@ -1,10 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { call } from '../src/baseball/report/testing/call';
 import { carryOn, play } from '../src/baseball/scoring/testing/play';
-import { importBackup } from './support/backup';
 import { button, choose, sheet } from './support/controls';
 import { expectBoard, fromGameMenu, tap } from './support/live';
-import { exportPdf, exportReport, exportText } from './support/report';
+import { exportPdf, exportReport, exportText, openReport } from './support/report';
 import { withItsTeams } from './support/scored-game';
 import { readTable } from './support/teams';
 import { expect, test } from './support/test';
@@ -20,13 +19,6 @@ const WON = carryOn(
   'BB K K K',
 );
 
-async function openReport(page, dataSet = withItsTeams(WON)) {
-  await page.goto('/');
-  await importBackup(page, dataSet);
-  await button(page, /Millers/).click();
-  await expect(button(page, 'Share')).toBeVisible();
-}
-
 const group = (page, name) => page.getByRole('group', { name });
 const heading = (page, name) => page.getByRole('heading', { name });
 const answer = (page, name, outcome) =>
@@ -35,7 +27,7 @@ const answer = (page, name, outcome) =>
 test('tells the game: the result, the chart’s plays, the box score and each player', async ({
   page,
 }) => {
-  await openReport(page);
+  await openReport(page, withItsTeams(WON));
   await expect(heading(page, 'Hawks beat Millers 2–1')).toBeVisible();
   expect(await readTable(page, 'Line score')).toEqual([
     { Team: 'Hawks', 1: '2', 2: '0', R: '2', H: '2', E: '0', LOB: '0' },
@@ -68,7 +60,7 @@ test('tells the game: the result, the chart’s plays, the box score and each pl
 });
 
 test('calls are answered and the decisions changed, and both are kept', async ({ page }) => {
-  await openReport(page);
+  await openReport(page, withItsTeams(WON));
   await expect(group(page, 'Call 1')).toContainText('Likely answer: Succeeded');
   await answer(page, 'Call 1', 'Failed');
   await expect(group(page, 'Call 1')).toContainText('Good call, did not work');
@@ -111,7 +103,7 @@ test('is shared as text, CSV and PDF, in each of which a name stays text', async
 });
 
 test('a game ended by mistake is reopened, keeping an answer given since', async ({ page }) => {
-  await openReport(page);
+  await openReport(page, withItsTeams(WON));
   await answer(page, 'Call 1', 'Succeeded');
   await button(page, 'Reopen').click();
   await expect(sheet(page)).toContainText('Takes back: #28 Holt strikes out');
@@ -126,7 +118,7 @@ test('a game ended by mistake is reopened, keeping an answer given since', async
 });
 
 test('the teams can play on, and the report then shows the game so far', async ({ page }) => {
-  await openReport(page);
+  await openReport(page, withItsTeams(WON));
   await button(page, 'Reopen').click();
   await button(page, 'Play another inning').click();
   await tap(page, 'Home run');
@@ -142,7 +134,7 @@ test('the teams can play on, and the report then shows the game so far', async (
 });
 
 test('follows a corrected setup, and deletes its game only after asking', async ({ page }) => {
-  await openReport(page);
+  await openReport(page, withItsTeams(WON));
   await button(page, 'Correct the setup').click();
   await page.getByLabel('Date', { exact: true }).fill('2027-04-18');
   await button(page, /^Save/).click();

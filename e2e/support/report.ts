@@ -1,7 +1,18 @@
 import Papa from 'papaparse';
 import { BATTING_HEADINGS, PITCHING_HEADINGS } from '../../src/baseball/stats/headings';
+import { importBackup } from './backup';
 import { button } from './controls';
 import { printedPage, sharedFile } from './device';
+import { expect } from './test';
+
+/** Imports `dataSet` and opens the report of its one final game. */
+export async function openReport(page, dataSet) {
+  const opponent = dataSet.teams.find(({ isOwn }) => !isOwn);
+  await page.goto('/');
+  await importBackup(page, dataSet);
+  await page.getByRole('button', { name: opponent.name }).click();
+  await expect(button(page, 'Share')).toBeVisible();
+}
 
 async function share(page, format, receive) {
   await button(page, 'Share').click();

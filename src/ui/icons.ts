@@ -19,8 +19,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -47,6 +49,7 @@ export const ICONS = {
   ball: Baseball,
   backup: DatabaseBackup,
   calendar: CalendarDays,
+  call: Megaphone,
   chart: ChartLine,
   check: Check,
   close: X,
@@ -67,6 +70,7 @@ export const ICONS = {
   print: Printer,
   reference: BookOpen,
   restore: ArchiveRestore,
+  run: Footprints,
   scouting: Binoculars,
   settings: Settings,
   share: Share,

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GamesScreen } from '../games/GamesScreen';
 import { LiveScreen } from '../live/LiveScreen';
+import { PlaysScreen } from '../plays/PlaysScreen';
 import { CrashBoundary } from '../recovery/CrashBoundary';
 import { CrashedScreen } from '../recovery/Crashed';
 import { ReferenceScreen } from '../reference/ReferenceScreen';
@@ -29,6 +30,7 @@ export function TabStack({ root }: { root: keyof Routes }) {
       <Stack.Screen name="GameSetup" component={GameSetupScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Live" component={LiveScreen} />
+      <Stack.Screen name="Plays" component={PlaysScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Teams" component={TeamsScreen} />
