@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { call } from '../src/baseball/report/testing/call';
 import { carryOn, play } from '../src/baseball/scoring/testing/play';
 import { button, choose, sheet } from './support/controls';
-import { expectBoard } from './support/live';
+import { getPlayerTile, getTab } from './support/lineup';
+import { expectBoard, pitcher } from './support/live';
 import {
   changeResult,
   closeAppearance,
@@ -22,6 +23,7 @@ import { readTable } from './support/teams';
 import { expect, test } from './support/test';
 
 const ONE_INNING = { rules: { innings: 1 } };
+const RELIEVER = { type: 'changePitcher', side: 'them', player: 'them10' };
 
 async function openLivePlays(page, game) {
   await resumeGame(page, withItsTeams(game));
@@ -36,7 +38,7 @@ async function openFinalPlays(page, game) {
 const goBack = (page) => button(page, 'Back').click();
 
 test('opens at the latest play and jumps to an inning', async ({ page }) => {
-  await openLivePlays(page, play('3B GO(B-0)*3 GO*45 BB*3 K K b s'));
+  await openLivePlays(page, play('3B K*3 GO*45 BB*3 K K b s'));
   await expect(getAppearanceRow(page, /at bat, 1–1/)).toBeInViewport();
 
   await goToInning(page, '1st');
@@ -101,6 +103,39 @@ test('a half-inning that lost an out accepts the missed play at its end', async 
   await expect(getConflictPanels(page)).toHaveCount(0);
 });
 
+test('a missed substitution gives the later plays to the substitute', async ({ page }) => {
+  await openLivePlays(page, play('K HR'));
+  await openAppearance(page, /Lund homers/);
+  await pressEventAction(page, 'Lund homers', 'Insert before');
+  await button(sheet(page), 'Substitution').click();
+  await getPlayerTile(page, 'Mori').click();
+
+  await expect(getEventRow(page, 'Mori homers')).toBeVisible();
+});
+
+test('a pitching change gets another pitcher', async ({ page }) => {
+  await openLivePlays(page, carryOn(play('K'), RELIEVER, 'b'));
+  await openAppearance(page, /Kerr pitches/);
+  await pressEventAction(page, 'Kerr pitches', 'Change');
+  await getTab(page, 'Their pitcher').click();
+  await getPlayerTile(page, 'Lowe').click();
+  await closeAppearance(page);
+
+  await goBack(page);
+  await expect(pitcher(page)).toContainText('Lowe');
+});
+
+test('a correction gets other values', async ({ page }) => {
+  const correction = { type: 'correct', correction: { outs: 1, balls: 2 } };
+  await openLivePlays(page, carryOn(play(), correction));
+  await openAppearance(page, /Corrected/);
+  await pressEventAction(page, 'Corrected', 'Change');
+  await page.getByRole('radiogroup', { name: 'Outs' }).getByRole('radio', { name: '2' }).click();
+  await button(sheet(page), 'Save').click();
+
+  await expect(getEventRow(page, 'Corrected: 2 balls, 2 outs')).toBeVisible();
+});
+
 test('a call gets another tactic and outcome', async ({ page }) => {
   await openLivePlays(page, carryOn(play('1B'), call('sacrificeBunt', 'us2'), 'b SB K'));
   await openAppearance(page, /Sacrifice bunt called/);
@@ -115,8 +150,7 @@ test('a call gets another tactic and outcome', async ({ page }) => {
 test('overridden RBI, earned run and pitcher of a final game reach the report', async ({
   page,
 }) => {
-  const reliever = { type: 'changePitcher', side: 'them', player: 'them10' };
-  await openFinalPlays(page, carryOn(play('3B', ONE_INNING), reliever, '1B K*6'));
+  await openFinalPlays(page, carryOn(play('3B', ONE_INNING), RELIEVER, '1B K*6'));
   await openPlayEditor(page, /Lund singles/);
   await page.getByRole('checkbox', { name: 'RBI' }).click();
   await page.getByRole('checkbox', { name: 'Earned' }).click();

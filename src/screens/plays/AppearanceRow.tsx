@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { findConflict, type AppearanceGroup } from '../../baseball/report/play-by-play';
 import { scoreName } from '../../baseball/report/words';
 import type { EventId } from '../../baseball/scoring/events';
@@ -62,7 +63,11 @@ interface AppearanceRowProps {
   onInsertBefore: (eventId: EventId) => void;
 }
 
-export function AppearanceRow({ appearance, onOpen, onInsertBefore }: AppearanceRowProps) {
+export const AppearanceRow = memo(function AppearanceRow({
+  appearance,
+  onOpen,
+  onInsertBefore,
+}: AppearanceRowProps) {
   const nameOf = useNameOf();
   const { key, entries, result } = appearance;
   const listedEntries = entries.filter(({ event }) => event.type !== 'pitch');
@@ -111,4 +116,4 @@ export function AppearanceRow({ appearance, onOpen, onInsertBefore }: Appearance
       {conflict && <ConflictPanel conflict={conflict} onInsertBefore={onInsertBefore} />}
     </Box>
   );
-}
+});

@@ -23,6 +23,13 @@ function listPlayers({ runners, batter }: GameState, tactic: Tactic): PlayerId[]
   return batter && tactic !== 'pinchHitter' ? [batter] : [];
 }
 
+function replaceTactic(state: GameState, call: CallEvent, tactic: Tactic): CallEvent {
+  if (tactic === call.tactic) return call;
+  const [player = call.player] = listPlayers(state, tactic);
+  // `successChance` was stored for the original tactic only.
+  return { ...call, tactic, player, shown: { ...call.shown, successChance: null } };
+}
+
 /** Edits the tactic, player and outcome of a call. The stored shares and gains are never edited. */
 export function CallEditor({ event, onClose }: { event: CallEvent; onClose: () => void }) {
   const nameOf = useNameOf();
@@ -35,14 +42,6 @@ export function CallEditor({ event, onClose }: { event: CallEvent; onClose: () =
       (tactic in event.shown.tactics && listPlayers(state, tactic).length > 0),
   );
   const players = [...new Set([...listPlayers(state, draft.tactic), draft.player])];
-
-  function selectTactic(tactic: Tactic) {
-    const { outcome } = draft;
-    if (tactic === event.tactic) return setDraft({ ...event, outcome });
-    const [player = event.player] = listPlayers(state, tactic);
-    // `successChance` was stored for the original tactic only.
-    setDraft({ ...event, tactic, player, outcome, shown: { ...event.shown, successChance: null } });
-  }
 
   async function saveCall() {
     const { ok } = await apply({ type: 'change', event: draft });
@@ -61,7 +60,9 @@ export function CallEditor({ event, onClose }: { event: CallEvent; onClose: () =
         label="Tactic"
         choices={tactics.map((value) => ({ value, label: TACTIC_NAMES[value] }))}
         value={draft.tactic}
-        onChange={selectTactic}
+        onChange={(tactic) =>
+          setDraft({ ...replaceTactic(state, event, tactic), outcome: draft.outcome })
+        }
       />
       {players.length > 1 && (
         <Select

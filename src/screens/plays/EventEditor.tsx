@@ -1,14 +1,25 @@
 import { openDraft } from '../../baseball/scoring/editor/draft';
 import type { GameEvent } from '../../baseball/scoring/events';
-import { PITCH_CALLS } from '../../baseball/scoring/results';
+import type { FieldGesture } from '../../baseball/scoring/gestures';
 import { useGameCommands, useOpenGame } from '../../state/game';
+import { CorrectionSheet } from '../game-control/CorrectionSheet';
+import { TiebreakSheet } from '../game-control/TiebreakSheet';
+import { SubstitutionSheet } from '../lineup/SubstitutionSheet';
 import { PlayEditor } from '../live/editor/PlayEditor';
 import { PadPicker } from '../live/pads/PadPicker';
+import { listAvailablePads } from './available-pads';
 import { CallEditor } from './CallEditor';
 import { useStateBefore } from './use-state-before';
 
-/** The other event types have no parameters to edit here, and can only be removed. */
-const EDITABLE_TYPES: readonly GameEvent['type'][] = ['pitch', 'play', 'call'];
+/** An event of any other type can only be removed. */
+const EDITABLE_TYPES: readonly GameEvent['type'][] = [
+  'pitch',
+  'play',
+  'call',
+  'substitution',
+  'standIn',
+  'correction',
+];
 
 export const isEditable = ({ type }: GameEvent) => EDITABLE_TYPES.includes(type);
 
@@ -16,17 +27,22 @@ export const isEditable = ({ type }: GameEvent) => EDITABLE_TYPES.includes(type)
 export function EventEditor({ event, onClose }: { event: GameEvent; onClose: () => void }) {
   const game = useOpenGame();
   const { apply } = useGameCommands();
-  const { description } = useStateBefore(event.id);
+  const { state, description } = useStateBefore(event.id);
 
+  function replaceEvent(gesture: FieldGesture) {
+    return apply({ type: 'replace', event: event.id, gesture });
+  }
+
+  const sheetProps = { state, onSubmit: replaceEvent, onClose };
   switch (event.type) {
     case 'pitch':
       return (
         <PadPicker
           title="Change the pitch"
           subtitle={description}
-          pads={PITCH_CALLS}
+          pads={listAvailablePads(state)}
           refusal={() => null}
-          onPick={(call) => apply({ type: 'change', event: { ...event, call } })}
+          onPick={(pad) => replaceEvent({ type: 'pad', pad })}
           onClose={onClose}
         />
       );
@@ -36,6 +52,13 @@ export function EventEditor({ event, onClose }: { event: GameEvent; onClose: () 
     }
     case 'call':
       return <CallEditor event={event} onClose={onClose} />;
+    case 'substitution':
+      return <SubstitutionSheet {...sheetProps} />;
+    case 'standIn':
+      if (event.role === 'tiebreak') return <TiebreakSheet {...sheetProps} />;
+      return <SubstitutionSheet {...sheetProps} />;
+    case 'correction':
+      return <CorrectionSheet {...sheetProps} initial={event} />;
     default:
       return null;
   }

@@ -34,8 +34,7 @@ export function PlayBrowser({ groups, ...rowCallbacks }: PlayBrowserProps) {
   const { isShort } = useLayout();
   const [target, setTarget] = useState(() => getInitialTarget(groups));
   const [jumpCount, setJumpCount] = useState(0);
-  const [firstVisibleInning, setFirstVisibleInning] = useState(0);
-  const [lastVisibleInning, setLastVisibleInning] = useState(0);
+  const [visibleInnings, setVisibleInnings] = useState<number[]>([]);
   const innings = [...new Set(groups.map(({ inning }) => inning))];
   const conflicting = listConflictingAppearances(groups);
   const [firstConflicting] = conflicting;
@@ -49,18 +48,11 @@ export function PlayBrowser({ groups, ...rowCallbacks }: PlayBrowserProps) {
     jumpToTarget({ firstInning: inning, appearanceKey: key });
   }
 
-  function updateVisibleInnings(rowInnings: number[]) {
-    setFirstVisibleInning(rowInnings.at(0) ?? 0);
-    setLastVisibleInning(rowInnings.at(-1) ?? 0);
-  }
-
   return (
     <Box flex={1} flexDirection={isShort ? 'row' : 'column'}>
       <InningPicker
         innings={innings}
-        visibleInnings={innings.filter(
-          (inning) => inning >= firstVisibleInning && inning <= lastVisibleInning,
-        )}
+        visibleInnings={visibleInnings}
         conflictingInnings={conflicting.map(({ inning }) => inning)}
         isVertical={isShort}
         onSelect={(firstInning) => jumpToTarget({ firstInning })}
@@ -72,7 +64,7 @@ export function PlayBrowser({ groups, ...rowCallbacks }: PlayBrowserProps) {
           // A removal can delete every inning from the target on.
           firstInning={Math.min(target.firstInning, Math.max(...innings))}
           initialKey={target.appearanceKey}
-          onVisibleInningsChange={updateVisibleInnings}
+          onVisibleInningsChange={setVisibleInnings}
           onShowAppearance={showAppearance}
           {...rowCallbacks}
         />

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ordinal } from '../../baseball/format';
 import type { AppearanceGroup, HalfInningGroup } from '../../baseball/report/play-by-play';
@@ -33,6 +33,7 @@ interface PlayListProps {
   firstInning: number;
   /** The key of the plate appearance to scroll into view on mount. */
   initialKey?: string;
+  /** Must be referentially stable: FlatList rejects a changed viewability callback. */
   onVisibleInningsChange: (innings: number[]) => void;
   onShowAppearance: (appearance: AppearanceGroup) => void;
   onOpen: (key: string) => void;
@@ -67,6 +68,12 @@ export function PlayList({
     if (initialIndex >= 0) requestAnimationFrame(scrollToInitialIndex);
   }
 
+  const handleViewableItemsChange = useCallback(
+    ({ viewableItems }: { viewableItems: { item: ListItem }[] }) =>
+      onVisibleInningsChange(viewableItems.map(({ item }) => item.inning)),
+    [onVisibleInningsChange],
+  );
+
   return (
     <FlatList
       ref={list}
@@ -79,9 +86,7 @@ export function PlayList({
       onContentSizeChange={handleContentSizeChange}
       onScrollToIndexFailed={() => requestAnimationFrame(scrollToInitialIndex)}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems }) =>
-        onVisibleInningsChange(viewableItems.map(({ item }: { item: ListItem }) => item.inning))
-      }
+      onViewableItemsChanged={handleViewableItemsChange}
       ListHeaderComponent={
         previous && (
           <Button

@@ -5,6 +5,7 @@ import type { PlayerId } from '../../baseball/vocabulary';
 import { useOpenGame } from '../../state/game';
 import { HeaderButton } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { NamingSheet } from '../lineup/NamingSheet';
 import { useStack, type ScreenProps } from '../navigation/routes';
 import { GameGate } from '../recovery/GameGate';
 import { BoxScores } from './BoxScores';
@@ -28,11 +29,11 @@ function GameReport() {
   const showsAnalysis = state.setup.showAdvice || state.status !== 'live';
   const report = useReport();
   const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [placeholder, setPlaceholder] = useState<PlayerId | null>(null);
   const close = () => setSheet(null);
-  const nameOpponents = () => setSheet('naming');
   const openPlays = () => stack.navigate('Plays', { gameId });
   const openPlayer = (playerId: PlayerId) =>
-    isPlaceholder(playerId) ? nameOpponents() : stack.navigate('Player', { playerId });
+    isPlaceholder(playerId) ? setPlaceholder(playerId) : stack.navigate('Player', { playerId });
 
   return (
     <Screen
@@ -59,11 +60,19 @@ function GameReport() {
       {showsAnalysis && <Calls calls={report.calls} />}
       <BoxScores report={report} onOpenPlayer={openPlayer} />
       {showsAnalysis && <WinCredits report={report} onOpenPlayer={openPlayer} />}
-      <Corrections report={report} onOpenPlays={openPlays} onNameOpponents={nameOpponents} />
+      <Corrections
+        report={report}
+        onOpenPlays={openPlays}
+        onNameOpponents={() => setSheet('naming')}
+      />
 
       {sheet === 'share' && <ShareSheet report={report} onClose={close} />}
       {sheet === 'reopen' && <ReopenSheet onClose={close} />}
       {sheet === 'decisions' && <DecisionsSheet report={report} onClose={close} />}
+      {sheet === 'naming' && <NamingSheet onClose={close} />}
+      {placeholder !== null && (
+        <NamingSheet placeholder={placeholder} onClose={() => setPlaceholder(null)} />
+      )}
     </Screen>
   );
 }

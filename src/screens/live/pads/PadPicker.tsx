@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { PAD_NAMES, type Pad } from '../../../baseball/scoring/pads';
 import { Box } from '../../../ui/Box';
 import { useLayout } from '../../../ui/layout';
@@ -14,6 +15,7 @@ const FEW_PADS = 12;
 interface PadPickerProps<Offered extends Pad> {
   title: string;
   subtitle?: string;
+  footer?: ReactNode;
   pads: readonly Offered[];
   /** Why a pad cannot be picked, or null. The pad shows the reason. */
   refusal: (pad: Offered) => string | null;
