@@ -1,4 +1,4 @@
-import { byEnding, totalOf, type Ending } from '../../src/baseball/expectancy/endings';
+import { byEnding, sumAllEndings, type Ending } from '../../src/baseball/expectancy/endings';
 import type { CountModel, PitchChances } from '../../src/baseball/expectancy/plate-model';
 import {
   afterBall,
@@ -25,7 +25,7 @@ function fitPitches(appearances: readonly Appearance[]): PitchChances[] {
     }
   }
   return tallies.map(({ ball, calledStrike, miss, foul, ends }) => {
-    const total = ball + calledStrike + miss + foul + totalOf(ends);
+    const total = ball + calledStrike + miss + foul + sumAllEndings(ends);
     return {
       ball: ball / total,
       calledStrike: calledStrike / total,

@@ -1,5 +1,5 @@
 import { stealsFrom } from '../../src/baseball/expectancy/break-even';
-import type { PlateModel } from '../../src/baseball/expectancy/plate-model';
+import { getMissRate, type PlateModel } from '../../src/baseball/expectancy/plate-model';
 import { basesOf, countOf, entry, STATES } from '../../src/baseball/expectancy/states';
 import { oddsRatio } from '../../src/baseball/tactics/odds';
 import { groupBy, meanOf } from './counting';
@@ -33,17 +33,20 @@ export function fitHeadStarts(model: PlateModel, plays: readonly ObservedPlay[])
   });
 }
 
-export function fitHitAndRun(plays: readonly ObservedPlay[]) {
+export function fitHitAndRun(model: PlateModel, plays: readonly ObservedPlay[]) {
   const swings = plays
     .filter(isSwingingAway)
     .flatMap((play) => play.pitches.filter((pitch) => isSent(play, pitch)))
     .filter(({ kind }) => kind !== 'ball' && kind !== 'calledStrike');
   const contact = swings.filter(({ kind }) => kind !== 'miss');
+  const expectedMissRate = meanOf(swings, ({ count }) =>
+    getMissRate(entry(model.counts, count).pitch),
+  );
   // A runner sent at 3–2 is, like one on a hit-and-run, going on a set pitch and expecting contact.
   const steals = plays.filter(isStealOfSecond);
   const sent = steals.filter((play) => play.pitches.at(-1)?.count === countOf(3, 2));
   return {
-    miss: 1 - contact.length / swings.length,
+    missOdds: oddsRatio(1 - contact.length / swings.length, expectedMissRate),
     fairOnContact: meanOf(contact, ({ kind }) => kind === 'ends'),
     jumpOdds: oddsRatio(meanOf(sent, isStolen), meanOf(steals, isStolen)),
   };

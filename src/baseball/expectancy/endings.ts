@@ -32,13 +32,25 @@ export const onBaseWeights = (odds: number): Weights =>
 export const weighted = (base: ByEnding, weights: Partial<Weights>): ByEnding =>
   byEnding((ending) => base[ending] * (weights[ending] ?? 1));
 
-export function totalOf(amounts: ByEnding, endings: readonly Ending[] = ENDINGS): number {
+/** Unrolled, since a loop over keys is several times slower without a JIT. */
+export const sumAllEndings = (amounts: ByEnding) =>
+  amounts.walk +
+  amounts.single +
+  amounts.double +
+  amounts.triple +
+  amounts.homeRun +
+  amounts.error +
+  amounts.strikeout +
+  amounts.groundOut +
+  amounts.airOut;
+
+export function totalOf(amounts: ByEnding, endings: readonly Ending[]): number {
   let total = 0;
   for (const ending of endings) total += amounts[ending];
   return total;
 }
 
 export function asChances(amounts: ByEnding): ByEnding {
-  const total = totalOf(amounts);
+  const total = sumAllEndings(amounts);
   return byEnding((ending) => amounts[ending] / total);
 }

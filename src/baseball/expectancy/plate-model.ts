@@ -1,4 +1,4 @@
-import { asChances, byEnding, type ByEnding, type Weights } from './endings';
+import { asChances, byEnding, sumAllEndings, type ByEnding, type Weights } from './endings';
 import { entry, type Count, type State } from './states';
 
 export interface Transition {
@@ -53,6 +53,10 @@ export function endingChances(
   const stateWeights = entry(model.states, state).weights;
   return asChances(byEnding((ending) => endings[ending] * stateWeights[ending] * weights[ending]));
 }
+
+/** Misses per swing. A hit batter, under `ends.walk`, did not swing. */
+export const getMissRate = ({ miss, foul, ends }: PitchChances) =>
+  miss / (miss + foul + sumAllEndings(ends) - ends.walk);
 
 export function totalChance(items: readonly { chance: number }[]): number {
   let total = 0;

@@ -3,10 +3,10 @@ import { entry } from '../expectancy/states';
 import type { Expectancy } from '../expectancy/types';
 import { TACTICS, type Tactic } from '../vocabulary';
 import { whyUnavailable } from './availability';
-import { evaluate } from './evaluate';
+import { evaluateTactic } from './evaluate';
 import { TOO_CLOSE } from './priors';
 import { sharesOf } from './shares';
-import { spotOf, type Spot } from './spot';
+import { createSpot, type Spot } from './spot';
 import type { Advice, Matchup, TacticAdvice } from './types';
 
 /** Below this a run is worth nothing: the game is decided. */
@@ -15,7 +15,7 @@ const LEAST_RUN_VALUE = 1e-9;
 function unshared(spot: Spot, tactic: Tactic): TacticAdvice {
   const reason = whyUnavailable(tactic, spot);
   if (reason !== null) return { tactic, isAvailable: false, share: 0, reason };
-  const { plan, gain, successChance } = evaluate(spot, tactic);
+  const { plan, gain, successChance } = evaluateTactic(spot, tactic);
   // In runs on either basis, so that one softmax temperature suits both.
   const score = gain / Math.max(spot.runValue, LEAST_RUN_VALUE);
   const playerId = plan.player.id;
@@ -25,7 +25,7 @@ function unshared(spot: Spot, tactic: Tactic): TacticAdvice {
 /** Compares the 13 tactics before a pitch. The situation has fewer than three outs. */
 export function advise(matchup: Matchup, expectancy: Expectancy): Advice {
   const { situation } = matchup;
-  const spot = spotOf(matchup, expectancy);
+  const spot = createSpot(matchup, expectancy);
   const all = TACTICS.map((tactic) => unshared(spot, tactic));
 
   const ranked = all

@@ -2,28 +2,39 @@ import { FRESH_COUNT } from '../expectancy/states';
 import type { Attempts } from '../stats/record';
 import type { Tactic } from '../vocabulary';
 import { blend } from './odds';
-import { expectedValue } from './outcomes';
-import { sacrificeBunt, safetyBunt, squeeze } from './plays/bunts';
-import { successChanceOf, type Plan } from './plays/plan';
-import { delayedSteal, doubleSteal, hitAndRun, runAndHit, steal } from './plays/running';
-import { pinchHitter, productiveOut, sacrificeFly, slash, swingAway } from './plays/swings';
+import { planSacrificeBunt, planSafetyBunt, planSqueeze } from './plays/bunts';
+import { summarizePlan, type Plan } from './plays/plan';
+import {
+  planDelayedSteal,
+  planDoubleSteal,
+  planHitAndRun,
+  planRunAndHit,
+  planSteal,
+} from './plays/running';
+import {
+  planPinchHitter,
+  planProductiveOut,
+  planSacrificeFly,
+  planSlash,
+  planSwingAway,
+} from './plays/swings';
 import { HALF_WEIGHT } from './priors';
 import type { Spot } from './spot';
 
 const PLANS: Record<Tactic, (spot: Spot) => Plan> = {
-  swingAway,
-  sacrificeBunt,
-  safetyBunt,
-  squeeze,
-  slash,
-  hitAndRun,
-  runAndHit,
-  steal,
-  delayedSteal,
-  doubleSteal,
-  productiveOut,
-  sacrificeFly,
-  pinchHitter,
+  swingAway: planSwingAway,
+  sacrificeBunt: planSacrificeBunt,
+  safetyBunt: planSafetyBunt,
+  squeeze: planSqueeze,
+  slash: planSlash,
+  hitAndRun: planHitAndRun,
+  runAndHit: planRunAndHit,
+  steal: planSteal,
+  delayedSteal: planDelayedSteal,
+  doubleSteal: planDoubleSteal,
+  productiveOut: planProductiveOut,
+  sacrificeFly: planSacrificeFly,
+  pinchHitter: planPinchHitter,
 };
 
 const NO_CALLS: Attempts = { successes: 0, attempts: 0 };
@@ -39,27 +50,27 @@ function withRecord(prior: number, usual: number, calls: Attempts): number {
     : 1 - ((1 - blended) * (1 - prior)) / (1 - usual);
 }
 
-/** Values one available tactic. Values are changes from now, on the spot's basis. */
-export function evaluate(spot: Spot, tactic: Tactic) {
-  const plan = PLANS[tactic](spot);
-  const plannedChance = successChanceOf(plan);
-  const valueWhen = (isSuccess: boolean, chance: number) =>
-    expectedValue(plan.outcomes.filter(({ kind }) => plan.successes.includes(kind) === isSuccess)) /
-      chance -
-    spot.baseline;
-  const success = valueWhen(true, plannedChance);
-  const failure = valueWhen(false, 1 - plannedChance);
-
-  const calls = (!plan.battingRecord && plan.player.record.tactics[tactic]) || NO_CALLS;
-  const usualChance = () =>
-    plan.usualChance ??
-    (spot.count === FRESH_COUNT
-      ? plannedChance
-      : successChanceOf(PLANS[tactic]({ ...spot, count: FRESH_COUNT })));
-  const successChance =
-    calls.attempts > 0 ? withRecord(plannedChance, usualChance(), calls) : plannedChance;
-
-  const gain = successChance * success + (1 - successChance) * failure;
-  return { plan, calls, plannedChance, successChance, success, failure, gain };
+/** The prior success chance of the attempts that a record of `tactic` describes. */
+function getUsualChance(spot: Spot, tactic: Tactic, plan: Plan): number {
+  if (plan.usualChance !== undefined) return plan.usualChance;
+  const firstPitchPlan =
+    spot.count === FRESH_COUNT ? plan : PLANS[tactic]({ ...spot, count: FRESH_COUNT });
+  return summarizePlan(firstPitchPlan).success.chance;
 }
-export type Evaluation = ReturnType<typeof evaluate>;
+
+/** Values one available tactic. Gains are relative to `spot.baseline`, on `spot.basis`. */
+export function evaluateTactic(spot: Spot, tactic: Tactic) {
+  const plan = PLANS[tactic](spot);
+  const prior = summarizePlan(plan);
+  const calls = plan.battingRecord ? NO_CALLS : (plan.player.record.tactics[tactic] ?? NO_CALLS);
+  const successChance =
+    calls.attempts > 0
+      ? withRecord(prior.success.chance, getUsualChance(spot, tactic, plan), calls)
+      : prior.success.chance;
+
+  const successGain = prior.success.value - spot.baseline;
+  const failureGain = prior.failure.value - spot.baseline;
+  const gain = successChance * successGain + (1 - successChance) * failureGain;
+  return { plan, prior, calls, successChance, successGain, failureGain, gain };
+}
+export type Evaluation = ReturnType<typeof evaluateTactic>;

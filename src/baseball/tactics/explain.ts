@@ -2,11 +2,11 @@ import type { Expectancy } from '../expectancy/types';
 import { emptyRecord } from '../stats/record';
 import type { Tactic } from '../vocabulary';
 import { whyUnavailable } from './availability';
-import { evaluate, type Evaluation } from './evaluate';
+import { evaluateTactic, type Evaluation } from './evaluate';
 import { recordWeight } from './odds';
-import { merged, OUTCOME_LABELS } from './outcomes';
+import { mergeOutcomes, OUTCOME_LABELS } from './outcomes';
 import { HALF_WEIGHT } from './priors';
-import { spotOf } from './spot';
+import { createSpot } from './spot';
 import type { ExplainedOutcome, Explanation, Matchup } from './types';
 import { wordsFor } from './words';
 
@@ -14,23 +14,23 @@ import { wordsFor } from './words';
 const OUT_OF_REACH = 2;
 
 function explainOutcomes(evaluation: Evaluation, baseline: number): ExplainedOutcome[] {
-  const { plan, plannedChance, successChance } = evaluation;
-  return merged(plan.outcomes)
+  const { plan, prior, successChance } = evaluation;
+  return mergeOutcomes(plan.outcomes)
     .map(({ kind, chance, value }) => {
       const isSuccess = plan.successes.includes(kind);
       const scale = isSuccess
-        ? successChance / plannedChance
-        : (1 - successChance) / (1 - plannedChance);
+        ? successChance / prior.success.chance
+        : (1 - successChance) / prior.failure.chance;
       const label = OUTCOME_LABELS[kind];
       return { label, chance: chance * scale, value: value - baseline, isSuccess };
     })
     .sort((a, b) => Number(b.isSuccess) - Number(a.isSuccess) || b.chance - a.chance);
 }
 
-function chanceToMatch({ success, failure }: Evaluation, target: number): number {
-  if (failure >= target) return 0;
-  return success > failure
-    ? Math.min((target - failure) / (success - failure), OUT_OF_REACH)
+function getNeededChance({ successGain, failureGain }: Evaluation, targetGain: number): number {
+  if (failureGain >= targetGain) return 0;
+  return successGain > failureGain
+    ? Math.min((targetGain - failureGain) / (successGain - failureGain), OUT_OF_REACH)
     : OUT_OF_REACH;
 }
 
@@ -41,15 +41,15 @@ export function explain(
   tactic: Tactic,
 ): Explanation | null {
   if (whyUnavailable(tactic, matchup) !== null) return null;
-  const spot = spotOf(matchup, expectancy);
-  const evaluation = evaluate(spot, tactic);
+  const spot = createSpot(matchup, expectancy);
+  const evaluation = evaluateTactic(spot, tactic);
   const { plan, calls, gain, successChance } = evaluation;
-  const swingAwayGain = evaluate(spot, 'swingAway').gain;
+  const swingAwayGain = evaluateTactic(spot, 'swingAway').gain;
 
   function chanceByRatingsAlone() {
     const unproven = { ...plan.player, record: emptyRecord() };
     const change = tactic === 'pinchHitter' ? { bench: [unproven] } : { batter: unproven };
-    return evaluate(spotOf({ ...matchup, ...change }, expectancy), tactic).successChance;
+    return evaluateTactic(createSpot({ ...matchup, ...change }, expectancy), tactic).successChance;
   }
 
   return {
@@ -60,10 +60,10 @@ export function explain(
     swingAwayGain,
     outcomes: explainOutcomes(evaluation, spot.baseline),
     successChance,
-    neededChance: tactic === 'swingAway' ? null : chanceToMatch(evaluation, swingAwayGain),
+    neededChance: tactic === 'swingAway' ? null : getNeededChance(evaluation, swingAwayGain),
     record: plan.battingRecord?.record ?? calls,
     recordWeight: plan.battingRecord?.weight ?? recordWeight(calls.attempts, HALF_WEIGHT.calls),
-    priorChance: plan.battingRecord ? chanceByRatingsAlone() : evaluation.plannedChance,
+    priorChance: plan.battingRecord ? chanceByRatingsAlone() : evaluation.prior.success.chance,
     ...wordsFor(tactic, matchup),
   };
 }

@@ -10,7 +10,6 @@ export const OUTCOME_LABELS = {
   outMovesRunner: 'An out, and a runner moves up',
   outScoresRun: 'An out, and a run scores',
   doublePlay: 'Double play',
-  runnerEndsHalf: 'A runner makes the third out first',
   stolen: 'Runner takes the base',
   stolenRun: 'Runner steals home',
   allStolen: 'Both runners take a base',
@@ -46,17 +45,17 @@ export const branch = (chance: number, outcomes: readonly Outcome[]): Outcome[] 
   outcomes.map(({ kind, chance: within, value }) => ({ kind, chance: chance * within, value }));
 
 /** One outcome for each kind that can happen, at its average value. */
-export function merged(outcomes: readonly Outcome[]): Outcome[] {
-  const byKind = new Map<OutcomeKind, Outcome>();
+export function mergeOutcomes(outcomes: readonly Outcome[]): Outcome[] {
+  const sums: Outcome[] = [];
   for (const { kind, chance, value } of outcomes) {
     if (chance <= 0) continue;
-    const sum = byKind.get(kind);
+    const sum = sums.find((earlier) => earlier.kind === kind);
     if (sum) {
       sum.chance += chance;
       sum.value += ((value - sum.value) * chance) / sum.chance;
     } else {
-      byKind.set(kind, { kind, chance, value });
+      sums.push({ kind, chance, value });
     }
   }
-  return [...byKind.values()];
+  return sums;
 }

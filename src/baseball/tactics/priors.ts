@@ -4,35 +4,38 @@
  */
 import type { Weights } from '../expectancy/endings';
 
-/** `mix` is per 100 appearances. `steals` is stolen bases for each single or walk. */
+/**
+ * `mix` is per 100 appearances. Its `errors` is MLB's rate of reaching on an error, scaled by the
+ * level's fielding percentage. `steals` is stolen bases for each single or walk.
+ */
 export const LEAGUES = {
   // Runs and mix: one US club, ages 15–17, its games taken as seven innings. The rest is assumed.
   hs: {
     runsPerNine: 7.7,
-    mix: { walks: 18.2, singles: 18.4, gapHits: 5.3, homeRuns: 0.45, strikeouts: 17 },
+    mix: { walks: 18.2, singles: 18.4, gapHits: 5.3, homeRuns: 0.45, errors: 2.7, strikeouts: 17 },
     steals: 0.25,
-    odds: { steal: 1.4, buntDown: 1, wildThrow: 1.6 },
+    odds: { steal: 1.35, buntDown: 1, wildThrow: 1.3 },
   },
   // Runs, mix and steal odds: NCAA Division I, 2021–22. The rest is assumed.
   college: {
     runsPerNine: 6.53,
-    mix: { walks: 13.7, singles: 16.1, gapHits: 5, homeRuns: 2.54, strikeouts: 20.2 },
+    mix: { walks: 13.7, singles: 16.1, gapHits: 5, homeRuns: 2.54, errors: 1.2, strikeouts: 20.2 },
     steals: 0.1,
-    odds: { steal: 1, buntDown: 1.2, wildThrow: 1.2 },
+    odds: { steal: 1, buntDown: 1.2, wildThrow: 1.1 },
   },
   // Assumed.
   amateur: {
     runsPerNine: 5.5,
-    mix: { walks: 12.5, singles: 16.5, gapHits: 4.8, homeRuns: 1.5, strikeouts: 18 },
+    mix: { walks: 12.5, singles: 16.5, gapHits: 4.8, homeRuns: 1.5, errors: 1.2, strikeouts: 18 },
     steals: 0.12,
-    odds: { steal: 1.1, buntDown: 1.2, wildThrow: 1.2 },
+    odds: { steal: 1.1, buntDown: 1.2, wildThrow: 1.1 },
   },
   // Assumed.
   rec: {
     runsPerNine: 9,
-    mix: { walks: 18, singles: 19.5, gapHits: 5.5, homeRuns: 0.5, strikeouts: 17 },
+    mix: { walks: 18, singles: 19.5, gapHits: 5.5, homeRuns: 0.5, errors: 3.2, strikeouts: 17 },
     steals: 0.25,
-    odds: { steal: 1.6, buntDown: 0.8, wildThrow: 1.8 },
+    odds: { steal: 1.4, buntDown: 0.8, wildThrow: 1.5 },
   },
 };
 
@@ -63,11 +66,12 @@ export const APPROACHES = {
 
 /** Assumed. */
 export const RUNNING = {
-  speedStep: 1.4,
+  speedStep: 1.45,
   /** For a point of speed, the share gained of what the better runner outcomes are worth. */
   extraBaseStep: 0.1,
-  /** Steals of third on record were made on jumps that the runner picked. */
-  onTheSign: 0.55,
+  /** Other than of second, the steals on record were tried only when the defence offered them. */
+  onTheSign: 0.45,
+  thirdLateAndClose: 0.75,
   firstAndThirdOnTheSign: 0.85,
   delayed: 0.7,
   /** The share of a runner's speed that counts in a delayed steal. */
@@ -76,27 +80,41 @@ export const RUNNING = {
   /** A chance: the average runner's at a straight steal of home. */
   home: 0.25,
   homeSpeedStep: 1.1,
-  homeWhenWatched: 0.6,
+  /** The exponent on the opponent's and the level's steal odds in a play at home. */
+  homeDefenceExponent: 0.3,
+  homeLateAndClose: 0.6,
   homeWithTwoStrikes: 0.4,
-  /** On a hit-and-run, the share of balls too far off to swing at. */
-  unreachable: 0.3,
-  forcedSwing: { single: 0.9, double: 0.9, triple: 0.9, homeRun: 0.8 },
+};
+
+/** The hit-and-run's swings at pitches that the batter would have taken. Assumed. */
+export const FORCED_SWING = {
+  /** The share of balls within reach. */
+  reachableShare: 0.6,
+  /** Two-strike balls are thrown further outside the zone. */
+  chaseMiss: { beforeTwoStrikes: 1.5, withTwoStrikes: 9 },
+  /** The exponent on the batter's strikeout odds in his odds of a miss. */
+  missExponent: 1.7,
+  endings: { double: 0.7, triple: 0.7, homeRun: 0.35, groundOut: 1.2, airOut: 0.85 },
 };
 
 /** Assumed. */
 export const BUNTING = {
-  contactStep: 1.08,
+  contactStep: 1.15,
   stuffStep: 0.92,
   batterSpeedStep: 1.25,
   runnerSpeedStep: 0.8,
-  forceAtHome: 2.5,
+  forceAtHome: 3,
   /** Those who bunt for a hit on record chose themselves. */
   hitOnTheSign: 0.28,
-  hitWhenWatched: 0.6,
+  hitLateAndClose: 0.6,
   /** A bunt aimed at a hit moves the runner less often when it fails. */
   sacrificeByAccident: 0.5,
   /** Without the squeeze on, the runner on third waits to see the ball down. */
   runnerWaits: { buntHit: 0.4, buntWasted: 1.5 },
+  /** The share of the recorded squeeze hits that become outs at first. The run still scores. */
+  squeezeHitsLost: { onTheSign: 0.25, runConceded: 0.6 },
+  /** The recorded two-strike bunts are by batters selected for their skill. */
+  twoStrikesOnTheSign: 0.6,
   /** A chance: that the runner is out when a squeeze is missed. */
   hungUp: 0.7,
 };

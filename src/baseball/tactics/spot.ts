@@ -1,24 +1,17 @@
 import { occupiedBases } from '../bases/bases';
-import { byEnding, weighted, type ByEnding, type Weights } from '../expectancy/endings';
-import { endingChances, type PlateModel } from '../expectancy/plate-model';
-import { countOf, HALF_OVER, stateOf, type Count, type State } from '../expectancy/states';
+import { weighted, type Weights } from '../expectancy/endings';
+import type { PlateModel } from '../expectancy/plate-model';
+import { countOf, stateOf, type Count, type State } from '../expectancy/states';
 import type { Expectancy } from '../expectancy/types';
 import type { Base, Basis } from '../vocabulary';
 import { pitcherWeights, speedOf, weightsAgainst } from './ability';
 import { basisOf } from './basis';
-import { leagueOf, type League } from './league';
+import { getLeague, type League } from './league';
 import { averageRunner } from './matchup';
-import { branch, merged, type Outcome } from './outcomes';
+import { memoizeByPosition } from './memoize';
 import { RUNNING } from './priors';
 import type { Matchup, Profile } from './types';
-import { createValuer, lastPitchStates, remembered, type Valuer } from './valuer';
-
-/** The batter swinging away, kept by ending so that another bat or swing can reweigh it. */
-export interface Swing {
-  endings: ByEnding<Outcome[]>;
-  /** A runner makes the third out first. */
-  cutShort: Outcome[];
-}
+import { createValuer, type Valuer } from './valuer';
 
 /** A matchup with all that the tactics share worked out once. */
 export interface Spot extends Matchup {
@@ -30,7 +23,6 @@ export interface Spot extends Matchup {
   /** This pitcher against an average batter, and against this one. */
   weights: { pitcher: Weights; both: Weights };
   valuer: Valuer;
-  swing(count: Count): Swing;
   /** What the valuer makes of average players swinging away: the zero of every gain. */
   baseline: number;
   /** One run more, on the basis. */
@@ -40,61 +32,38 @@ export interface Spot extends Matchup {
 export const runnerOn = ({ runners }: Matchup, base: Base): Profile =>
   runners[base] ?? averageRunner(base);
 
-function hustleOf(matchup: Matchup, league: League): number {
+/** True when the defence leads by two or more late in the game, and so plays for outs only. */
+export const canDefenceConcedeRun = ({ basis, situation }: Spot) =>
+  basis === 'wins' && situation.lead < -1;
+
+function getAdvanceBias(matchup: Matchup, league: League): number {
   const bases = occupiedBases(matchup.situation.bases);
   const speed = bases.reduce((total, base) => total + speedOf(runnerOn(matchup, base), league), 0);
   return (RUNNING.extraBaseStep * speed) / Math.max(bases.length, 1);
 }
 
-function swingFrom({ model, state, valuer, weights }: Spot, count: Count): Swing {
-  const paths = lastPitchStates(model, state, count);
-  const batted = paths
-    .filter(({ to }) => to !== HALF_OVER)
-    .map(({ to, runs, chance }) => ({
-      chance,
-      chances: endingChances(model, to, count, weights.both),
-      outcomes: valuer.endings(to, runs),
-    }));
-  return {
-    endings: byEnding((end) =>
-      merged(batted.flatMap((path) => branch(path.chance * path.chances[end], path.outcomes[end]))),
-    ),
-    cutShort: paths
-      .filter(({ to }) => to === HALF_OVER)
-      .map(({ to, runs, chance }) => ({
-        kind: 'runnerEndsHalf',
-        chance,
-        value: valuer.nextBatter(to, runs),
-      })),
-  };
-}
-
-export function spotOf(matchup: Matchup, expectancy: Expectancy): Spot {
+export function createSpot(matchup: Matchup, expectancy: Expectancy): Spot {
   const { situation } = matchup;
   const { model } = expectancy;
   const basis = basisOf(situation);
-  const league = leagueOf(matchup.level);
+  const league = getLeague(matchup.level);
   const state = stateOf(situation.outs, situation.bases);
   const count = countOf(situation.balls, situation.strikes);
 
-  const { valueOf, weights: average } = expectancy.inHalf(situation, basis);
-  const now = valueOf(state, count, 0);
-  const table = remembered((to, toCount, runs) => valueOf(to, toCount, runs) - now);
+  const { valueOf, weights: tableWeights } = expectancy.inHalf(situation, basis);
+  const currentValue = valueOf(state, count, 0);
+  const getTableValue = memoizeByPosition(
+    (toState, toCount, runs) => valueOf(toState, toCount, runs) - currentValue,
+  );
 
+  const average = weighted(tableWeights, league.mixWeights);
   const pitcher = weighted(average, pitcherWeights(matchup.pitcher, league));
-  const facing = (batter: Profile) =>
-    weighted(pitcher, weightsAgainst(batter, matchup.pitcher, league));
-  const batter = facing(matchup.batter);
-  const onDeck = facing(matchup.onDeck);
-  const usual = createValuer(model, table, {
-    average,
-    batter: average,
-    onDeck: average,
-    hustle: 0,
-  });
-  const swings = remembered((_, from) => swingFrom(spot, from));
+  const batter = weighted(pitcher, weightsAgainst(matchup.batter, matchup.pitcher, league));
+  const onDeck = weighted(pitcher, weightsAgainst(matchup.onDeck, matchup.pitcher, league));
+  const lineup = { average, batter, onDeck, advanceBias: getAdvanceBias(matchup, league) };
+  const averageLineup = { average, batter: average, onDeck: average, advanceBias: 0 };
 
-  const spot: Spot = {
+  return {
     ...matchup,
     basis,
     league,
@@ -102,15 +71,8 @@ export function spotOf(matchup: Matchup, expectancy: Expectancy): Spot {
     state,
     count,
     weights: { pitcher, both: batter },
-    valuer: createValuer(model, table, {
-      average,
-      batter,
-      onDeck,
-      hustle: hustleOf(matchup, league),
-    }),
-    swing: (from) => swings(state, from, 0),
-    baseline: usual.sameBatter(state, count, 0),
-    runValue: table(state, count, 1),
+    valuer: createValuer(model, getTableValue, lineup),
+    baseline: createValuer(model, getTableValue, averageLineup).getValueWithBatter(state, count, 0),
+    runValue: getTableValue(state, count, 1),
   };
-  return spot;
 }

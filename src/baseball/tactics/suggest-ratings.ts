@@ -1,6 +1,7 @@
 import {
   asChances,
   AVERAGE_WEIGHTS,
+  sumAllEndings,
   totalOf,
   weighted,
   type ByEnding,
@@ -9,7 +10,7 @@ import type { Level } from '../expectancy/types';
 import { AVERAGE_RATING, type Ratings } from '../player';
 import type { BattingLine } from '../stats/record';
 import { withinRatings } from './ability';
-import { leagueOf } from './league';
+import { getLeague } from './league';
 import { blend } from './odds';
 import { HALF_WEIGHT, RATING_STEPS } from './priors';
 import { battingEndings, learn } from './splits';
@@ -29,7 +30,7 @@ export function suggestRatings(
   line: BattingLine,
   level: Level,
 ): Pick<Ratings, 'contact' | 'power' | 'speed'> {
-  const league = leagueOf(level);
+  const league = getLeague(level);
   const record = battingEndings(line);
   const learned = learn(AVERAGE_WEIGHTS, record, league.endings, league.halfWeights.batter);
 
@@ -42,7 +43,8 @@ export function suggestRatings(
   const stealRate = blend(league.steals, steals, HALF_WEIGHT.timesOnFirst);
 
   const rating = (steps: number) =>
-    AVERAGE_RATING + (totalOf(record) < FEWEST_APPEARANCES ? 0 : Math.round(withinRatings(steps)));
+    AVERAGE_RATING +
+    (sumAllEndings(record) < FEWEST_APPEARANCES ? 0 : Math.round(withinRatings(steps)));
   return {
     contact: rating(stepsShown('contact')),
     power: rating(stepsShown('power')),

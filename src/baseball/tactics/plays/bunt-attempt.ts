@@ -1,7 +1,17 @@
 import { occupiedBases } from '../../bases/bases';
 import { afterSteal } from '../../expectancy/break-even';
-import { afterBall, afterStrike, COUNTS, stateOf, type Count } from '../../expectancy/states';
+import {
+  afterBall,
+  afterStrike,
+  ballsOf,
+  countOf,
+  COUNTS,
+  stateOf,
+  strikesOf,
+  type Count,
+} from '../../expectancy/states';
 import { stepsOf } from '../ability';
+import measured from '../data/measured.json';
 import { withOdds } from '../odds';
 import { branch, type Outcome } from '../outcomes';
 import { BUNTING } from '../priors';
@@ -16,17 +26,24 @@ interface BuntAttempt {
   whenFair: readonly Outcome[];
 }
 
-const skillOdds = ({ league, batter, pitcher }: Spot) =>
+const getBuntSkillOdds = ({ league, batter, pitcher, count }: Spot) =>
+  (hasTwoStrikes(count) ? measured.bunts.twoStrikeOdds * BUNTING.twoStrikesOnTheSign : 1) *
   league.odds.buntDown *
   BUNTING.contactStep ** stepsOf(batter, 'contact') *
   BUNTING.stuffStep ** stepsOf(pitcher, 'stuff');
+
+/** A pitcher ahead in the count throws a bunter as many strikes as he would with none. */
+function getPitchToBunter(spot: Spot, count: Count) {
+  const isPitcherAhead = strikesOf(count) > ballsOf(count);
+  return nextPitch(spot, isPitcherAhead ? countOf(ballsOf(count), 0) : count, spot.weights.pitcher);
+}
 
 /** The value once a missed squeeze has cost the runner, and made it this count. */
 function afterHungUp({ situation: { outs, bases }, valuer }: Spot, count: Count | null): number {
   const left = afterSteal(bases, occupiedBases(bases)).caught.bases;
   return count === null
-    ? valuer.nextBatter(stateOf(outs + 2, left), 0)
-    : valuer.sameBatter(stateOf(outs + 1, left), count, 0);
+    ? valuer.getValueAfterBatter(stateOf(outs + 2, left), 0)
+    : valuer.getValueWithBatter(stateOf(outs + 1, left), count, 0);
 }
 
 /**
@@ -35,7 +52,7 @@ function afterHungUp({ situation: { outs, bases }, valuer }: Spot, count: Count 
  */
 export function attemptBunt(spot: Spot, attempt: BuntAttempt): Outcome[] {
   const { state, valuer } = spot;
-  const fair = withOdds(attempt.fair, skillOdds(spot));
+  const fair = withOdds(attempt.fair, getBuntSkillOdds(spot));
   const reached = new Map([[spot.count, 1]]);
   const reach = (count: Count, chance: number) =>
     reached.set(count, (reached.get(count) ?? 0) + chance);
@@ -45,7 +62,7 @@ export function attemptBunt(spot: Spot, attempt: BuntAttempt): Outcome[] {
   for (const count of COUNTS) {
     const here = reached.get(count);
     if (here === undefined) continue;
-    const pitch = nextPitch(spot, count, spot.weights.pitcher);
+    const pitch = getPitchToBunter(spot, count);
     const [ball, strike] = [afterBall(count), afterStrike(count)];
     const offered = here * (1 - pitch.ball - pitch.ends.walk);
     const hungUp = offered * (1 - fair) * attempt.hungUp;
@@ -59,10 +76,15 @@ export function attemptBunt(spot: Spot, attempt: BuntAttempt): Outcome[] {
     }
     if (strike === null) ended.strikeout += chance;
     else if (!hasTwoStrikes(strike)) reach(strike, chance);
-    else unfinished.push({ kind: 'signOff', chance, value: valuer.sameBatter(state, strike, 0) });
+    else
+      unfinished.push({
+        kind: 'signOff',
+        chance,
+        value: valuer.getValueWithBatter(state, strike, 0),
+      });
   }
 
-  const { walk, strikeout } = valuer.endings(state, 0);
+  const { walk, strikeout } = valuer.getEndingOutcomes(state, 0);
   return [
     ...branch(ended.fair, attempt.whenFair),
     ...branch(ended.walk, walk),

@@ -6,7 +6,7 @@ import measured from '../data/measured.json';
 import { oddsOf } from '../odds';
 import type { Outcome, OutcomeKind } from '../outcomes';
 import { BUNTING } from '../priors';
-import { runnerOn, type Spot } from '../spot';
+import { canDefenceConcedeRun, runnerOn, type Spot } from '../spot';
 import { attemptBunt } from './bunt-attempt';
 import { afterBunt, BUNT_RESULTS, type ByBuntResult } from './bunt-results';
 import type { Plan } from './plan';
@@ -42,7 +42,7 @@ function fairBunt(spot: Spot, lead: Base, rates: ByBuntResult): Outcome[] {
     return {
       kind: result === 'sacrifice' && runs > 0 ? 'squeezedHome' : result,
       chance: weights[result] / total,
-      value: valuer.nextBatter(state, runs),
+      value: valuer.getValueAfterBatter(state, runs),
     };
   });
 }
@@ -55,7 +55,7 @@ function plainBunt({ situation: { bases } }: Spot): { lead: Base; rates: ByBuntR
   return { lead, rates: scaled(bunts.toHome, BUNTING.runnerWaits) };
 }
 
-export function sacrificeBunt(spot: Spot): Plan {
+export function planSacrificeBunt(spot: Spot): Plan {
   const { lead, rates } = plainBunt(spot);
   const whenFair = fairBunt(spot, lead, rates);
   return {
@@ -65,14 +65,14 @@ export function sacrificeBunt(spot: Spot): Plan {
   };
 }
 
-export function safetyBunt(spot: Spot): Plan {
+export function planSafetyBunt(spot: Spot): Plan {
   const { lead, rates } = plainBunt(spot);
   const others = scaled(rates, {
     buntHit: 0,
     sacrifice: BUNTING.sacrificeByAccident,
     wildThrow: BUNTING.sacrificeByAccident,
   });
-  const watched = spot.basis === 'wins' ? BUNTING.hitWhenWatched : 1;
+  const watched = spot.basis === 'wins' ? BUNTING.hitLateAndClose : 1;
   const hitOdds = oddsOf(bunts.forHit.hit) * BUNTING.hitOnTheSign * watched;
   const buntHit = hitOdds * sumOf(others);
   const whenFair = fairBunt(spot, lead, { ...others, buntHit });
@@ -83,8 +83,16 @@ export function safetyBunt(spot: Spot): Plan {
   };
 }
 
-export function squeeze(spot: Spot): Plan {
-  const whenFair = fairBunt(spot, 3, bunts.toHome);
+/** A defence that can concede the run takes the out at first instead of a late throw home. */
+function getSqueezeRates(spot: Spot): ByBuntResult {
+  const rates = bunts.toHome;
+  const { onTheSign, runConceded } = BUNTING.squeezeHitsLost;
+  const lostHits = rates.buntHit * (canDefenceConcedeRun(spot) ? runConceded : onTheSign);
+  return { ...rates, buntHit: rates.buntHit - lostHits, sacrifice: rates.sacrifice + lostHits };
+}
+
+export function planSqueeze(spot: Spot): Plan {
+  const whenFair = fairBunt(spot, 3, getSqueezeRates(spot));
   const hungUp = bunts.missedWhenNotFair * BUNTING.hungUp;
   return {
     player: spot.batter,

@@ -13,8 +13,17 @@ export interface Plan {
   battingRecord?: { record: Attempts; weight: number };
 }
 
-export function successChanceOf({ outcomes, successes }: Plan): number {
-  let total = 0;
-  for (const { kind, chance } of outcomes) if (successes.includes(kind)) total += chance;
-  return total;
+/** The total chance and the conditional mean value of the plan's successes and of its failures. */
+export function summarizePlan({ outcomes, successes }: Plan) {
+  const success = { chance: 0, weightedValue: 0 };
+  const failure = { chance: 0, weightedValue: 0 };
+  for (const { kind, chance, value } of outcomes) {
+    const group = successes.includes(kind) ? success : failure;
+    group.chance += chance;
+    group.weightedValue += chance * value;
+  }
+  return {
+    success: { chance: success.chance, value: success.weightedValue / success.chance },
+    failure: { chance: failure.chance, value: failure.weightedValue / failure.chance },
+  };
 }

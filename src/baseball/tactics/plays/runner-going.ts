@@ -1,9 +1,8 @@
 import { afterSteal } from '../../expectancy/break-even';
-import { ENDINGS, ON_BASE_ENDINGS, type ByEnding } from '../../expectancy/endings';
-import type { PitchChances, Transition } from '../../expectancy/plate-model';
+import { byEnding, ENDINGS, ON_BASE_ENDINGS } from '../../expectancy/endings';
+import type { PitchChances } from '../../expectancy/plate-model';
 import { afterBall, afterStrike, HALF_OVER, stateOf, type Count } from '../../expectancy/states';
 import type { Base } from '../../vocabulary';
-import runnerGoing from '../data/runner-going.json';
 import { branch, type Outcome, type OutcomeKind } from '../outcomes';
 import type { Spot } from '../spot';
 import { hasTwoStrikes } from './next-pitch';
@@ -17,9 +16,6 @@ export const RUNNER_ADVANCES: readonly OutcomeKind[] = [
   ...PRODUCTIVE_OUTS,
 ];
 
-/** By state: where a ball in play leaves runners who were off with the pitch. */
-const HEAD_STARTS: readonly Partial<ByEnding<readonly Transition[]>>[] = runnerGoing;
-
 export interface Attempt {
   /** Lead runner first. */
   going: readonly Base[];
@@ -31,17 +27,17 @@ export interface Attempt {
 export function throwDown(spot: Spot, { going, chance }: Attempt, count: Count): Outcome[] {
   const { outs, bases } = spot.situation;
   const { safe, caught } = afterSteal(bases, going);
-  const { sameBatter } = spot.valuer;
+  const { getValueWithBatter } = spot.valuer;
   return [
     {
       kind: safe.runs > 0 ? 'stolenRun' : going.length > 1 ? 'allStolen' : 'stolen',
       chance,
-      value: sameBatter(stateOf(outs, safe.bases), count, safe.runs),
+      value: getValueWithBatter(stateOf(outs, safe.bases), count, safe.runs),
     },
     {
       kind: 'caught',
       chance: 1 - chance,
-      value: sameBatter(stateOf(outs + 1, caught.bases), count, 0),
+      value: getValueWithBatter(stateOf(outs + 1, caught.bases), count, 0),
     },
   ];
 }
@@ -50,11 +46,15 @@ function throwOnStrikeThree({ situation, valuer }: Spot, { going, chance }: Atte
   const { safe, caught } = afterSteal(situation.bases, going);
   const whenSafe = stateOf(situation.outs + 1, safe.bases);
   const whenCaught = stateOf(situation.outs + 2, caught.bases);
-  const value = valuer.nextBatter(whenSafe, 0);
+  const value = valuer.getValueAfterBatter(whenSafe, 0);
   if (whenSafe === HALF_OVER) return [{ kind: 'strikeout', chance: 1, value }];
   return [
     { kind: 'strikeoutStolen', chance, value },
-    { kind: 'strikeoutCaught', chance: 1 - chance, value: valuer.nextBatter(whenCaught, 0) },
+    {
+      kind: 'strikeoutCaught',
+      chance: 1 - chance,
+      value: valuer.getValueAfterBatter(whenCaught, 0),
+    },
   ];
 }
 
@@ -65,39 +65,43 @@ interface RunPlay extends Attempt {
   staysOn: boolean;
 }
 
-/** The runners go with the pitch, and go again after a foul. */
-export function withRunnerGoing(spot: Spot, play: RunPlay): Outcome[] {
+/** The outcomes when the runners start with the pitch, and start again after a foul. */
+export function getRunnerGoingOutcomes(spot: Spot, play: RunPlay): Outcome[] {
   const { state, valuer } = spot;
-  const held = valuer.endings(state, 0);
-  const headStart = (play.hasHeadStart && HEAD_STARTS[state]) || {};
+  const endingOutcomes = play.hasHeadStart
+    ? valuer.getHeadStartOutcomes(state)
+    : valuer.getEndingOutcomes(state, 0);
+  const outcomes: Outcome[] = [];
+  const endingChances = byEnding(() => 0);
 
-  const inPlay = (chances: ByEnding) =>
-    ENDINGS.flatMap((ending) => {
-      const plays = headStart[ending];
-      return branch(
-        chances[ending],
-        plays ? valuer.playOut(state, 0, ending, plays) : held[ending],
-      );
-    });
-
-  function from(count: Count): Outcome[] {
+  /** Adds the outcomes of the pitch at `count`, which is reached with `reachChance`. */
+  function addPitch(count: Count, reachChance: number): void {
     const pitch = play.pitchAt(count);
-    const [ball, strike] = [afterBall(count), afterStrike(count)];
-    const settled = [
-      ...branch(pitch.ball, ball === null ? held.walk : throwDown(spot, play, ball)),
-      ...branch(
-        pitch.calledStrike + pitch.miss,
-        strike === null ? throwOnStrikeThree(spot, play) : throwDown(spot, play, strike),
-      ),
-      ...inPlay(pitch.ends),
-    ];
-    if (strike === null) return branch(1 / (1 - pitch.foul), settled);
-    if (play.staysOn || !hasTwoStrikes(strike)) {
-      return [...settled, ...branch(pitch.foul, from(strike))];
+    const ballCount = afterBall(count);
+    const strikeCount = afterStrike(count);
+    // A two-strike foul repeats the pitch, so the other results share its probability.
+    const weight = strikeCount === null ? reachChance / (1 - pitch.foul) : reachChance;
+
+    const onBall = ballCount === null ? endingOutcomes.walk : throwDown(spot, play, ballCount);
+    const onStrike =
+      strikeCount === null ? throwOnStrikeThree(spot, play) : throwDown(spot, play, strikeCount);
+    outcomes.push(
+      ...branch(weight * pitch.ball, onBall),
+      ...branch(weight * (pitch.calledStrike + pitch.miss), onStrike),
+    );
+    for (const ending of ENDINGS) endingChances[ending] += weight * pitch.ends[ending];
+
+    if (strikeCount === null) return;
+    if (play.staysOn || !hasTwoStrikes(strikeCount)) {
+      addPitch(strikeCount, weight * pitch.foul);
+    } else {
+      const value = valuer.getValueWithBatter(state, strikeCount, 0);
+      outcomes.push({ kind: 'signOff', chance: weight * pitch.foul, value });
     }
-    const value = valuer.sameBatter(state, strike, 0);
-    return [...settled, { kind: 'signOff', chance: pitch.foul, value }];
   }
 
-  return from(spot.count);
+  addPitch(spot.count, 1);
+  for (const ending of ENDINGS)
+    outcomes.push(...branch(endingChances[ending], endingOutcomes[ending]));
+  return outcomes;
 }

@@ -1,17 +1,17 @@
 import { occupiedBases } from '../../bases/bases';
 import { stealers, stealsFrom } from '../../expectancy/break-even';
-import { byEnding, totalOf, weighted } from '../../expectancy/endings';
-import type { PitchChances } from '../../expectancy/plate-model';
-import { afterBall, countOf, entry, type Count } from '../../expectancy/states';
-import type { Base } from '../../vocabulary';
+import { afterBall, entry } from '../../expectancy/states';
+import type { Base, Tactic } from '../../vocabulary';
 import measured from '../data/measured.json';
 import { withOdds } from '../odds';
 import { RUNNING } from '../priors';
 import { runnerOn, type Spot } from '../spot';
+import type { Profile } from '../types';
+import { getForcedSwingPitch } from './forced-swing';
 import { hasTwoStrikes, nextPitch } from './next-pitch';
 import type { Plan } from './plan';
-import { RUNNER_ADVANCES, throwDown, withRunnerGoing } from './runner-going';
-import { stealChance, type Jump } from './steal-chance';
+import { RUNNER_ADVANCES, throwDown, getRunnerGoingOutcomes } from './runner-going';
+import { getStealChance, type Jump } from './steal-chance';
 
 const STRAIGHT: Jump = { odds: 1, speed: 1 };
 const DELAYED: Jump = { odds: RUNNING.delayed, speed: RUNNING.delayedSpeed };
@@ -19,44 +19,69 @@ const LOOKING_IN: Jump = { odds: measured.hitAndRun.jumpOdds, speed: 1 };
 
 /** The runners go on a set pitch, and the batter swings only if he likes it. */
 function onThePitch(spot: Spot, going: readonly Base[], jump: Jump) {
-  return withRunnerGoing(spot, {
+  return getRunnerGoingOutcomes(spot, {
     going,
-    chance: stealChance(spot, going, { ...jump, odds: jump.odds * RUNNING.runAndHit }).chance,
+    chance: getStealChance(spot, going, { ...jump, odds: jump.odds * RUNNING.runAndHit }).chance,
     pitchAt: (count) => nextPitch(spot, count, spot.weights.both),
     hasHeadStart: jump !== DELAYED,
     staysOn: true,
   });
 }
 
-function stealing(spot: Spot, going: readonly Base[], jump: Jump): Plan {
+type StealTactic = Extract<Tactic, 'steal' | 'delayedSteal' | 'doubleSteal'>;
+
+/** Removes the calls of `tactic` from the box-score steals, so that no attempt counts twice. */
+function excludeCalledSteals(runner: Profile, tactic: StealTactic): Profile {
+  const { batting, tactics } = runner.record;
+  const calls = tactics[tactic];
+  if (!calls) return runner;
+  const steals = Math.max(batting.steals - calls.successes, 0);
+  const caughtStealing = Math.max(batting.caughtStealing - (calls.attempts - calls.successes), 0);
+  return {
+    ...runner,
+    record: { ...runner.record, batting: { ...batting, steals, caughtStealing } },
+  };
+}
+
+function planStealAttempt(
+  spot: Spot,
+  tactic: StealTactic,
+  going: readonly Base[],
+  jump: Jump,
+): Plan {
   const from = entry(going, 0);
-  const { chance, usual } = stealChance(spot, going, jump);
-  // With a full count there is no pitch to steal on that does not end the appearance.
+  const runner = runnerOn(spot, from);
+  const runners = { ...spot.runners, [from]: excludeCalledSteals(runner, tactic) };
+  const priorSpot = { ...spot, runners };
+  const { chance, usualChance } = getStealChance(priorSpot, going, jump);
+  // At a full count the runner can only start on a pitch that ends the appearance.
   const isFullCount = afterBall(spot.count) === null && hasTwoStrikes(spot.count);
   return {
-    player: runnerOn(spot, from),
+    player: runner,
     outcomes:
       isFullCount && from !== 3
-        ? onThePitch(spot, going, jump)
-        : throwDown(spot, { going, chance }, spot.count),
+        ? onThePitch(priorSpot, going, jump)
+        : throwDown(priorSpot, { going, chance }, spot.count),
     successes: RUNNER_ADVANCES,
-    usualChance: usual,
+    usualChance,
   };
 }
 
 /** With runners on first and third, the steal is of second. */
 const loneRunner = ({ situation: { bases } }: Spot) => stealers(bases, entry(stealsFrom(bases), 0));
 
-export const steal = (spot: Spot) => stealing(spot, loneRunner(spot), STRAIGHT);
-export const delayedSteal = (spot: Spot) => stealing(spot, loneRunner(spot), DELAYED);
-export const doubleSteal = (spot: Spot) =>
-  stealing(spot, stealers(spot.situation.bases, 'double'), STRAIGHT);
+export const planSteal = (spot: Spot) =>
+  planStealAttempt(spot, 'steal', loneRunner(spot), STRAIGHT);
+export const planDelayedSteal = (spot: Spot) =>
+  planStealAttempt(spot, 'delayedSteal', loneRunner(spot), DELAYED);
+export const planDoubleSteal = (spot: Spot) =>
+  planStealAttempt(spot, 'doubleSteal', stealers(spot.situation.bases, 'double'), STRAIGHT);
 
 /** A runner on third holds. */
 const sentRunners = (spot: Spot) =>
   occupiedBases(spot.situation.bases).filter((base) => base !== 3);
 
-export function runAndHit(spot: Spot): Plan {
+export function planRunAndHit(spot: Spot): Plan {
   const going = sentRunners(spot);
   return {
     player: runnerOn(spot, entry(going, 0)),
@@ -65,35 +90,14 @@ export function runAndHit(spot: Spot): Plan {
   };
 }
 
-/** The batter swings at whatever he can reach, and misses more if he strikes out more. */
-function forcedSwing(spot: Spot, count: Count): PitchChances {
-  const { both } = spot.weights;
-  const free = nextPitch(spot, count, both);
-  const ball = free.ball * RUNNING.unreachable;
-  const swing = 1 - ball - free.ends.walk;
-  const miss = swing * withOdds(measured.hitAndRun.miss, both.strikeout / both.groundOut);
-  const fair = (swing - miss) * measured.hitAndRun.fairOnContact;
-  // The nearest thing on record to contact that he did not choose is contact at 0–2.
-  const protecting = nextPitch(spot, countOf(0, 2), both);
-  const contact = { ...weighted(protecting.ends, RUNNING.forcedSwing), walk: 0 };
-  const scale = fair / totalOf(contact);
-  return {
-    ball,
-    calledStrike: 0,
-    miss,
-    foul: swing - miss - fair,
-    ends: { ...byEnding((ending) => contact[ending] * scale), walk: free.ends.walk },
-  };
-}
-
-export function hitAndRun(spot: Spot): Plan {
+export function planHitAndRun(spot: Spot): Plan {
   const going = sentRunners(spot);
   return {
     player: spot.batter,
-    outcomes: withRunnerGoing(spot, {
+    outcomes: getRunnerGoingOutcomes(spot, {
       going,
-      chance: stealChance(spot, going, LOOKING_IN).chance,
-      pitchAt: (count) => forcedSwing(spot, count),
+      chance: getStealChance(spot, going, LOOKING_IN).chance,
+      pitchAt: (count) => getForcedSwingPitch(spot, count),
       hasHeadStart: true,
       staysOn: false,
     }),

@@ -6,7 +6,7 @@ import { isLateAndClose } from '../basis';
 import measured from '../data/measured.json';
 import { blend, oddsRatio, withOdds } from '../odds';
 import { HALF_WEIGHT, RUNNING } from '../priors';
-import { runnerOn, type Spot } from '../spot';
+import { canDefenceConcedeRun, runnerOn, type Spot } from '../spot';
 import { hasTwoStrikes } from './next-pitch';
 
 /** How a runner gets away: his odds against a straight steal, and how much of his speed counts. */
@@ -20,41 +20,54 @@ const { steals } = measured;
 /** The runners on record were picked to go. This brings their rates down to the average runner's. */
 const AVERAGE_RUNNER = oddsRatio(steals.averageRunner, steals.second);
 
-function batteryOdds({ league, pitcher, stealsAllowed }: Spot, from: Base): number {
+/** The odds factor from the opponent's steals allowed and the pitcher's hand. */
+function getBatteryOdds({ league, pitcher, stealsAllowed }: Spot, from: Base): number {
   const average = averageStealChance(league);
   const allowed = blend(average, stealsAllowed, HALF_WEIGHT.stealsAllowed);
   const hand = pitcher.throws ? steals.byHand[from === 1 ? 'second' : 'third'][pitcher.throws] : 1;
-  return league.odds.steal * oddsRatio(allowed, average) * hand;
+  return oddsRatio(allowed, average) * hand;
 }
 
-/** Strike three would undo the run, and late in a close game the defence is watching for it. */
-const homeOdds = ({ count, situation }: Spot) =>
-  (hasTwoStrikes(count) ? RUNNING.homeWithTwoStrikes : 1) *
-  (isLateAndClose(situation) ? RUNNING.homeWhenWatched : 1);
+/** With a runner on third the catcher often holds the ball, unless that run can be conceded. */
+function getSecondBaseRate(spot: Spot): number {
+  const isThrowRisky = isOccupied(spot.situation.bases, 3) && !canDefenceConcedeRun(spot);
+  return isThrowRisky ? withOdds(steals.secondWithThirdTaken, RUNNING.onTheSign) : steals.second;
+}
+
+function getThirdBaseRate({ situation }: Spot, isDoubleSteal: boolean): number {
+  const lateOdds = isLateAndClose(situation) ? RUNNING.thirdLateAndClose : 1;
+  return withOdds(isDoubleSteal ? steals.double : steals.third, RUNNING.onTheSign * lateOdds);
+}
+
+/** The first-and-third double steal needs two accurate throws, so it depends on the level. */
+function getHomeRate({ count, situation, league }: Spot, going: readonly Base[]): number {
+  const isFirstAndThird = going[1] === 1;
+  const levelOdds = league.odds.steal ** RUNNING.homeDefenceExponent;
+  const rate = isFirstAndThird
+    ? withOdds(steals.firstAndThird, AVERAGE_RUNNER * RUNNING.firstAndThirdOnTheSign * levelOdds)
+    : RUNNING.home;
+  const countOdds = hasTwoStrikes(count) ? RUNNING.homeWithTwoStrikes : 1;
+  const lateOdds = isLateAndClose(situation) ? RUNNING.homeLateAndClose : 1;
+  return withOdds(rate, countOdds * lateOdds);
+}
 
 /**
- * The chance that the first of the runners `going` beats the throw. A player's record is of
- * ordinary steals, so for a try at home `usual` is his chance at one of those.
+ * `chance` is the probability that the first runner of `going` is safe. `usualChance` is that of
+ * the attempts which his record describes: for a steal of home, a steal of an earlier base.
  */
-export function stealChance(spot: Spot, going: readonly Base[], jump: Jump) {
+export function getStealChance(spot: Spot, going: readonly Base[], jump: Jump) {
   const from = entry(going, 0);
+  const isDoubleSteal = going.length > 1;
   const speed = jump.speed * speedOf(runnerOn(spot, from), spot.league);
-  const odds = AVERAGE_RUNNER * jump.odds * RUNNING.speedStep ** speed * batteryOdds(spot, from);
-  const ordinary = (chance: number) => ({ chance, usual: chance });
-  const toThird = withOdds(
-    going.length > 1 ? steals.double : steals.third,
-    odds * RUNNING.onTheSign,
-  );
+  const batteryOdds = getBatteryOdds(spot, from);
 
-  if (from === 2) return ordinary(toThird);
-  if (from === 1) {
-    const isThrowRisky = isOccupied(spot.situation.bases, 3);
-    return ordinary(withOdds(isThrowRisky ? steals.secondWithThirdTaken : steals.second, odds));
-  }
-  const isFirstAndThird = going[1] === 1;
-  const average = isFirstAndThird
-    ? withOdds(steals.firstAndThird, AVERAGE_RUNNER * RUNNING.firstAndThirdOnTheSign)
-    : RUNNING.home;
-  const home = withOdds(average, jump.odds * RUNNING.homeSpeedStep ** speed * homeOdds(spot));
-  return { chance: home, usual: going.length > 1 ? toThird : withOdds(steals.second, odds) };
+  const usualRate =
+    from === 2 || isDoubleSteal ? getThirdBaseRate(spot, isDoubleSteal) : getSecondBaseRate(spot);
+  const runnerOdds = AVERAGE_RUNNER * jump.odds * RUNNING.speedStep ** speed;
+  const usualChance = withOdds(usualRate, runnerOdds * spot.league.odds.steal * batteryOdds);
+  if (from !== 3) return { chance: usualChance, usualChance };
+
+  const homeOdds =
+    jump.odds * RUNNING.homeSpeedStep ** speed * batteryOdds ** RUNNING.homeDefenceExponent;
+  return { chance: withOdds(getHomeRate(spot, going), homeOdds), usualChance };
 }

@@ -3,11 +3,13 @@ import {
   ENDINGS,
   ON_BASE_ENDINGS,
   onBaseWeights,
+  REACHES_BASE,
+  sumAllEndings,
   totalOf,
   weighted,
   type Weights,
 } from '../../expectancy/endings';
-import { totalChance } from '../../expectancy/plate-model';
+import { endingChances, totalChance } from '../../expectancy/plate-model';
 import { weightsAgainst } from '../ability';
 import measured from '../data/measured.json';
 import { recordWeight } from '../odds';
@@ -20,63 +22,76 @@ import type { Plan } from './plan';
 
 export const PRODUCTIVE_OUTS: readonly OutcomeKind[] = ['outMovesRunner', 'outScoresRun'];
 
-/** The batter's swing with some endings and kinds of outcome made more or less likely. */
-function reweighed(
+/** The outcomes of a whole appearance under `weights`, reweighted by kind with `kindFactors`. */
+function getSwingOutcomes(
   spot: Spot,
-  weights: Partial<Weights>,
-  kinds: Partial<Record<OutcomeKind, number>> = {},
+  weights: Weights,
+  kindFactors: Partial<Record<OutcomeKind, number>> = {},
 ): Outcome[] {
-  const { endings, cutShort } = spot.swing(spot.count);
-  const batted = ENDINGS.flatMap((ending) =>
-    endings[ending].map(({ kind, chance, value }) => ({
-      kind,
-      chance: chance * (weights[ending] ?? 1) * (kinds[kind] ?? 1),
-      value,
-    })),
-  );
-  return [...branch((1 - totalChance(cutShort)) / totalChance(batted), batted), ...cutShort];
+  const { model, state, count, valuer } = spot;
+  const chances = endingChances(model, state, count, weights);
+  const endingOutcomes = valuer.getEndingOutcomes(state, 0);
+  // A base gained on a wild pitch matters most when the batter is then out, so outs carry the gain.
+  const outChance = 1 - totalOf(chances, ON_BASE_ENDINGS);
+  const gainPerOut = valuer.getRunnerPlayGain(state, count, 0) / outChance;
+  const outcomes: Outcome[] = [];
+  for (const ending of ENDINGS) {
+    for (const { kind, chance, value } of endingOutcomes[ending]) {
+      outcomes.push({
+        kind,
+        chance: chances[ending] * chance * (kindFactors[kind] ?? 1),
+        value: REACHES_BASE[ending] ? value : value + gainPerOut,
+      });
+    }
+  }
+  return branch(1 / totalChance(outcomes), outcomes);
 }
 
-function hitting(spot: Spot, player: Profile, againstBatter: Partial<Weights>): Plan {
+function planAppearance(spot: Spot, player: Profile, weights: Weights): Plan {
   const record = splitOf(battingEndings(player.record.batting), ON_BASE);
   const halfWeight = spot.league.halfWeights.batter.onBase ?? Infinity;
   return {
     player,
-    outcomes: reweighed(spot, againstBatter),
+    outcomes: getSwingOutcomes(spot, weights),
     successes: ON_BASE_ENDINGS,
     battingRecord: { record, weight: recordWeight(record.attempts, halfWeight) },
   };
 }
 
-export const swingAway = (spot: Spot) => hitting(spot, spot.batter, {});
+export const planSwingAway = (spot: Spot) => planAppearance(spot, spot.batter, spot.weights.both);
 
-/** The bench bat worth most in this very spot, cold off the bench. */
-export function pinchHitter(spot: Spot): Plan {
-  const { endings } = spot.swing(spot.count);
-  const chances = byEnding((ending) => totalChance(endings[ending]));
-  const worth = byEnding((ending) => expectedValue(endings[ending]));
-  const batter = weightsAgainst(spot.batter, spot.pitcher, spot.league);
-  const cold = onBaseWeights(measured.pinchHitOdds);
-
-  const best = spot.bench
-    .map((player) => {
-      const his = weightsAgainst(player, spot.pitcher, spot.league);
-      const edge = byEnding((ending) => (his[ending] * cold[ending]) / batter[ending]);
-      const value = totalOf(weighted(worth, edge)) / totalOf(weighted(chances, edge));
-      return { player, edge, value };
-    })
-    .reduce((leader, next) => (next.value > leader.value ? next : leader));
-  return hitting(spot, best.player, best.edge);
+/** Selects the bench player with the highest expected value, after the pinch-hit penalty. */
+export function planPinchHitter(spot: Spot): Plan {
+  const { model, state, count, valuer } = spot;
+  const endingOutcomes = valuer.getEndingOutcomes(state, 0);
+  const endingValues = byEnding((ending) => expectedValue(endingOutcomes[ending]));
+  const penalized = weighted(spot.weights.pitcher, onBaseWeights(measured.pinchHitOdds));
+  const candidates = spot.bench.map((player) => {
+    const weights = weighted(penalized, weightsAgainst(player, spot.pitcher, spot.league));
+    const value = sumAllEndings(
+      weighted(endingValues, endingChances(model, state, count, weights)),
+    );
+    return { player, weights, value };
+  });
+  const best = candidates.reduce((max, next) => (next.value > max.value ? next : max));
+  return planAppearance(spot, best.player, best.weights);
 }
 
-const approach =
-  (name: keyof typeof APPROACHES, goodOuts: readonly OutcomeKind[]) =>
-  (spot: Spot): Plan => ({
+function planApproach(
+  spot: Spot,
+  approach: keyof typeof APPROACHES,
+  successfulOuts: readonly OutcomeKind[],
+): Plan {
+  const { endings, outs } = APPROACHES[approach];
+  return {
     player: spot.batter,
-    outcomes: reweighed(spot, APPROACHES[name].endings, APPROACHES[name].outs),
-    successes: [...ON_BASE_ENDINGS, ...goodOuts],
-  });
+    outcomes: getSwingOutcomes(spot, weighted(spot.weights.both, endings), outs),
+    successes: [...ON_BASE_ENDINGS, ...successfulOuts],
+  };
+}
 
-export const slash = approach('slash', PRODUCTIVE_OUTS);
-export const productiveOut = approach('productiveOut', PRODUCTIVE_OUTS);
-export const sacrificeFly = approach('sacrificeFly', ['outScoresRun']);
+export const planSlash = (spot: Spot) => planApproach(spot, 'slash', PRODUCTIVE_OUTS);
+export const planProductiveOut = (spot: Spot) =>
+  planApproach(spot, 'productiveOut', PRODUCTIVE_OUTS);
+export const planSacrificeFly = (spot: Spot) =>
+  planApproach(spot, 'sacrificeFly', ['outScoresRun']);

@@ -1,0 +1,42 @@
+import { byEnding, sumAllEndings, weighted } from '../../expectancy/endings';
+import { getMissRate, type PitchChances } from '../../expectancy/plate-model';
+import { entry, type Count } from '../../expectancy/states';
+import measured from '../data/measured.json';
+import { withOdds } from '../odds';
+import { FORCED_SWING } from '../priors';
+import type { Spot } from '../spot';
+import { hasTwoStrikes, nextPitch } from './next-pitch';
+
+/**
+ * The next pitch on a hit-and-run. The batter keeps the swings that he would have chosen, and also
+ * swings at every called strike and reachable ball, with more misses and weaker contact.
+ */
+export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
+  const weights = spot.weights.both;
+  const free = nextPitch(spot, count, weights);
+  const strikeoutOdds = weights.strikeout / weights.groundOut;
+
+  const missRate = withOdds(
+    getMissRate(entry(spot.model.counts, count).pitch),
+    measured.hitAndRun.missOdds * strikeoutOdds ** FORCED_SWING.missExponent,
+  );
+  const { beforeTwoStrikes, withTwoStrikes } = FORCED_SWING.chaseMiss;
+  const chaseMissRate = withOdds(
+    missRate,
+    hasTwoStrikes(count) ? withTwoStrikes : beforeTwoStrikes,
+  );
+  const chase = free.ball * FORCED_SWING.reachableShare;
+  const miss = free.calledStrike * missRate + chase * chaseMissRate;
+  const contact = free.calledStrike + chase - miss;
+  const fair = contact * withOdds(measured.hitAndRun.fairOnContact, 1 / strikeoutOdds);
+
+  const weakEndings = { ...weighted(free.ends, FORCED_SWING.endings), walk: 0 };
+  const scale = fair / sumAllEndings(weakEndings);
+  return {
+    ball: free.ball - chase,
+    calledStrike: 0,
+    miss: free.miss + miss,
+    foul: free.foul + contact - fair,
+    ends: byEnding((ending) => free.ends[ending] + weakEndings[ending] * scale),
+  };
+}
