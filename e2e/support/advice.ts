@@ -41,3 +41,16 @@ export async function readSuccessChance(page, name) {
   await button(why, 'Close').click();
   return Number(text.match(/[\d.]+/)[0]);
 }
+
+/** The verdict plate. Its accessible name is 'Best call: Stolen base #1 Abe to 2nd'. */
+export const getVerdict = (page) =>
+  page.getByRole('group', { name: /^(Best call|Too close to matter): / });
+
+/** One of the kit's `Stat`s, or a reference value of the panel, by the start of its label. */
+export const getStat = (scope, label) => scope.getByRole('group', { name: new RegExp(`^${label}`) });
+
+/** The first number after `label` in that stat. */
+export async function readStatValue(scope, label) {
+  const text = await getStat(scope, label).innerText();
+  return Number(text.slice(label.length).match(/[\d.]+/)[0]);
+}

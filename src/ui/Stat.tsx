@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Box, type BoxProps } from './Box';
 import { Figures, Text } from './Text';
 
@@ -10,7 +11,7 @@ type StatProps = BoxProps & {
 };
 
 /** One large figure under its name. It reads out as "AVG .312". */
-export function Stat({ label, value, note, isOnBoard, ...box }: StatProps) {
+export const Stat = memo(function Stat({ label, value, note, isOnBoard, ...box }: StatProps) {
   const quiet = isOnBoard ? 'onBoardMuted' : 'muted';
   return (
     <Box accessible role="group" aria-label={`${label} ${value}`} accessibilityHint={note} {...box}>
@@ -27,4 +28,4 @@ export function Stat({ label, value, note, isOnBoard, ...box }: StatProps) {
       )}
     </Box>
   );
-}
+});

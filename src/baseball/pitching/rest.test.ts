@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { PITCH_LIMIT_PRESETS } from './pitch-limit';
-import { addWorkloads, daysAfter, nextOutingDay, readinessOn, restDays } from './rest';
+import { addWorkloads, addCalendarDays, nextOutingDay, readinessOn, restDays } from './rest';
 
 const { ages17to18, ages19to22, weekly500, none } = PITCH_LIMIT_PRESETS;
 const smart = ages17to18.limit;
@@ -108,10 +108,12 @@ describe('readiness', () => {
     const today = '2027-03-15';
     fc.assert(
       fc.property(limits, counts, (limit, pitches) => {
-        const workload = Object.fromEntries(pitches.map((n, ago) => [daysAfter(today, -ago), n]));
+        const workload = Object.fromEntries(
+          pitches.map((n, ago) => [addCalendarDays(today, -ago), n]),
+        );
         const free = readinessOn(limit, workload, today).resting?.restedFrom ?? today;
         expect(readinessOn(limit, workload, free).resting).toBeNull();
-        for (let day = today; day < free; day = daysAfter(day, 1)) {
+        for (let day = today; day < free; day = addCalendarDays(day, 1)) {
           expect(readinessOn(limit, workload, day).resting?.restedFrom).toBe(free);
         }
       }),

@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
-import { dayOf, type Day } from '../day';
+import type { Day } from '../day';
 import type { PitchLimit } from './pitch-limit';
 
 /** One pitcher's pitches on each local calendar day, all of that day's games together. */
@@ -28,8 +26,15 @@ export interface Readiness {
   resting: { bar: Bar; restedFrom: Day } | null;
 }
 
-/** By the calendar, not by 24 hours, so that a change of the clocks moves nothing. */
-export const daysAfter = (day: Day, days: number): Day => dayOf(addDays(parseISO(day), days));
+/**
+ * Adds calendar days in UTC, where daylight saving cannot shift the result. It runs many times a
+ * pitch, so it avoids date-fns's parser and formatter.
+ */
+export function addCalendarDays(day: Day, dayCount: number): Day {
+  const date = new Date(`${day}T00:00:00Z`);
+  date.setUTCDate(date.getUTCDate() + dayCount);
+  return date.toISOString().slice(0, day.length);
+}
 
 /** The whole days off that a day of `pitches` calls for. */
 export const restDays = ({ restThresholds }: PitchLimit, pitches: number) =>
@@ -53,16 +58,20 @@ const pitchesIn = (worked: Worked) => worked.reduce((sum, { pitches }) => sum + 
 const pitchesOn = (worked: Worked, day: Day) => pitchesIn(between(worked, day, day));
 
 const pitchesInWeekTo = (worked: Worked, day: Day) =>
-  pitchesIn(between(worked, daysAfter(day, 1 - DAYS_IN_WEEK), day));
+  pitchesIn(between(worked, addCalendarDays(day, 1 - DAYS_IN_WEEK), day));
 
 function barOn(limit: PitchLimit, worked: Worked, day: Day): Bar | null {
   const tiring = worked.find(
-    (outing) => outing.day < day && day <= daysAfter(outing.day, restDays(limit, outing.pitches)),
+    (outing) =>
+      outing.day < day && day <= addCalendarDays(outing.day, restDays(limit, outing.pitches)),
   );
   if (tiring) return { rule: 'rest', ...tiring };
 
   const days = limit.daysInARow;
-  if (days !== null && between(worked, daysAfter(day, -days), daysAfter(day, -1)).length === days) {
+  if (
+    days !== null &&
+    between(worked, addCalendarDays(day, -days), addCalendarDays(day, -1)).length === days
+  ) {
     return { rule: 'daysInARow', days };
   }
   const today = pitchesOn(worked, day);
@@ -72,7 +81,7 @@ function barOn(limit: PitchLimit, worked: Worked, day: Day): Bar | null {
 }
 
 function firstFreeDay(limit: PitchLimit, worked: Worked, from: Day): Day {
-  return barOn(limit, worked, from) ? firstFreeDay(limit, worked, daysAfter(from, 1)) : from;
+  return barOn(limit, worked, from) ? firstFreeDay(limit, worked, addCalendarDays(from, 1)) : from;
 }
 
 /** Latest first. Later days are left out, so that an old game reads as it did when it was played. */
@@ -96,4 +105,4 @@ export function readinessOn(limit: PitchLimit, workload: Workload, day: Day): Re
 
 /** The first later day on which he may pitch, if he throws no more on `day`. */
 export const nextOutingDay = (limit: PitchLimit, workload: Workload, day: Day): Day =>
-  firstFreeDay(limit, workedUpTo(workload, day), daysAfter(day, 1));
+  firstFreeDay(limit, workedUpTo(workload, day), addCalendarDays(day, 1));

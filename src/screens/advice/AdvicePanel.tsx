@@ -1,45 +1,61 @@
-import { memo, useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { breakEven, stealsFrom } from '../../baseball/expectancy/break-even';
 import type { Expectancy } from '../../baseball/expectancy/types';
 import type { Advice, Matchup } from '../../baseball/tactics/types';
-import type { Tactic } from '../../baseball/vocabulary';
-import { Box } from '../../ui/Box';
+import type { Situation, Tactic } from '../../baseball/vocabulary';
 import { AdviceContext } from './advice-context';
-import { AdviceHeader, type AdviceHeaderProps } from './AdviceHeader';
+import { ColumnTitles } from './ColumnTitles';
+import { ReferenceValues } from './ReferenceValues';
 import { TacticList, type TacticListProps } from './TacticList';
+import { getVerdict } from './verdict';
+import { VerdictPlate } from './VerdictPlate';
 import { WhySheet } from './why/WhySheet';
 
-type FrameProps = AdviceHeaderProps & TacticListProps;
+const styles = StyleSheet.create({ list: { flexGrow: 8 } });
 
-const Frame = memo(function Frame({ scoringLevel, action, ...list }: FrameProps) {
-  return (
-    <>
-      <AdviceHeader scoringLevel={scoringLevel} action={action} isLarge={list.isLarge} />
-      <Box role="group" aria-label="Tactics" flexGrow={5}>
-        <TacticList {...list} />
-      </Box>
-    </>
+function getTrailingBreakEven(advice: Advice, situation: Situation, expectancy: Expectancy) {
+  const steal = stealsFrom(situation.bases).find(
+    (candidate) => candidate !== 'double' && candidate !== advice.breakEven?.steal,
   );
-});
-
-interface AdvicePanelProps extends Omit<FrameProps, 'onExplain'> {
-  matchup: Matchup;
-  expectancy: Expectancy;
-  advice: Advice;
+  return steal ? { steal, chance: breakEven(expectancy, situation, steal, advice.basis) } : null;
 }
 
-/** The thirteen tactics compared, for a live game and for the what-if board alike. */
-export function AdvicePanel({ matchup, expectancy, advice, ...frame }: AdvicePanelProps) {
-  const [explained, setExplained] = useState<Tactic | null>(null);
+interface AdvicePanelProps extends Omit<TacticListProps, 'onExplain'> {
+  matchup: Matchup;
+  expectancy: Expectancy;
+  scoringLevel: string;
+  /** A button beside the verdict. */
+  action?: ReactNode;
+}
+
+/** Compares the 13 tactics. The live game and the what-if board both use it. */
+export function AdvicePanel({
+  matchup,
+  expectancy,
+  scoringLevel,
+  action,
+  ...listProps
+}: AdvicePanelProps) {
+  const { advice, nameOf, isLarge } = listProps;
+  const [explainedTactic, setExplainedTactic] = useState<Tactic | null>(null);
+  const trailingBreakEven = getTrailingBreakEven(advice, matchup.situation, expectancy);
   return (
-    <AdviceContext value={advice}>
-      <Frame {...frame} onExplain={setExplained} />
-      {explained && (
+    <AdviceContext value={{ ...advice, trailingBreakEven }}>
+      <VerdictPlate {...getVerdict(advice, matchup, nameOf)} action={action} isLarge={isLarge} />
+      <ReferenceValues basis={advice.basis} isLarge={isLarge} />
+      <ColumnTitles scoringLevel={scoringLevel} basis={advice.basis} />
+      <View role="group" aria-label="Tactics" style={styles.list}>
+        <TacticList {...listProps} onExplain={setExplainedTactic} />
+      </View>
+      {explainedTactic && (
         <WhySheet
-          advice={advice.tactics[explained]}
+          advice={advice.tactics[explainedTactic]}
           matchup={matchup}
           expectancy={expectancy}
-          nameOf={frame.nameOf}
-          onClose={() => setExplained(null)}
+          scoringLevel={scoringLevel}
+          nameOf={nameOf}
+          onClose={() => setExplainedTactic(null)}
         />
       )}
     </AdviceContext>

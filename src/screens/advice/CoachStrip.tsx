@@ -1,6 +1,8 @@
 import { memo, useState } from 'react';
 import { countNote, pitchCount } from '../../baseball/pitching/warnings';
+import { TACTIC_NAMES } from '../../baseball/tactics/names';
 import { useGameSelector } from '../../state/game';
+import { useNameOf } from '../../state/players';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
@@ -13,8 +15,7 @@ import { PaneSheet } from './PaneSheet';
 import { standingCall } from './standing-call';
 import { useBriefing, type Briefing } from './use-briefing';
 import { useLiveAdvice } from './use-live-advice';
-import { verdictOf } from './verdict';
-import { TACTIC_NAMES } from '../../baseball/tactics/names';
+import { getVerdict } from './verdict';
 
 interface StripProps {
   title: string;
@@ -42,7 +43,7 @@ const Strip = memo(function Strip({ title, text, tone, onOpen }: StripProps) {
         <Text variant="label" color={ink} numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" color={tone === 'neutral' ? 'ink' : ink} numberOfLines={1}>
           {text}
         </Text>
       </Box>
@@ -59,8 +60,10 @@ interface GistProps {
 function BestCall({ briefing, onOpen }: GistProps) {
   const live = useLiveAdvice(briefing);
   const called = useGameSelector(({ state }) => standingCall(state)?.tactic);
+  const nameOf = useNameOf();
   if (!live) return null;
-  const { kind, calls } = verdictOf(live.advice);
+  const { title, bestCall, detail } = getVerdict(live.advice, live.matchup, nameOf);
+  const calls = `${bestCall} ${detail}`.trim();
   return called ? (
     <Strip
       title={`Called: ${TACTIC_NAMES[called]}`}
@@ -69,7 +72,7 @@ function BestCall({ briefing, onOpen }: GistProps) {
       onOpen={onOpen}
     />
   ) : (
-    <Strip title={kind} text={calls} tone="warning" onOpen={onOpen} />
+    <Strip title={title} text={calls} tone="live" onOpen={onOpen} />
   );
 }
 

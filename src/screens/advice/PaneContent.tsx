@@ -28,7 +28,7 @@ export function PaneContent({ briefing, isLarge, onDone }: LiveAdviceProps) {
         <>
           <PitcherFigures side="us" {...briefing} />
           <BatterGlance career={briefing.career} />
-          <BullpenGlance isWhole={isLarge} />
+          {!briefing.hasFailed && <BullpenGlance season={briefing.season} workloads={briefing.workloads.us} />}
         </>
       )}
     </>

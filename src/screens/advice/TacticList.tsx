@@ -1,14 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Advice } from '../../baseball/tactics/types';
 import { TACTICS, type Tactic } from '../../baseball/vocabulary';
 import type { NameOf, TacticCall } from '../../baseball/scoring/state';
-import { useTheme } from '../../ui/theme';
-import { useShownAdvice } from './advice-context';
-import { rowStylesOf, type Standing } from './row-styles';
+import { useScheme } from '../../ui/theme';
+import { ROW_STYLES, type Standing } from './row-styles';
 import { TacticRow } from './TacticRow';
-
-/** The calls that leave open who is meant. */
-const NAMES_ITS_PLAYER: readonly Tactic[] = ['steal', 'delayedSteal', 'pinchHitter'];
+import { PLAYER_TACTICS } from './verdict';
 
 function standingOf(advice: Advice, tactic: Tactic): Standing {
   if (!advice.tactics[tactic].isAvailable) return 'unavailable';
@@ -17,6 +14,7 @@ function standingOf(advice: Advice, tactic: Tactic): Standing {
 }
 
 export interface TacticListProps {
+  advice: Advice;
   nameOf: NameOf;
   isLarge?: boolean;
   call?: TacticCall | null;
@@ -29,6 +27,7 @@ export interface TacticListProps {
 
 /** All thirteen, always in the same order, so that a thumb learns where each one is. */
 export function TacticList({
+  advice,
   nameOf,
   isLarge = false,
   call,
@@ -36,9 +35,7 @@ export function TacticList({
   onCall,
   onExplain,
 }: TacticListProps) {
-  const advice = useShownAdvice();
-  const theme = useTheme();
-  const styles = useMemo(() => rowStylesOf(theme, isLarge), [theme, isLarge]);
+  const styles = ROW_STYLES[useScheme()][isLarge ? 'large' : 'regular'];
 
   return TACTICS.map((tactic) => {
     const own = advice.tactics[tactic];
@@ -51,8 +48,9 @@ export function TacticList({
         tactic={tactic}
         standing={standing}
         styles={styles[standing]}
+        whyButtonStyles={isCalled ? styles.called : styles.open}
         reason={own.isAvailable || isCalled ? undefined : own.reason}
-        player={NAMES_ITS_PLAYER.includes(tactic) && player ? nameOf(player) : undefined}
+        player={PLAYER_TACTICS.includes(tactic) && player ? nameOf(player) : undefined}
         action={isCalled ? callAction : undefined}
         onPress={onCall ?? onExplain}
         onExplain={onExplain}

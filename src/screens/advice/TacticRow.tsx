@@ -1,35 +1,42 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
+import { gain } from '../../baseball/format';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
+import type { Advice } from '../../baseball/tactics/types';
 import type { Tactic } from '../../baseball/vocabulary';
-import { Icon } from '../../ui/Icon';
-import { Tappable } from '../../ui/Tappable';
-import type { Color } from '../../ui/theme';
-import { LOOKS, type RowStyles, type Standing } from './row-styles';
-import { ShareAndGain, ShareBar } from './TacticFigures';
+import { AdviceText } from './AdviceText';
+import type { RowStyles, Standing } from './row-styles';
+import { ShareBar } from './ShareBar';
 
 const MARKS: Partial<Record<Standing, string>> = {
   best: 'Best',
   close: 'As good',
 };
 
+function formatGain({ tactics, basis }: Advice, tactic: Tactic): string {
+  const advice = tactics[tactic];
+  return advice.isAvailable ? gain(advice.gain, basis) : '';
+}
+
 interface WhyButtonProps {
   tactic: Tactic;
-  color: Color;
+  styles: RowStyles;
   onExplain: (tactic: Tactic) => void;
 }
 
-const WhyButton = memo(function WhyButton({ tactic, color, onExplain }: WhyButtonProps) {
+// A text glyph instead of an icon: 13 SVG trees would mount on every third out.
+const WhyButton = memo(function WhyButton({ tactic, styles, onExplain }: WhyButtonProps) {
   return (
-    <Tappable
-      label={`Why: ${TACTIC_NAMES[tactic]}`}
+    <Pressable
+      role="button"
+      aria-label={`Why: ${TACTIC_NAMES[tactic]}`}
       onPress={() => onExplain(tactic)}
-      alignItems="center"
-      borderTopWidth={1}
-      borderColor="line"
+      style={({ pressed }) => [styles.whyButton, pressed && styles.pressed]}
     >
-      <Icon name="help" color={color} size={22} />
-    </Tappable>
+      <Text allowFontScaling={false} style={styles.whyGlyph}>
+        ?
+      </Text>
+    </Pressable>
   );
 });
 
@@ -37,6 +44,8 @@ interface TacticRowProps {
   tactic: Tactic;
   standing: Standing;
   styles: RowStyles;
+  /** Separate from `styles`, so that most changes of standing do not re-render that button. */
+  whyButtonStyles: RowStyles;
   /** Why it cannot be called. */
   reason?: string;
   /** Who would run, or come in to bat. */
@@ -52,6 +61,7 @@ export const TacticRow = memo(function TacticRow({
   tactic,
   standing,
   styles,
+  whyButtonStyles,
   reason,
   player,
   action,
@@ -76,17 +86,24 @@ export const TacticRow = memo(function TacticRow({
           {remark ? (
             <Text style={styles.reason}>{remark}</Text>
           ) : (
-            <ShareBar tactic={tactic} styles={styles} />
+            <View style={styles.track}>
+              <ShareBar tactic={tactic} style={styles.bar} />
+            </View>
           )}
         </View>
-        {!action && <ShareAndGain tactic={tactic} styles={styles} />}
+        {!action && (
+          <>
+            <Text style={styles.share}>
+              <AdviceText format={({ tactics }) => `${tactics[tactic].share}%`} />
+            </Text>
+            <Text style={styles.gain}>
+              <AdviceText format={(advice) => formatGain(advice, tactic)} />
+            </Text>
+          </>
+        )}
       </Pressable>
       {action}
-      <WhyButton
-        tactic={tactic}
-        color={LOOKS[standing === 'called' ? 'called' : 'open'].quiet}
-        onExplain={onExplain}
-      />
+      <WhyButton tactic={tactic} styles={whyButtonStyles} onExplain={onExplain} />
     </View>
   );
 });

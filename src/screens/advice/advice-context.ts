@@ -1,14 +1,19 @@
 import { createContext, use } from 'react';
 import type { Advice } from '../../baseball/tactics/types';
 
-/**
- * The advice changes with every pitch. Only the figures read it, from here, so that the buttons
- * and boxes around them are not rendered again.
- */
-export const AdviceContext = createContext<Advice | null>(null);
+export interface ShownAdvice extends Advice {
+  /** With runners on first and third, the break-even for the steal of second. Otherwise null. */
+  trailingBreakEven: Advice['breakEven'];
+}
 
-export function useShownAdvice(): Advice {
+/**
+ * The advice changes on every pitch. Only leaf components read it, from this context, so that the
+ * buttons and boxes around them do not re-render.
+ */
+export const AdviceContext = createContext<ShownAdvice | null>(null);
+
+export function useShownAdvice(): ShownAdvice {
   const advice = use(AdviceContext);
-  if (!advice) throw new Error('This belongs inside an AdvicePanel.');
+  if (!advice) throw new Error('useShownAdvice requires an AdvicePanel ancestor.');
   return advice;
 }

@@ -15,6 +15,8 @@ const NO_HISTORY: History = {
   stealsAllowed: { successes: 0, attempts: 0 },
 };
 
+const NO_WORKLOADS: Record<Side, Workloads> = { us: new Map(), them: new Map() };
+
 /** All that the pane needs from outside the open game. No tap changes it. */
 export interface Briefing extends History, Background {
   workloads: Record<Side, Workloads>;
@@ -25,17 +27,22 @@ export interface Briefing extends History, Background {
 
 /** Null while it is read. Held above both halves, so that no change of sides reads or rescales. */
 export function useBriefing(): Briefing | null {
-  const { data, hasFailed } = useHistory();
-  const workloads = useGameWorkloads();
+  const historyQuery = useHistory();
+  const workloadsQuery = useGameWorkloads();
   const tables = useExpectancy();
   const level = useSettings().leagueLevel;
   const players = usePlayerLookup();
   const ours = usePlayers(useGameSelector(({ state }) => state.setup.ourTeamId));
   const roster = useMemo(() => ours.flatMap(({ id, archived }) => (archived ? [] : id)), [ours]);
-  const history = hasFailed ? NO_HISTORY : data;
+  const history = historyQuery.hasFailed ? NO_HISTORY : historyQuery.data;
+  const workloads = workloadsQuery.hasFailed ? NO_WORKLOADS : workloadsQuery.data;
+  const hasFailed = historyQuery.hasFailed || workloadsQuery.hasFailed;
 
   return useMemo(
-    () => (history ? { ...history, workloads, tables, level, players, roster, hasFailed } : null),
+    () =>
+      history && workloads
+        ? { ...history, workloads, tables, level, players, roster, hasFailed }
+        : null,
     [history, workloads, tables, level, players, roster, hasFailed],
   );
 }

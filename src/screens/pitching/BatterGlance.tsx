@@ -1,31 +1,24 @@
 import { memo, useState } from 'react';
-import { counted, slashLine } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
-import type { BattingLine } from '../../baseball/stats/record';
 import type { PlayerId } from '../../baseball/vocabulary';
-import { useOpenGame } from '../../state/game';
+import { useGameSelector } from '../../state/game';
 import type { History } from '../../state/history';
 import { useNameOf, usePlayer } from '../../state/players';
-import { Row } from '../../ui/Box';
-import { Field } from '../../ui/Field';
-import { Sheet } from '../../ui/Sheet';
-import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
-import { battingNote, resultsInGame } from './batter-words';
+import { battingNote } from './batter-words';
+import { BatterSheet } from './BatterSheet';
 import { PaneLink } from './PaneLink';
 
-interface ScoutedProps {
-  batter: PlayerId;
-  today: string;
-  before: BattingLine | undefined;
-}
+type BatterGlanceProps = Pick<History, 'career'>;
 
-const Scouted = memo(function Scouted({ batter, today, before }: ScoutedProps) {
+function BatterSummary({ batterId, career }: BatterGlanceProps & { batterId: PlayerId }) {
   const [isOpen, setOpen] = useState(false);
-  const player = usePlayer(batter);
-  const name = useNameOf(fullName)(batter) + (player?.bats ? ` (${player.bats})` : '');
+  const player = usePlayer(batterId);
+  const name = useNameOf(fullName)(batterId) + (player?.bats ? ` (${player.bats})` : '');
   const notes = player?.notes.trim();
-  const earlier = before && before.plateAppearances > 0 ? before : null;
+  const gameLine = useGameSelector(({ state }) => state.teams.them.batting[batterId]);
+  const careerLine = career.get(batterId)?.batting;
+  const earlierLine = careerLine?.plateAppearances ? careerLine : null;
 
   return (
     <>
@@ -34,10 +27,10 @@ const Scouted = memo(function Scouted({ batter, today, before }: ScoutedProps) {
           {name}
         </Text>
         <Text variant="small" numberOfLines={1}>
-          Today: {today || 'first time up'}
+          Today: {gameLine?.plateAppearances ? battingNote(gameLine) : 'first time up'}
         </Text>
         <Text variant="small" numberOfLines={1}>
-          Against us before: {earlier ? battingNote(earlier) : 'no record'}
+          Against us before: {earlierLine ? battingNote(earlierLine) : 'no record'}
         </Text>
         {!!notes && (
           <Text variant="smallStrong" color="accentInk" numberOfLines={2}>
@@ -46,44 +39,19 @@ const Scouted = memo(function Scouted({ batter, today, before }: ScoutedProps) {
         )}
       </PaneLink>
       {isOpen && (
-        <Sheet title={name} size="small" onClose={() => setOpen(false)}>
-          <Field label="Scouting note">
-            <Text>{notes || 'None yet. Add one on his page under Teams.'}</Text>
-          </Field>
-          <Field label="Today">
-            <Text>{today || 'First time up'}</Text>
-          </Field>
-          <Field
-            label="Against us before"
-            hint={
-              earlier ? `${slashLine(earlier)}, with ${counted(earlier.bunts, 'bunt')}` : undefined
-            }
-          >
-            <Text>{earlier ? battingNote(earlier) : 'No record'}</Text>
-          </Field>
-          {player && (
-            <Row gap="xl" flexWrap="wrap">
-              <Stat label="Contact" value={`${player.ratings.contact} of 5`} />
-              <Stat label="Power" value={`${player.ratings.power} of 5`} />
-              <Stat label="Speed" value={`${player.ratings.speed} of 5`} />
-            </Row>
-          )}
-        </Sheet>
+        <BatterSheet
+          batterId={batterId}
+          title={name}
+          earlierLine={earlierLine}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
-});
+}
 
-/** What we know of the batter whom our pitcher faces. */
-export const BatterGlance = memo(function BatterGlance({ career }: Pick<History, 'career'>) {
-  const { state } = useOpenGame();
-  const { batter } = state;
-  if (batter === null) return null;
-  return (
-    <Scouted
-      batter={batter}
-      today={resultsInGame(state, batter)}
-      before={career.get(batter)?.batting}
-    />
-  );
+/** The opposing batter's scouting note and results. A pitch that ends no appearance does not re-render it. */
+export const BatterGlance = memo(function BatterGlance({ career }: BatterGlanceProps) {
+  const batterId = useGameSelector(({ state }) => state.batter);
+  return batterId !== null && <BatterSummary batterId={batterId} career={career} />;
 });

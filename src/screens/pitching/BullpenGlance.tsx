@@ -1,18 +1,26 @@
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { shortDay } from '../../baseball/day';
+import type { Workloads } from '../../baseball/pitching/workloads';
 import { shortName } from '../../baseball/player-names';
 import { whyIneligible } from '../../baseball/scoring/eligibility';
+import type { GameState } from '../../baseball/scoring/state';
 import type { PlayerId } from '../../baseball/vocabulary';
 import { useOpenGame } from '../../state/game';
+import type { History } from '../../state/history';
+import { usePlayers } from '../../state/players';
 import { Box, Row } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { useLayout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { Bullpen } from './Bullpen';
 import { PaneLink } from './PaneLink';
-import { hasPitched } from './use-bullpen';
-import { useGameBullpen } from './use-game-bullpen';
+import { hasPitched, listArms } from './use-bullpen';
+import { addOuting } from './use-game-bullpen';
+
+/** The window height from which the pane has room for the full list. */
+const FULL_LIST_MIN_HEIGHT = 1000;
 
 interface GlanceProps {
   rested: string;
@@ -44,17 +52,36 @@ const Glance = memo(function Glance({ rested, resting, setOpen }: GlanceProps) {
   );
 });
 
-/** Who could relieve our pitcher: in two lines, or whole where there is room. */
-export const BullpenGlance = memo(function BullpenGlance({ isWhole }: { isWhole?: boolean }) {
+interface BullpenGlanceProps extends Pick<History, 'season'> {
+  /** Our pitchers' workloads outside the open game. */
+  workloads: Workloads;
+}
+
+/** Like `useGameBullpen`, but from data already loaded, so that a third out runs no query. */
+function useRelievers({ setup, day, teams }: GameState, { season, workloads }: BullpenGlanceProps) {
+  const roster = usePlayers(setup.ourTeamId);
+  const limit = setup.rules.pitchLimit;
+  const arms = useMemo(
+    () => listArms({ roster, workloads, seasonRecords: season, limit, day }),
+    [roster, workloads, season, limit, day],
+  );
+  return arms
+    .filter(({ player }) => player.id !== teams.us.pitcher)
+    .map((arm) => addOuting(arm, teams.us.outings, limit, day));
+}
+
+/** Our possible relievers: a two-line summary, or the full list in a tall window. */
+export const BullpenGlance = memo(function BullpenGlance(props: BullpenGlanceProps) {
+  const { height } = useLayout();
   const { state } = useOpenGame();
   const [isOpen, setOpen] = useState(false);
-  const arms = useGameBullpen('us').filter(({ player }) => player.id !== state.teams.us.pitcher);
+  const arms = useRelievers(state, props);
   const isOut = (player: PlayerId) =>
     whyIneligible(state, 'us', player, { as: 'pitcher' }) !== null;
 
-  if (isWhole) {
+  if (height >= FULL_LIST_MIN_HEIGHT) {
     return (
-      <Box flexGrow={1}>
+      <Box>
         <Box paddingHorizontal="m" paddingVertical="s" backgroundColor="sunken">
           <Text role="heading" variant="label">
             Bullpen
@@ -71,13 +98,13 @@ export const BullpenGlance = memo(function BullpenGlance({ isWhole }: { isWhole?
   );
   const resting = pitchers.flatMap(({ player, readiness }) =>
     readiness.resting
-      ? `${shortName(player)} not until ${shortDay(readiness.resting.restedFrom)}`
+      ? `Not until ${shortDay(readiness.resting.restedFrom)}: ${shortName(player)}`
       : [],
   );
 
   return (
     <>
-      <Glance rested={rested.join(', ')} resting={resting.join(', ')} setOpen={setOpen} />
+      <Glance rested={rested.join(', ')} resting={resting.join(' · ')} setOpen={setOpen} />
       {isOpen && (
         <Sheet
           title="Bullpen"

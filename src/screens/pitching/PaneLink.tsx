@@ -16,13 +16,12 @@ export function PaneLink({ title, onPress, children }: PaneLinkProps) {
     <Tappable
       label={title}
       onPress={onPress}
-      flexGrow={1}
       flexDirection="row"
       alignItems="center"
       gap="xs"
       paddingLeft="m"
       paddingRight="s"
-      paddingVertical="xs"
+      paddingVertical="s"
       borderTopWidth={1}
       borderColor="line"
     >

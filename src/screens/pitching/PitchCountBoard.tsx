@@ -26,19 +26,19 @@ const Who = memo(function Who({ title, pitcher }: { title: string; pitcher: Play
   );
 });
 
-function limitFigures({ allowance, limit, workload, day }: Mound) {
+function listLimitFigures({ allowance, limit, workload, day }: Mound) {
   const { today, week, threshold, cap, restDays } = allowance;
   const hasRestRule = limit.restThresholds.length > 0 || limit.daysInARow !== null;
   return [
     threshold && {
-      label: `To ${counted(restDays + 1, 'day')} off`,
-      value: String(threshold.left),
-      note: `past pitch ${threshold.most}`,
+      label: `To pitch ${threshold.most}`,
+      value: `${threshold.left} left`,
+      note: `then ${counted(restDays + 1, 'day')} off`,
     },
     cap && {
-      label: cap.left < 0 ? 'Over the limit' : 'To the limit',
-      value: String(Math.abs(cap.left)),
-      note: cap.rule === 'daily' ? `${cap.most} a day` : `${week} of ${cap.most} in 7 days`,
+      label: cap.rule === 'daily' ? 'Daily limit' : '7-day limit',
+      value: cap.left < 0 ? `${-cap.left} over` : `${cap.left} left`,
+      note: `${cap.rule === 'daily' ? today : week} of ${cap.most}`,
     },
     hasRestRule && {
       label: 'Rested from',
@@ -67,7 +67,7 @@ export function PitchCountBoard({ title, mound }: { title: string; mound: Mound 
       </Row>
       <PitchScale mound={mound} />
       <Row flexWrap="wrap" paddingTop="xs">
-        {limitFigures(mound).map((figure) => (
+        {listLimitFigures(mound).map((figure) => (
           <Stat key={figure.label} isOnBoard flexGrow={1} flexBasis={104} {...figure} />
         ))}
       </Row>

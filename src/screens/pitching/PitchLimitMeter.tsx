@@ -38,5 +38,6 @@ function Line({ side, workloads }: { side: Side; workloads: Record<Side, Workloa
 /** One line for the scoreboard: how near the pitcher on the mound is to his limit. */
 export const PitchLimitMeter = memo(function PitchLimitMeter() {
   const side = useGameSelector(({ state }) => otherSide(state.battingSide));
-  return <Line side={side} workloads={useGameWorkloads()} />;
+  const { data: workloads } = useGameWorkloads();
+  return workloads && <Line side={side} workloads={workloads} />;
 });

@@ -44,13 +44,7 @@ export function PitcherFigures({ side, workloads, season }: PitcherFiguresProps)
     <Box role="group" aria-label={PITCHER_TITLES[side]} flexGrow={1}>
       <PitchCountBoard title={PITCHER_TITLES[side]} mound={mound} />
       {warning && <Alarm {...warning} />}
-      <Box
-        flexGrow={1}
-        justifyContent="space-evenly"
-        paddingHorizontal="m"
-        paddingVertical="s"
-        gap="s"
-      >
+      <Box flexGrow={1} paddingHorizontal="m" paddingVertical="s" gap="s">
         <PitcherForm side={side} outing={outing} />
         <PitchesByInning pitches={outing.pitchesByInning} />
       </Box>

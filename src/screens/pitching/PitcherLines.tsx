@@ -1,31 +1,49 @@
 import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { decimal, eraLabel, inningsPitched } from '../../baseball/format';
 import { earnedRunAverage } from '../../baseball/stats/rates';
 import { sumRecords, type PitchingLine } from '../../baseball/stats/record';
 import { useSettings } from '../../state/settings';
-import { DataTable } from '../../ui/DataTable';
-import type { TableColumn } from '../../ui/TableRow';
+import { lightTheme, useTheme } from '../../ui/theme';
 
-type NamedLine = PitchingLine & { name: string };
+const { spacing, textVariants } = lightTheme;
 
-const COUNT_WIDTH = 36;
+// One Text per cell, without DataTable's scrolling and sorting: this mounts on every third out.
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: spacing.m, paddingVertical: spacing.xs },
+  text: { ...textVariants.strong, fontVariant: ['tabular-nums'] },
+  title: textVariants.smallStrong,
+  name: { flex: 2 },
+  count: { flex: 1.2, textAlign: 'right' },
+  rate: { flex: 1.9, textAlign: 'right' },
+});
 
-const columnsFor = (eraInnings: number): TableColumn<NamedLine>[] => [
-  { title: 'Line', text: (line) => line.name, width: 74 },
-  { title: 'IP', text: (line) => inningsPitched(line.outs), isStrong: true },
-  { title: 'H', text: (line) => line.hits, width: COUNT_WIDTH },
-  { title: 'ER', text: (line) => line.earnedRuns, width: COUNT_WIDTH },
-  { title: 'BB', text: (line) => line.walks, width: COUNT_WIDTH },
-  { title: 'K', text: (line) => line.strikeouts, width: COUNT_WIDTH },
-  {
-    title: eraLabel(eraInnings),
-    text: (line) => decimal(earnedRunAverage(line, eraInnings), 2),
-    width: 62,
-    isStrong: true,
-  },
-];
+const { name, count, rate } = styles;
+const COLUMN_STYLES = [name, rate, count, count, count, count, rate];
 
-/** The game's counts come one by one, so that a mere pitch renders nothing. */
+function LineRow({ cells, isHeader }: { cells: readonly (string | number)[]; isHeader?: boolean }) {
+  const { colors } = useTheme();
+  const textStyle = isHeader
+    ? [styles.title, { color: colors.muted }]
+    : [styles.text, { color: colors.ink }];
+  return (
+    <View role="row" style={[styles.row, isHeader && { backgroundColor: colors.sunken }]}>
+      {cells.map((cell, index) => (
+        <Text
+          key={index}
+          role={isHeader ? 'columnheader' : 'cell'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[textStyle, COLUMN_STYLES[index]]}
+        >
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** The game's counts are separate props, so that a pitch that changes none causes no render. */
 type PitcherLinesProps = Pick<
   PitchingLine,
   'outs' | 'hits' | 'earnedRuns' | 'walks' | 'strikeouts'
@@ -36,16 +54,21 @@ type PitcherLinesProps = Pick<
 
 export const PitcherLines = memo(function PitcherLines({ otherGames, ...game }: PitcherLinesProps) {
   const { eraInnings } = useSettings();
-  const rows = [
-    { name: 'Game', ...sumRecords([{ pitching: game }]).pitching },
-    { name: 'Season', ...sumRecords([{ pitching: game }, { pitching: otherGames }]).pitching },
+  const gameLine = sumRecords([{ pitching: game }]).pitching;
+  const seasonLine = sumRecords([{ pitching: game }, { pitching: otherGames }]).pitching;
+  const formatLine = (line: PitchingLine) => [
+    inningsPitched(line.outs),
+    line.hits,
+    line.earnedRuns,
+    line.walks,
+    line.strikeouts,
+    decimal(earnedRunAverage(line, eraInnings), 2),
   ];
   return (
-    <DataTable
-      label="Pitching lines"
-      columns={columnsFor(eraInnings)}
-      rows={rows}
-      keyOf={({ name }) => name}
-    />
+    <View role="table" aria-label="Pitching lines">
+      <LineRow isHeader cells={['Line', 'IP', 'H', 'ER', 'BB', 'K', eraLabel(eraInnings)]} />
+      <LineRow cells={['Game', ...formatLine(gameLine)]} />
+      <LineRow cells={['Season', ...formatLine(seasonLine)]} />
+    </View>
   );
 });

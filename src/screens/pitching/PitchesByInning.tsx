@@ -1,52 +1,89 @@
 import { memo } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { ordinal } from '../../baseball/format';
 import { pitchCount } from '../../baseball/pitching/warnings';
 import { useGameSelector } from '../../state/game';
 import { Box, Row } from '../../ui/Box';
-import { Figures, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
+import { lightTheme, useTheme } from '../../ui/theme';
 
-const Inning = memo(function Inning({ inning, pitches }: { inning: number; pitches: number }) {
+/** The pitch count of a full-height bar, unless an inning exceeds it. */
+const DEFAULT_AXIS_MAX = 30;
+
+const { spacing, textVariants } = lightTheme;
+const styles = StyleSheet.create({
+  column: { flex: 1, justifyContent: 'flex-end', minWidth: 20, minHeight: 72 },
+  count: { ...textVariants.tight, textAlign: 'center' },
+  bar: { marginTop: spacing.xxs, marginHorizontal: spacing.xs },
+  inning: { ...textVariants.caption, textAlign: 'center', borderTopWidth: 1 },
+});
+
+interface InningBarProps {
+  inning: number;
+  pitches: number;
+  axisMax: number;
+  isCurrent: boolean;
+}
+
+const InningBar = memo(function InningBar({ inning, pitches, axisMax, isCurrent }: InningBarProps) {
+  const { colors } = useTheme();
+  const barColor = isCurrent ? colors.primary : colors.primaryBar;
   return (
-    <Box
+    <View
       accessible
       role="listitem"
       aria-label={`${ordinal(inning)} inning: ${pitchCount(pitches)}`}
-      flex={1}
-      minWidth={20}
+      style={styles.column}
     >
-      <Figures variant="label" letterSpacing={0} textAlign="center" allowFontScaling={false}>
-        {inning}
-      </Figures>
-      <Box
-        borderRadius="s"
-        paddingVertical="xxs"
-        backgroundColor={pitches > 0 ? 'primarySoft' : 'ground'}
+      {pitches > 0 && (
+        <>
+          <View style={{ flexGrow: axisMax - pitches }} />
+          <NativeText allowFontScaling={false} style={[styles.count, { color: colors.ink }]}>
+            {pitches}
+          </NativeText>
+          <View style={[styles.bar, { flexGrow: pitches, backgroundColor: barColor }]} />
+        </>
+      )}
+      <NativeText
+        allowFontScaling={false}
+        style={[styles.inning, { color: colors.muted, borderColor: colors.outline }]}
       >
-        <Figures
-          variant="strong"
-          textAlign="center"
-          color={pitches > 0 ? 'ink' : 'muted'}
-          allowFontScaling={false}
-        >
-          {pitches || '·'}
-        </Figures>
-      </Box>
-    </Box>
+        {inning}
+      </NativeText>
+    </View>
   );
 });
 
 export function PitchesByInning({ pitches }: { pitches: readonly number[] }) {
-  const innings = useGameSelector(({ state }) =>
-    Math.max(state.setup.rules.innings, state.situation.inning),
+  const currentInning = useGameSelector(({ state }) => state.situation.inning);
+  const scheduledInnings = useGameSelector(({ state }) => state.setup.rules.innings);
+  const counts = Array.from(
+    { length: Math.max(scheduledInnings, currentInning) },
+    (_, index) => pitches[index] ?? 0,
   );
+  const axisMax = Math.max(DEFAULT_AXIS_MAX, ...counts);
   return (
-    <Row flexWrap="wrap" rowGap="none">
-      <Text variant="label">{'Pitches\nby inning'}</Text>
-      <Row role="list" aria-label="Pitches by inning" flex={1} flexWrap="wrap" gap="xxs">
-        {Array.from({ length: innings }, (_, index) => (
-          <Inning key={index} inning={index + 1} pitches={pitches[index] ?? 0} />
+    <Box flexGrow={1} gap="xxs">
+      <Text variant="label">Pitches by inning</Text>
+      <Row
+        role="list"
+        aria-label="Pitches by inning"
+        flexGrow={1}
+        flexWrap="wrap"
+        alignItems="stretch"
+        alignContent="stretch"
+        gap="none"
+      >
+        {counts.map((count, index) => (
+          <InningBar
+            key={index}
+            inning={index + 1}
+            pitches={count}
+            axisMax={axisMax}
+            isCurrent={index + 1 === currentInning}
+          />
         ))}
       </Row>
-    </Row>
+    </Box>
   );
 }

@@ -73,6 +73,8 @@ interface HeatGridProps<RowAxis> extends SituationProps {
   label: string;
   rows: readonly RowAxis[];
   columns: readonly Axis[];
+  /** Puts each cell's note under its value, as a narrow window always does. */
+  isStacked?: boolean;
   read: (situation: Situation, row: RowAxis) => Reading;
 }
 
@@ -81,6 +83,7 @@ export function HeatGrid<RowAxis extends Axis>({
   label,
   rows,
   columns,
+  isStacked = false,
   read,
   situation,
   onChange,
@@ -133,7 +136,7 @@ export function HeatGrid<RowAxis extends Axis>({
               {...cell}
               heat={(heat - least) / spread}
               isChosen={isPartOf(situation, part)}
-              isStacked={isNarrow}
+              isStacked={isStacked || isNarrow}
               onPress={() => onChange(part)}
             />
           ))}

@@ -5,39 +5,56 @@ import { BasesGlyph } from '../../ui/Bases';
 import { Box, Row } from '../../ui/Box';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
-import { baseOutCountName } from '../advice/situation-names';
+import { baseOutName, countName } from '../advice/situation-names';
 import { gameSpotName, type SectionProps } from './situation';
 
-type ReadoutProps = Omit<SectionProps, 'onChange'> & { action?: ReactNode };
+/** Two values that wrap together, so that the four form one row or a 2×2 grid. */
+function StatPair({ values }: { values: Record<string, string> }) {
+  return (
+    <Row flexGrow={1} flexShrink={1} flexBasis={280} alignItems="flex-end">
+      {Object.entries(values).map(([label, value]) => (
+        <Stat key={label} isOnBoard label={label} value={value} flex={1} />
+      ))}
+    </Row>
+  );
+}
 
-/** The situation in words, and its headline values. */
-export function Readout({ situation, expectancy, action }: ReadoutProps) {
+type ReadoutProps = Omit<SectionProps, 'onChange'> & { showsValues: boolean; action?: ReactNode };
+
+/** The selected situation in words and, with `showsValues`, its reference values. */
+export function Readout({ situation, expectancy, showsValues, action }: ReadoutProps) {
   const steal = leadSteal(situation.bases);
-  const figures = {
-    'Run expectancy': decimal(expectancy.runs(situation), 3),
-    'Chance to score': percent(expectancy.scoringChance(situation), 1),
-    'Win expectancy': percent(expectancy.wins(situation), 1),
-    'Steal break-even': percent(steal && breakEven(expectancy, situation, steal, 'runs'), 1),
-  };
+  const stealBreakEven = steal && breakEven(expectancy, situation, steal, 'runs');
   return (
     <Box backgroundColor="board" borderRadius="m" paddingHorizontal="l" paddingVertical="m" gap="s">
       <Row gap="m">
         <BasesGlyph bases={situation.bases} color="accent" />
-        <Row flex={1} flexWrap="wrap" columnGap="m" rowGap="none">
+        <Row flex={1} flexWrap="wrap" alignItems="baseline" columnGap="m" rowGap="none">
           <Text variant="strong" color="onBoard" flexShrink={1}>
-            {baseOutCountName(situation)}
+            {baseOutName(situation)}
           </Text>
-          <Text color="onBoardMuted" flexShrink={1}>
-            {gameSpotName(situation)}
+          <Text variant="small" color="onBoardMuted" flexShrink={1}>
+            {`${countName(situation)} · ${gameSpotName(situation)}`}
           </Text>
         </Row>
         {action}
       </Row>
-      <Row flexWrap="wrap">
-        {Object.entries(figures).map(([label, value]) => (
-          <Stat key={label} isOnBoard label={label} value={value} flexGrow={1} flexBasis={140} />
-        ))}
-      </Row>
+      {showsValues && (
+        <Row flexWrap="wrap">
+          <StatPair
+            values={{
+              'Run expectancy': decimal(expectancy.runs(situation), 3),
+              'Chance to score': percent(expectancy.scoringChance(situation), 1),
+            }}
+          />
+          <StatPair
+            values={{
+              'Win expectancy': percent(expectancy.wins(situation), 1),
+              'Steal break-even': percent(stealBreakEven, 1),
+            }}
+          />
+        </Row>
+      )}
     </Box>
   );
 }

@@ -46,8 +46,12 @@ export function ReferenceScreen() {
   return (
     <Screen title="Reference" subtitle={`Scoring level: ${label}`} scrolls={false}>
       <ReferenceLayout controls={!isPhone && controls}>
-        <Readout {...section} action={isPhone && <SituationButton {...section} />} />
         <Segmented label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
+        <Readout
+          {...section}
+          showsValues={topic !== 'whatIf'}
+          action={isPhone && <SituationButton {...section} />}
+        />
         {isDecided(situation) && (
           <Notice
             tone="warning"

@@ -2,9 +2,10 @@ import { decimal, percent } from '../../baseball/format';
 import type { Situation } from '../../baseball/vocabulary';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { baseOutName, countName } from '../advice/situation-names';
+import { baseOutCountName, baseOutName, countName } from '../advice/situation-names';
 import { BY_BALLS, BY_BASES, BY_OUTS, BY_STRIKES } from './axes';
 import { HeatGrid } from './HeatGrid';
+import { PlayValues } from './PlayValues';
 import type { SectionProps } from './situation';
 
 export function RunsSection({ expectancy, ...grid }: SectionProps) {
@@ -30,6 +31,12 @@ export function RunsSection({ expectancy, ...grid }: SectionProps) {
           To price a play, find the spot before it and the spot after it. A sacrifice goes from
           “1st, 0 outs” to “2nd, 1 out”: the difference is what the bunt costs, even when it works.
         </Text>
+      </Card>
+      <Card
+        title="What each play is worth"
+        note={`${baseOutCountName(grid.situation)}. The runs that a play scores, plus the change in the runs still to come.`}
+      >
+        <PlayValues situation={grid.situation} expectancy={expectancy} />
       </Card>
       <Card
         title="What the count is worth"

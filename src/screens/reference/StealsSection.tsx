@@ -20,7 +20,8 @@ const EVERY_STEAL = BASE_MASKS.flatMap((bases) =>
   }),
 );
 
-const FORMULA = 'It pays if it works more often than (now − caught) ÷ (safe − caught).';
+const FORMULA =
+  'A steal risks an out to gain a base.\nIt pays if it works more often than (now − caught) ÷ (safe − caught).';
 const NOTES: Partial<Record<Steal, string>> = {
   home: `${FORMULA} Safe includes the run.`,
   double: `${FORMULA} Caught means that the lead runner is out and the rest move up.`,
@@ -62,12 +63,13 @@ export function StealsSection({ expectancy, situation, onChange }: SectionProps)
       ))}
       <Card
         title="Every steal"
-        note="The success rate needed to break even: by runs, then by wins at this inning and score. The stronger the green, the more the steal is worth trying."
+        note="The success rate needed to break even: by runs, then by wins at this inning and score. The stronger the green, the lower the rate needed. A low rate is not yet a good bet: home is far harder to steal."
       >
         <HeatGrid
           label="Break-even of every steal"
           rows={EVERY_STEAL}
           columns={BY_OUTS}
+          isStacked
           read={read}
           situation={situation}
           onChange={onChange}

@@ -32,6 +32,9 @@ export function WinsSection({ expectancy, ...grid }: SectionProps) {
         note="How often the team at bat goes on to win, between equal teams. The steeper the curve, the more one run matters."
       >
         <WinCurve expectancy={expectancy} {...grid} />
+        <Text variant="small" textAlign="center">
+          Lead of the team at bat. Tap the curve to change it.
+        </Text>
         <Row gap="l" padding="m" borderRadius="m" backgroundColor="ground">
           <Stat label="Leverage" value={`${decimal(leverage, 1)}×`} />
           <Text variant="small" flex={1}>

@@ -5,9 +5,7 @@ import { Box, Row, type BoxProps } from '../../../ui/Box';
 import { Icon } from '../../../ui/Icon';
 import { Figures, Text } from '../../../ui/Text';
 import { GAIN_TITLES } from '../verdict';
-
-/** Anything rarer would read 0.0%. */
-const LEAST_SHOWN = 0.0005;
+import { getMarginOverSwingAway, roundChances } from './rounding';
 
 const FIGURE = { minWidth: 60, textAlign: 'right' } as const;
 
@@ -51,8 +49,24 @@ function Outcome({ outcome, basis }: { outcome: ExplainedOutcome; basis: Basis }
   );
 }
 
+function SummaryRow({ label, chance, value }: { label: string; chance?: string; value: string }) {
+  return (
+    <Line backgroundColor="ground">
+      <Text role="rowheader" variant="smallStrong" flex={1}>
+        {label}
+      </Text>
+      <Figures role="cell" variant="strong" {...FIGURE}>
+        {chance}
+      </Figures>
+      <Figures role="cell" variant="strong" {...FIGURE}>
+        {value}
+      </Figures>
+    </Line>
+  );
+}
+
 export function Outcomes({ explanation }: { explanation: Explanation }) {
-  const { outcomes, basis } = explanation;
+  const { tactic, outcomes, swingAwayGain, basis } = explanation;
   return (
     <Box role="table" aria-label="Outcomes">
       <Line backgroundColor="sunken">
@@ -66,22 +80,16 @@ export function Outcomes({ explanation }: { explanation: Explanation }) {
           {GAIN_TITLES[basis]}
         </Text>
       </Line>
-      {outcomes
-        .filter(({ chance }) => chance >= LEAST_SHOWN)
-        .map((outcome) => (
-          <Outcome key={outcome.label} outcome={outcome} basis={basis} />
-        ))}
-      <Line backgroundColor="ground">
-        <Text role="cell" variant="smallStrong" flex={1}>
-          On average
-        </Text>
-        <Figures role="cell" variant="strong" {...FIGURE}>
-          100%
-        </Figures>
-        <Figures role="cell" variant="strong" {...FIGURE}>
-          {gain(explanation.gain, basis)}
-        </Figures>
-      </Line>
+      {roundChances(outcomes).map((outcome) => (
+        <Outcome key={outcome.label} outcome={outcome} basis={basis} />
+      ))}
+      <SummaryRow label="On average" chance="100%" value={gain(explanation.gain, basis)} />
+      {tactic !== 'swingAway' && (
+        <>
+          <SummaryRow label="Swinging away instead" value={gain(swingAwayGain, basis)} />
+          <SummaryRow label="Difference" value={gain(getMarginOverSwingAway(explanation), basis)} />
+        </>
+      )}
     </Box>
   );
 }

@@ -2,6 +2,7 @@ import { counted, percent } from '../../../baseball/format';
 import type { Evidence, Explanation } from '../../../baseball/tactics/types';
 import type { Basis } from '../../../baseball/vocabulary';
 import { amountOf } from '../verdict';
+import { getMarginOverSwingAway } from './rounding';
 
 export const EVIDENCE_NAMES: Record<Evidence, string> = {
   measured: 'Measured',
@@ -20,13 +21,16 @@ function againstAverage(gain: number, basis: Basis): string {
   return `This matchup is worth ${amount} ${gain > 0 ? 'more' : 'less'} than an average one.`;
 }
 
-/** The call set beside letting the batter hit. */
-export function comparison({ tactic, gain, swingAwayGain, basis }: Explanation): string {
-  if (tactic === 'swingAway')
+/** Compares the tactic's gain with that of swinging away. */
+export function describeMargin(explanation: Explanation): string {
+  const { tactic, gain, basis } = explanation;
+  if (tactic === 'swingAway') {
     return `Every other call has to beat this one. ${againstAverage(gain, basis)}`;
-  const amount = amountOf(gain - swingAwayGain, basis);
+  }
+  const margin = getMarginOverSwingAway(explanation);
+  const amount = amountOf(margin, basis);
   if (!amount) return 'On average it comes out the same as swinging away.';
-  return `On average it ${gain > swingAwayGain ? 'gains' : 'costs'} ${amount}, against swinging away.`;
+  return `On average it is ${amount} ${margin > 0 ? 'better' : 'worse'} than swinging away.`;
 }
 
 /** Null where there is no chance to beat. */
@@ -39,16 +43,16 @@ export function needSentence({ neededChance, successChance }: Explanation): stri
   return `To match swinging away it has to work ${needed} of the time, ${joint} ${expected} of the time.`;
 }
 
-export function recordSentence(explanation: Explanation, name: string): string {
-  const { tactic, record, recordWeight, priorChance } = explanation;
-  const isBatting = tactic === 'swingAway' || tactic === 'pinchHitter';
-  const estimate = 'an estimate from the ratings, the league and the opponent';
+/** States how much of the success chance is the record of the player `name`. */
+export function describeRecord(explanation: Explanation, name: string): string {
+  const { tactic, record, recordWeight, priorChance, successChance } = explanation;
+  const usesBattingRecord = tactic === 'swingAway' || tactic === 'pinchHitter';
   if (record.attempts === 0) {
-    const missing = isBatting ? 'appearances' : 'tries at this';
-    return `${name} has no ${missing} on record yet, so the chance is all ${estimate}.`;
+    const missing = usesBattingRecord ? 'no appearances' : 'no result for this call';
+    return `${name} has ${missing} on record yet, so the chance is all an estimate from the players, the league and the opponent.`;
   }
-  const done = isBatting
-    ? `has reached base in ${record.successes} of ${counted(record.attempts, 'appearance')}`
+  const summary = usesBattingRecord
+    ? `has reached base in ${record.successes} of ${counted(record.attempts, 'appearance')}, with hits, walks and strikeouts each weighed on their own`
     : `has made it work in ${record.successes} of ${counted(record.attempts, 'try', 'tries')}`;
-  return `${name} ${done}. That record makes up ${percent(recordWeight)} of the chance, and counts for more as it grows. The rest is ${estimate}: ${percent(priorChance, 1)}.`;
+  return `${name} ${summary}. That record makes up ${percent(recordWeight)} of the chance, and counts for more as it grows. Without it the estimate is ${percent(priorChance, 1)}; with it, ${percent(successChance, 1)}.`;
 }

@@ -13,7 +13,10 @@ import { useCardEditor } from './use-card-editor';
 export function OurLineup({ arms, ...form }: DraftProps & { arms: readonly Arm[] }) {
   const editor = useCardEditor(form, 'us', form.draft.ourTeamId);
   const starter = arms.find(({ player }) => player.id === editor.card.pitcher);
-  const archivedStarter = editor.roster.filter(({ id }) => !starter && id === editor.card.pitcher);
+  // Archived players, and the whole roster until the workloads have loaded.
+  const playersWithoutReadiness = editor.roster.filter(
+    ({ id }) => !arms.some(({ player }) => player.id === id),
+  );
 
   return (
     <Card
@@ -26,11 +29,14 @@ export function OurLineup({ arms, ...form }: DraftProps & { arms: readonly Arm[]
       <Select
         label="Our starting pitcher"
         choices={[
-          ...archivedStarter.map((player) => ({ value: player.id, label: fullName(player) })),
           ...arms.map(({ player, readiness }) => ({
             value: player.id,
             label: fullName(player),
             detail: readinessNote(readiness),
+          })),
+          ...playersWithoutReadiness.map((player) => ({
+            value: player.id,
+            label: fullName(player),
           })),
         ]}
         value={editor.card.pitcher}
