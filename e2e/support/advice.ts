@@ -47,7 +47,8 @@ export const getVerdict = (page) =>
   page.getByRole('group', { name: /^(Best call|Too close to matter): / });
 
 /** One of the kit's `Stat`s, or a reference value of the panel, by the start of its label. */
-export const getStat = (scope, label) => scope.getByRole('group', { name: new RegExp(`^${label}`) });
+export const getStat = (scope, label) =>
+  scope.getByRole('group', { name: new RegExp(`^${label}`) });
 
 /** The first number after `label` in that stat. */
 export async function readStatValue(scope, label) {

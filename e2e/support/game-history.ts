@@ -9,7 +9,11 @@ export const playFinalGame = (script, setup) =>
  * Opens `liveGame` on the live screen. `earlierGames` are stored beside it, and `playerOverrides`
  * maps a player id to the fields to replace: `{ us1: { ratings: { speed: 5 } } }`.
  */
-export function resumeWithHistory(page, liveGame, { earlierGames = [], playerOverrides = {}, settings } = {}) {
+export function resumeWithHistory(
+  page,
+  liveGame,
+  { earlierGames = [], playerOverrides = {}, settings } = {},
+) {
   const { teams, players, games } = withItsTeams(liveGame);
   return resumeGame(page, {
     teams,
@@ -18,6 +22,9 @@ export function resumeWithHistory(page, liveGame, { earlierGames = [], playerOve
       const overrides = playerOverrides[player.id] ?? {};
       return { ...player, ...overrides, ratings: { ...player.ratings, ...overrides.ratings } };
     }),
-    games: [...earlierGames.map(({ journal }, index) => ({ id: `earlier-${index}`, journal })), ...games],
+    games: [
+      ...earlierGames.map(({ journal }, index) => ({ id: `earlier-${index}`, journal })),
+      ...games,
+    ],
   });
 }

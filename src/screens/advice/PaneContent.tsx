@@ -28,7 +28,9 @@ export function PaneContent({ briefing, isLarge, onDone }: LiveAdviceProps) {
         <>
           <PitcherFigures side="us" {...briefing} />
           <BatterGlance career={briefing.career} />
-          {!briefing.hasFailed && <BullpenGlance season={briefing.season} workloads={briefing.workloads.us} />}
+          {!briefing.hasFailed && (
+            <BullpenGlance season={briefing.season} workloads={briefing.workloads.us} />
+          )}
         </>
       )}
     </>

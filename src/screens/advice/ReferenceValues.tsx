@@ -43,12 +43,7 @@ export const ReferenceValues = memo(function ReferenceValues({
   isLarge,
 }: ReferenceValuesProps) {
   return (
-    <Row
-      flexGrow={2}
-      justifyContent="space-between"
-      paddingTop="xxs"
-      paddingHorizontal="m"
-    >
+    <Row flexGrow={2} justifyContent="space-between" paddingTop="xxs" paddingHorizontal="m">
       <Reading label="Run expectancy" isLarge={isLarge}>
         <AdviceText format={(advice) => decimal(advice.runExpectancy, 2)} />
       </Reading>

@@ -46,8 +46,8 @@ function createRowStyles(
       paddingLeft: spacing.s,
       borderTopWidth: 1,
       borderTopColor: colors.line,
- borderLeftWidth: spacing.xs,
- borderLeftColor: standing === 'best' ? colors.accent : colors.clear,
+      borderLeftWidth: spacing.xs,
+      borderLeftColor: standing === 'best' ? colors.accent : colors.clear,
     },
     whyButton: {
       width: TAP_SIZE,

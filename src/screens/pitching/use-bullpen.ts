@@ -60,7 +60,8 @@ export function useBullpen({ teamId, day, limit, exceptGameId }: BullpenQuery): 
   const roster = usePlayers(teamId);
 
   return useMemo(
-    () => (workloads ? listArms({ roster, workloads, seasonRecords: totals?.players, limit, day }) : []),
+    () =>
+      workloads ? listArms({ roster, workloads, seasonRecords: totals?.players, limit, day }) : [],
     [roster, workloads, totals, limit, day],
   );
 }

@@ -25,5 +25,7 @@ export function useGameBullpen(side: Side): readonly Arm[] {
   const limit = rules.pitchLimit;
   const teamId = side === 'us' ? ourTeamId : opponentTeamId;
 
-  return useBullpen({ teamId, day, limit, exceptGameId }).map((arm) => addOuting(arm, outings, limit, day));
+  return useBullpen({ teamId, day, limit, exceptGameId }).map((arm) =>
+    addOuting(arm, outings, limit, day),
+  );
 }

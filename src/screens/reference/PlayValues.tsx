@@ -33,7 +33,9 @@ export function PlayValues({ situation, expectancy }: Omit<SectionProps, 'onChan
   // The first inning keeps the basis at runs, whatever inning and lead are selected.
   const matchup = averageMatchup({ ...FIRST_PITCH, outs, bases, balls, strikes }, 'mlb');
   const outcomes = explain(matchup, expectancy, 'swingAway')?.outcomes ?? [];
-  const sortedOutcomes = outcomes.filter(({ chance }) => chance >= MIN_LISTED_CHANCE).sort((a, b) => b.value - a.value);
+  const sortedOutcomes = outcomes
+    .filter(({ chance }) => chance >= MIN_LISTED_CHANCE)
+    .sort((a, b) => b.value - a.value);
   const axisMax = Math.max(...sortedOutcomes.map(({ value }) => Math.abs(value)));
 
   return (
