@@ -38,14 +38,13 @@ export type Columns = Partial<Record<Field, number>>;
 /** A heading without its case, spaces, punctuation and remarks in brackets. */
 export const headingKey = (cell: string) => folded(cell).replace(/\([^()]*\)|[\s.,:*_'’&?-]/g, '');
 
-/** "Hits", "Batting" and "Pitches" are statistics, except as two adjacent hand columns. */
-function findAdjacentHandColumns(keys: readonly string[]): Columns {
+/** "Hits" and "Batting" are statistics, except directly before the throwing hand. */
+function findImpliedBatsColumn(keys: readonly string[]): Columns {
   const bats = keys.findIndex(
     (key, index) =>
-      /^(hits|bats|batting)$/.test(key) &&
-      /^(throws|throwing|pitches)$/.test(keys[index + 1] ?? ''),
+      /^(hits|batting)$/.test(key) && /^(throws|throwing)$/.test(keys[index + 1] ?? ''),
   );
-  return bats < 0 ? {} : { bats, throws: bats + 1 };
+  return bats < 0 ? {} : { bats };
 }
 
 export function findColumns(cells: readonly string[]): Columns {
@@ -56,7 +55,7 @@ export function findColumns(cells: readonly string[]): Columns {
       .find((index) => index >= 0);
     return columnIndex === undefined ? [] : [[field, columnIndex] as const];
   });
-  return { ...findAdjacentHandColumns(keys), ...Object.fromEntries(entries) };
+  return { ...findImpliedBatsColumn(keys), ...Object.fromEntries(entries) };
 }
 
 export const fieldCount = (columns: Columns) => Object.keys(columns).length;

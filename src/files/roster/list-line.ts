@@ -12,6 +12,7 @@ import {
 import { Unreadable, type RosterEntry } from './roster';
 import { SEPARATORS, splitLine, STRAY_QUOTE_MESSAGE } from './split';
 
+const MAX_PLAYER_TEXT_LENGTH = 200;
 const AMBIGUOUS_CELLS_MESSAGE =
   'It is not clear which cell is which. Add a header row: Number, Name…';
 
@@ -46,6 +47,7 @@ function splitCells(line: string, separator: string | undefined): string[] {
 
 /** Parses one line of a list that has no header. Cells are classified by their content. */
 export function readListLine(text: string): RosterEntry {
+  if (text.length > MAX_PLAYER_TEXT_LENGTH) throw new Unreadable('It is too long for one player.');
   const line = normalizeDetails(text);
   if (TWO_WORD_PAIRS.test(line)) {
     throw new Unreadable('It could be one player or two. Put each on a line, first name first.');

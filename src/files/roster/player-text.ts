@@ -7,7 +7,10 @@ export const SINGLE_HAND_MESSAGE =
   'Give both hands, bats then throws, such as L/R. Or add a header row.';
 
 const HAND = '(?:[LRSB右左両]|left|right|switch|both)';
-const LABELLED_HANDS = new RegExp(`\\bbats:? (${HAND})[,;/ ]+throws:? (${HAND})\\b`, 'i');
+const LABELLED_HANDS = new RegExp(
+  `\\b(?:bats:?|B:) (${HAND})[,;/ ]+(?:throws:?|T:) (${HAND})\\b`,
+  'i',
+);
 const LABELLED_HANDS_REVERSED = new RegExp(`\\bthrows:? (${HAND})[,;/ ]+bats:? (${HAND})\\b`, 'i');
 const HAND_PAIR_PATTERNS = [
   new RegExp(`(?:^| )(?:B/T:? )?(${HAND} ?[/-] ?${HAND})(?=$| )`, 'i'), // L/R
@@ -16,7 +19,7 @@ const HAND_PAIR_PATTERNS = [
   // An invalid pair such as X/R also matches, so that it is reported and not kept in the name.
   /(?:^| )(?!P\/C|C\/P)([A-Z?]\/[A-Z?])(?=$| )/,
 ];
-const TRAILING_SINGLE_HAND = /\S \S+ [LRS]$/;
+const TRAILING_SINGLE_HAND = /\S \S+ [LRS]$|[ (](lefty|righty|([Bb]ats|[Tt]hrows):? \w+)\)?$/;
 
 /** In priority order: with a "#" or "No." prefix, before the name, after the name. */
 const NUMBER_PATTERNS = [
@@ -39,11 +42,13 @@ export const POSITION_LIST = `(?:${POSITION})(?:(?:[/-]|, )(?:${POSITION}))*`;
 const TRAILING_POSITIONS = new RegExp(
   `^(?!(?:\\d+ )?\\S+ (?:[PC]|Pitcher)$)(.+?) ${POSITION_LIST}$`,
 );
+/** "P" and "C" need punctuation after them, because they can be an initial: "C Smith". */
+const LEADING_POSITIONS = new RegExp(`^(?![PC] [^-–])${POSITION_LIST}(?::| [-–])? `);
 
 const DETAIL = `(?:#?\\d+|${HAND}(?: ?[/-] ?${HAND})?|${POSITION_LIST})`;
 const DETAILS_IN_PARENTHESES = new RegExp(`\\( ?(${DETAIL}(?:[, ]+${DETAIL}){0,3}) ?\\)`, 'gi');
 const TEXT_AFTER_HANDS = new RegExp(`^(#?\\d+ [^\\d,;|]+? ${HAND}/${HAND}) [^/]*$`);
-const EMAIL_OR_PHONE = /<?[\w.+-]+@[\w-]+\.[\w.]+>?|\(?\b\d{3}\)?[ .-]\d{3,4}[ .-]\d{4}\b/g;
+const EMAIL_OR_PHONE = /<?[\w.+-]{1,64}@[\w-]+\.[\w.]+>?|\(?\b\d{3}\)?[ .-]\d{3,4}[ .-]\d{4}\b/g;
 const JAPANESE_SCHOOL_YEAR = /\(?\b[1-6]年生?\)?/;
 
 /**
@@ -74,7 +79,8 @@ function extractMatch(text: string, patterns: readonly RegExp[]): Extraction {
   return [pattern.exec(text)?.[1] ?? '', trimPunctuation(text.replace(pattern, ' '))];
 }
 
-const removePositions = (text: string) => trimPunctuation(text.replace(TRAILING_POSITIONS, '$1'));
+const removePositions = (text: string) =>
+  trimPunctuation(text.replace(LEADING_POSITIONS, '').replace(TRAILING_POSITIONS, '$1'));
 
 export const extractNumber = (text: string) => extractMatch(text, NUMBER_PATTERNS);
 
@@ -86,7 +92,7 @@ export function isHandPair(text: string): boolean {
 /** Parses free text such as "4 Ren Abe", "Ren Abe #4 L/R" or "Abe, Ren SS". */
 export function readPlayerText(text: string): RosterEntry {
   const [hands, textWithoutHands] = extractMatch(text, HAND_PAIR_PATTERNS);
-  // Positions can precede or follow a trailing number, so they are removed twice.
+  // Positions can precede or follow the number, so they are removed twice.
   const [number, textWithoutNumber] = extractNumber(removePositions(textWithoutHands));
   const name = removePositions(textWithoutNumber);
   if (NUMBER_IN_NAME.test(name)) {

@@ -14,7 +14,10 @@ const MARKDOWN_EMPHASIS = /\*{1,2}([^*\s][^*]*)\*{1,2}/g;
 const BULLET = /^[-–—*•·・>]\s+|^[•・]|^[-*](?=[\p{L}#])/u;
 /** "1. ", "1) ", or "1 " directly before the uniform number. */
 const LIST_INDEX = /^(\d+)(?:[.)](?!\d)\s*|[\s,;]+(?=#?\d))/;
-const TITLE = /\b(roster|line-?up|batting order)\b|名簿|メンバー|:$|^# \D|^sep=/i;
+const TITLE_PREFIX = /^[^:,]*\b(roster|line-?up|players)\b[^:,]*: (?=.*,)/i;
+/** A line that starts with a uniform number is never a title. */
+const TITLE =
+  /^(?!#?\d{1,3}\.? ).*\b(roster|line-?up|batting order)\b|名簿|メンバー|:$|^# \D|^sep=/i;
 const TEAM_NAME_KEYWORD = /\b(\d\d?U|U-?\d\d?|20\d\d|varsity|JV|baseball|team)\b/i;
 
 /** Formats of several players on one line. A less specific `pattern` requires more parts. */
@@ -31,6 +34,7 @@ const removeChatFormatting = (line: string) =>
   line
     .trim()
     .replace(CHAT_PREFIX, '')
+    .replace(TITLE_PREFIX, '')
     .replace(EMOJI, '')
     .replace(MARKDOWN_EMPHASIS, '$1')
     .trim()
@@ -47,7 +51,7 @@ function findSpacedHeader(text: string): Columns | null {
 function isIgnoredLine(line: Line): boolean {
   const text = tidy(line.text.replace(/[";|]/g, ' '));
   if (isSectionHeading(text)) return false;
-  const isHeader = hasNames(findColumns([text])) || findSpacedHeader(text) !== null;
+  const isHeader = fieldCount(findColumns([text])) > 0 || findSpacedHeader(text) !== null;
   return isBlank(text) || TITLE.test(text) || isTotalsLabel(text) || isHeader;
 }
 
@@ -83,7 +87,7 @@ function removeListIndexes(lines: readonly Line[]): readonly Line[] {
 }
 
 function splitInlineList(line: Line): Line[] {
-  if (/["\t]/.test(line.text)) return [line];
+  if (!INLINE_LIST_SEPARATOR.test(line.text) || /["\t]/.test(line.text)) return [line];
   const parts = normalizeDetails(line.text)
     .replace(/(\p{L}{3})\.$/u, '$1')
     .split(INLINE_LIST_SEPARATOR)
