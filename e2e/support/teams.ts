@@ -64,3 +64,15 @@ export async function readTable(page: Page, name: string): Promise<Record<string
     Object.fromEntries(headings.map((heading, column) => [heading, cells[column] ?? ''])),
   );
 }
+
+/** The text of the cells under `headings`, joined by spaces, for each row of a table. */
+export async function readColumns(page: Page, tableName: string, headings: string[]) {
+  const rows = await readTable(page, tableName);
+  return rows.map((row) => headings.map((heading) => row[heading]).join(' '));
+}
+
+export const getRadio = (page: Page, groupName: string, name: string) =>
+  page.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name });
+
+export const getTextbox = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
