@@ -55,6 +55,10 @@ export async function expectBoard(page, { inning, bases, runs = {}, ...count }) 
   }
 }
 
+/** Waits until the scoreboard shows `pitchCount` for the current pitcher. */
+export const expectPitchCount = (page, pitchCount) =>
+  expect(pitcher(page).getByText(new RegExp(`^${pitchCount} (pitch|pitches|P)$`))).toBeVisible();
+
 /** From the Games list, opens the one game in progress. */
 export async function resume(page) {
   await button(page, 'Resume scoring').click();
