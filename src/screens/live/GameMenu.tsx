@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { listPlaceholders } from '../../baseball/substitutions/unnamed-players';
 import { useGameCommands, useGameId, useGameSelector } from '../../state/game';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -15,6 +16,7 @@ export function GameMenu({ onClose }: { onClose: () => void }) {
   const { isCompact } = useSizes();
   const isLive = useGameSelector(({ state }) => state.status === 'live');
   const showAdvice = useGameSelector(({ state }) => state.setup.showAdvice);
+  const hasUnnamedPlayers = useGameSelector((game) => listPlaceholders(game).length > 0);
 
   function go(route: 'GameSetup' | 'Report') {
     onClose();
@@ -38,6 +40,14 @@ export function GameMenu({ onClose }: { onClose: () => void }) {
             detail="Set the count, outs, runners, score, batter or pitch count"
             leading={<Icon name="sliders" />}
             onPress={() => openSheet({ name: 'correction' })}
+          />
+        )}
+        {hasUnnamedPlayers && (
+          <ListRow
+            title="Name opponents"
+            detail="Say who their unknown batters and pitchers are"
+            leading={<Icon name="addPlayer" />}
+            onPress={() => openSheet({ name: 'naming' })}
           />
         )}
         <ListRow

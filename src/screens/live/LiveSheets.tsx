@@ -5,6 +5,7 @@ import { EndGameSheet } from '../game-control/EndGameSheet';
 import { TiebreakSheet } from '../game-control/TiebreakSheet';
 import { NamingSheet } from '../lineup/NamingSheet';
 import { SubstitutionSheet } from '../lineup/SubstitutionSheet';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { LastPlayEditor, RunnerEditor } from './editor/LiveEditors';
 import { GameMenu } from './GameMenu';
 import { OpenSheetContext, type LiveSheet } from './live-sheet';
@@ -41,7 +42,7 @@ export function LiveSheets({ children }: { children: ReactNode }) {
   return (
     <OpenSheetContext value={setSheet}>
       {children}
-      {sheet && <OpenSheet sheet={sheet} onClose={() => setSheet(null)} />}
+      {sheet ? <OpenSheet sheet={sheet} onClose={() => setSheet(null)} /> : <DoubleTapGuard />}
     </OpenSheetContext>
   );
 }

@@ -10,6 +10,7 @@ import { Box, Row } from '../../ui/Box';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useStack } from '../navigation/routes';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useSizes } from './live-layout';
 import { useTeamName } from './team-names';
 
@@ -40,6 +41,7 @@ function Plate({ badge, title, hint, children }: PlateProps) {
           </Text>
         </Box>
       </ScrollView>
+      <DoubleTapGuard />
     </Box>
   );
 }

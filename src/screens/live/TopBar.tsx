@@ -45,7 +45,7 @@ function BarButton({ icon, ...props }: TappableProps & { icon: IconName }) {
 function UndoButton() {
   const device = useDevice();
   const { undo } = useGameCommands();
-  const { padWords } = useSizes();
+  const sizes = useSizes();
   const label = useGameSelector(undoLabel);
 
   async function undoAndSay() {
@@ -63,7 +63,7 @@ function UndoButton() {
       paddingHorizontal="s"
     >
       <Icon name="undo" color="accent" />
-      <FittedText variant={padWords} color="onBoard" numberOfLines={2} lineHeight={18} flex={1}>
+      <FittedText variant={sizes.undo} color="onBoard" numberOfLines={2} lineHeight={18} flex={1}>
         {label ?? 'Undo'}
       </FittedText>
     </BarPlate>

@@ -10,7 +10,7 @@ export type Arrangement = 'landscape' | 'portrait' | 'column' | 'sideways';
 const SIZES = {
   compact: {
     isCompact: true,
-    boardHeight: 186,
+    boardHeight: 190,
     scoreRow: 36,
     diamond: 112,
     lamp: 18,
@@ -22,11 +22,12 @@ const SIZES = {
     pitchPad: 'title',
     padCode: 'heading',
     padWords: 'tight',
+    undo: 'tight',
     chip: 'tight',
   },
   regular: {
     isCompact: false,
-    boardHeight: 242,
+    boardHeight: 252,
     scoreRow: 32,
     diamond: 136,
     lamp: 26,
@@ -37,12 +38,13 @@ const SIZES = {
     detail: 'small',
     pitchPad: 'title',
     padCode: 'heading',
-    padWords: 'strong',
+    padWords: 'heading',
+    undo: 'strong',
     chip: 'smallStrong',
   },
   roomy: {
     isCompact: false,
-    boardHeight: 312,
+    boardHeight: 324,
     scoreRow: 48,
     diamond: 176,
     lamp: 34,
@@ -53,7 +55,8 @@ const SIZES = {
     detail: 'body',
     pitchPad: 'display',
     padCode: 'title',
-    padWords: 'strong',
+    padWords: 'title',
+    undo: 'strong',
     chip: 'strong',
   },
 } as const;

@@ -9,7 +9,7 @@ import { FittedText } from '../FittedText';
 import { useSizes } from '../live-layout';
 import { useTeamName } from '../team-names';
 
-const HEADING_HEIGHT = 18;
+const HEADING_HEIGHT = 27;
 
 const inkOf = (side: Side) => (side === 'us' ? 'accent' : 'onBoard');
 
@@ -25,7 +25,7 @@ export function ScoreColumn({ heading, children, ...props }: ScoreColumnProps) {
   const sides: Side[] = isHome ? ['them', 'us'] : ['us', 'them'];
   return (
     <Box gap="xxs" {...props}>
-      <Box height={HEADING_HEIGHT} justifyContent="center">
+      <Box height={HEADING_HEIGHT} justifyContent="flex-end">
         {heading}
       </Box>
       {sides.map((side) => (
@@ -49,12 +49,18 @@ const inningWords = ({ status, situation }: GameState) =>
   status === 'final' ? 'Final' : halfInningName(situation);
 
 function Inning() {
+  const { isCompact } = useSizes();
   const words = useGameSelector(({ state }) => inningWords(state));
   const half = useGameSelector(({ state }) => state.status !== 'final' && state.situation.half);
   return (
     <Row gap="xxs">
-      {half && <Icon name={half === 'top' ? 'up' : 'down'} color="accent" size={HEADING_HEIGHT} />}
-      <FittedText role="heading" variant="smallStrong" color="onBoard" flexShrink={1}>
+      {half && <Icon name={half === 'top' ? 'up' : 'down'} color="accent" />}
+      <FittedText
+        role="heading"
+        variant={isCompact ? 'tight' : 'heading'}
+        color="onBoard"
+        flexShrink={1}
+      >
         {words}
       </FittedText>
     </Row>

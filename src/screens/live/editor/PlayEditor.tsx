@@ -12,10 +12,12 @@ import { useGameCommands } from '../../../state/game';
 import { useNameOf } from '../../../state/players';
 import { Box } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
+import { Confirm } from '../../../ui/Confirm';
 import { FieldError } from '../../../ui/Field';
 import { useLayout } from '../../../ui/layout';
 import { Sheet } from '../../../ui/Sheet';
 import { Toggle } from '../../../ui/Toggle';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { EditorDiamond, FIELD_WIDTH } from './EditorDiamond';
 import { PlayDetails } from './PlayDetails';
 import { ResultButton } from './ResultButton';
@@ -45,8 +47,10 @@ export function PlayEditor({
 }: PlayEditorProps) {
   const { apply } = useGameCommands();
   const isSideBySide = useLayout().width >= SIDE_BY_SIDE_FROM;
-  const [draft, setDraft] = useState(opened);
+  const [initialDraft] = useState(opened);
+  const [draft, setDraft] = useState(initialDraft);
   const [chosen, setChosen] = useState(runner);
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const view = viewDraft(draft, useNameOf());
   const { before } = draft.entry;
 
@@ -59,13 +63,18 @@ export function PlayEditor({
     if ((await apply(view.gesture)).ok) onClose();
   }
 
+  function requestClose() {
+    if (draft === initialDraft) onClose();
+    else setConfirmingDiscard(true);
+  }
+
   const details = <PlayDetails view={view} onEdit={edit} />;
   return (
     <Sheet
       title={title}
       subtitle={`${halfInningName(before)} · ${counted(before.outs, 'out')} · ${basesName(before.bases)}`}
       size="large"
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {view.problem && (
@@ -114,7 +123,18 @@ export function PlayEditor({
           ))}
         </Box>
         {!isSideBySide && details}
+        <DoubleTapGuard />
       </Box>
+      {isConfirmingDiscard && (
+        <Confirm
+          title="Discard your changes?"
+          message="The changes to this play have not been saved."
+          action="Discard"
+          cancel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setConfirmingDiscard(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -4,15 +4,26 @@ import { Tappable, type TappableProps } from '../../../ui/Tappable';
 import { FittedText } from '../FittedText';
 import { useSizes } from '../live-layout';
 
+const DENSE_TEXT = { variant: 'tight', fontSize: 14, lineHeight: 14, numberOfLines: 3 } as const;
+
 type ChipProps = Omit<TappableProps, 'children'> & {
   /** The label, unless given. Null leaves the icon alone. */
   text?: string | null;
   icon?: IconName;
   isLikely?: boolean;
+  /** Three lines of smaller text instead of two. */
+  isDense?: boolean;
 };
 
 /** A button that keeps to the fixed height of its row. */
-export function Chip({ label, text = label, icon, isLikely = false, ...props }: ChipProps) {
+export function Chip({
+  label,
+  text = label,
+  icon,
+  isLikely = false,
+  isDense = false,
+  ...props
+}: ChipProps) {
   const { promptHeight, chip } = useSizes();
   const ink = isLikely ? 'onPrimary' : 'ink';
   return (
@@ -38,6 +49,7 @@ export function Chip({ label, text = label, icon, isLikely = false, ...props }: 
           numberOfLines={2}
           adjustsFontSizeToFit
           flexShrink={1}
+          {...(isDense && DENSE_TEXT)}
         >
           {text}
         </FittedText>

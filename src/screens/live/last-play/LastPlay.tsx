@@ -39,26 +39,35 @@ function EditButton({ isNarrow }: { isNarrow: boolean }) {
   );
 }
 
-/**
- * Two rows of fixed height. The first tells the last play, beside any question that is open. The
- * second offers its corrections, and from the next pitch on shows the batter's pitches.
- */
-export function LastPlay({ isNarrow }: { isNarrow: boolean }) {
+/** The last play's description, and the open prompt. A narrow row has room for only one. */
+function SummaryRow({ isNarrow }: { isNarrow: boolean }) {
   const { promptHeight } = useSizes();
   const prompt = useGameSelector(({ state }) => promptFor(state));
-  const isFresh = useGameSelector(({ events }) => events.at(-1)?.type === 'play');
+  return (
+    <Row height={promptHeight}>
+      {!(prompt && isNarrow) && <PlayWords isCramped={isNarrow || prompt !== null} />}
+      {prompt && (
+        <Box width={isNarrow ? '100%' : PROMPT_WIDTH} height="100%">
+          <prompt.Shown />
+        </Box>
+      )}
+    </Row>
+  );
+}
+
+function CorrectionsOrPitches({ isNarrow }: { isNarrow: boolean }) {
+  const isLastEventAPlay = useGameSelector(({ events }) => events.at(-1)?.type === 'play');
+  return isLastEventAPlay ? <Corrections isNarrow={isNarrow} /> : <PitchTrail />;
+}
+
+/** Two fixed-height rows. Each child subscribes to the game, so this component renders once. */
+export function LastPlay({ isNarrow }: { isNarrow: boolean }) {
+  const { promptHeight } = useSizes();
   return (
     <Box gap="xs">
-      <Row height={promptHeight}>
-        {!(prompt && isNarrow) && <PlayWords isCramped={isNarrow || prompt !== null} />}
-        {prompt && (
-          <Box width={isNarrow ? '100%' : PROMPT_WIDTH} height="100%">
-            <prompt.Shown />
-          </Box>
-        )}
-      </Row>
+      <SummaryRow isNarrow={isNarrow} />
       <Row height={promptHeight} gap="xs">
-        {isFresh ? <Corrections /> : <PitchTrail />}
+        <CorrectionsOrPitches isNarrow={isNarrow} />
         <EditButton isNarrow={isNarrow} />
       </Row>
     </Box>

@@ -9,6 +9,7 @@ export function MoreSheet({ onClose }: { onClose: () => void }) {
   return (
     <PadPicker
       title="More plays"
+      subtitle="For any other play, tap the nearest result and edit it."
       pads={MORE_PADS}
       refusal={(pad) => padRefusal(state, pad)}
       onPick={(pad) => apply({ type: 'pad', pad })}

@@ -4,10 +4,12 @@ import { Box } from '../../../ui/Box';
 import { useLayout } from '../../../ui/layout';
 import { Sheet } from '../../../ui/Sheet';
 import { Tappable } from '../../../ui/Tappable';
+import { DoubleTapGuard } from '../DoubleTapGuard';
+import { PAD_HINTS } from './pad-hints';
 import { lookOf, PAD_LOOKS } from './pad-looks';
 import { PadFace } from './PadFace';
 
-const PAD_HEIGHT = 64;
+const PAD_HEIGHT = 72;
 
 /** With more pads than this, the sheet is wide and has five in a row. */
 const FEW_PADS = 12;
@@ -56,11 +58,12 @@ export function PadPicker<Offered extends Pad>({
                 look={reason ? PAD_LOOKS.idle : lookOf(pad)}
                 text={PAD_NAMES[pad]}
                 variant="strong"
-                caption={reason}
+                caption={reason ?? PAD_HINTS[pad]}
               />
             </Tappable>
           );
         })}
+        <DoubleTapGuard />
       </Box>
     </Sheet>
   );

@@ -14,6 +14,7 @@ import { Tappable } from '../../../ui/Tappable';
 import { TAP_SIZE, useTheme } from '../../../ui/theme';
 import { useSizes } from '../live-layout';
 import { useOpenSheet } from '../live-sheet';
+import { PAD_HINTS } from './pad-hints';
 import { lookOf, PAD_LOOKS } from './pad-looks';
 import { PadFace } from './PadFace';
 
@@ -30,13 +31,14 @@ function Face({ pad, isPitch }: { pad: Pad; isPitch: boolean }) {
   const applies = useGameSelector(({ state }) => padRefusal(state, pad) === null);
   const text = padLabel(pad);
   const isCode = text !== PAD_NAMES[pad];
+  const caption = isCode ? PAD_NAMES[pad] : PAD_HINTS[pad];
   const resultVariant = isCode ? padCode : padWords;
   return (
     <PadFace
       look={applies ? lookOf(pad) : PAD_LOOKS.idle}
       text={text}
       variant={isPitch ? pitchPad : resultVariant}
-      caption={isCode && !isCompact ? PAD_NAMES[pad] : null}
+      caption={isCompact ? null : caption}
     />
   );
 }
