@@ -26,7 +26,7 @@ const rules = [
     name: 'baseball-is-pure',
     comment: 'The rules of the game know nothing of React, storage or the machine.',
     from: { path: '^src/baseball/', pathNot: TESTS },
-    to: { pathNot: ['^src/', packages('date-fns', 'immer', 'zod')] },
+    to: { pathNot: ['^src/', packages('date-fns', 'immer', 'pure-rand', 'zod')] },
   },
   {
     name: 'native-modules-stay-in-native',

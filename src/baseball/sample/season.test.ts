@@ -23,3 +23,9 @@ test('it opens on a decision of ours, with answered calls behind it', () => {
   const outcomes = states.flatMap(({ calls }) => calls.map(({ outcome }) => outcome));
   expect(outcomes).toEqual(expect.arrayContaining(['success', 'fail']));
 });
+
+test('in early January, all played games fall in the previous year', () => {
+  const { games } = sampleSeason(new Date(2027, 0, 9));
+  const getDate = (index) => loadGame(games[index]().journal).state.setup.date;
+  expect([0, 6, 7].map(getDate)).toEqual(['2026-12-11', '2026-12-31', '2027-01-14']);
+});
