@@ -2,7 +2,7 @@ import { OUT, OUTS_PER_HALF, PLATE, type Origin } from '../../bases/bases';
 import type { PlayerId, Situation } from '../../vocabulary';
 import type { Move, Play, RunnerId } from '../events';
 import { BATTER } from '../runners';
-import type { Runner } from '../state';
+import type { AppliedMove, Runner } from '../state';
 
 /** All that a play needs to know of the game that it lands in. */
 export interface Scene {
@@ -30,9 +30,14 @@ export const endsHalf = (scene: Scene, play: Play) =>
 export const canWalkOff = ({ half, inning, innings }: Situation) =>
   half === 'bottom' && inning >= innings;
 
+export const isAidedByError = ({ cause, misplay }: Move | AppliedMove) =>
+  cause === 'error' || Boolean(misplay);
+
 /** Whether the play cannot have happened without an error. */
 export const impliesError = ({ result, moves }: Play) =>
   result === 'error' ||
   result === 'interference' ||
   result === 'droppedFoul' ||
-  moves.some(({ cause, misplay }) => cause === 'error' || misplay !== undefined);
+  moves.some(isAidedByError);
+
+export const hasError = (play: Play) => play.errors !== undefined || impliesError(play);
