@@ -62,7 +62,10 @@ export function plausibleMoves(pad: PlayPad, bases: BaseMask): SeenMove[][] {
     case 'interference':
       return after(batter(1), forced);
     case 'strikeout':
-      return after(batter(OUT), [], all(1, 'wildPitch'), out(lead, 'caughtStealing'));
+      return [
+        ...after(batter(OUT), [], all(1, 'wildPitch'), out(lead, 'caughtStealing')),
+        ...plausibleMoves('droppedThird', bases),
+      ];
     case 'droppedThird':
       return [
         ...after(batter(1, 'wildPitch'), all(1, 'wildPitch')),

@@ -61,6 +61,8 @@ function fits(scene: Scene, play: Play): boolean {
       runner === 'r3' && to === HOME && cause === 'steal' && misplay,
   );
   const isMoot = (batterEndsHalf && play.moves.length > 1) || scoresOnForce || overthrownAtHome;
+  const reachesOnStrikeout = play.result === 'strikeout' && moveOf(play, BATTER)?.to !== OUT;
+  if (reachesOnStrikeout && baseOutRefusal(scene.situation, 'droppedThird')) return false;
   return !isMoot && !playProblem(scene, play);
 }
 

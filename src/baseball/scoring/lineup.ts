@@ -13,7 +13,11 @@ export function slotOf({ lineup }: TeamState, player: PlayerId): number | null {
 export function isInGame(team: TeamState, player: PlayerId): boolean {
   if (slotOf(team, player) !== null) return true;
   const latest = team.stints.findLast((stint) => stint.player === player);
-  if (!latest || latest.slot !== null) return false;
+  if (!latest) return false;
+  // Rule 5.11(b): a pitcher who was replaced as the DH continues to pitch.
+  if (latest.slot !== null) {
+    return team.pitcher === player && team.lineup[latest.slot]?.position === 'DH';
+  }
   return team.pitcher === player || latest.positions.at(-1) !== 'P';
 }
 

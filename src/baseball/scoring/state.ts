@@ -45,7 +45,10 @@ export interface AppliedMove {
   to: Destination;
   cause: Cause;
   misplay: Misplay | null;
-  /** Set exactly when `to` is home. One who crossed too late to count is left on a base. */
+  /**
+   * Set when `to` is home, unless a score correction cancelled the run. A runner who crossed the
+   * plate too late to count has a base in `to`.
+   */
   run: Run | null;
 }
 
@@ -101,6 +104,8 @@ export interface HalfInning {
   half: Half;
   side: Side;
   runs: number;
+  /** The charged pitcher of each run that a score correction added. */
+  correctedRunPitchers: PlayerId[];
   /** False until something happens in it. A line score leaves such a half blank. */
   begun: boolean;
   /** Its tiebreak runners. */

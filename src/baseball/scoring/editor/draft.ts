@@ -4,14 +4,13 @@ import type { EventId, EventOf, Move, RunnerId } from '../events';
 import { sceneOf } from '../log';
 import { makeRoom } from '../plays/refit';
 import { endsHalf, impliesError, moveOf, originOf, type Scene } from '../plays/scene';
-import { likelyPlays } from '../propose/likely-plays';
 import { padRefusal } from '../propose/pad-refusal';
 import { currentFrame } from '../replay/innings';
 import { openEntry } from '../replay/open-entry';
 import { bystanderCause, RUNNER_RESULTS, hitBases, isBatterResult, usualCause } from '../results';
 import type { Cause, Misplay, Result } from '../results';
-import { BATTER } from '../runners';
 import type { GameState, HalfInning, LogEntry } from '../state';
+import { changeResult } from './change-result';
 
 type PlayEvent = EventOf<'play'>;
 
@@ -35,7 +34,7 @@ export type DraftAction =
   | { type: 'rbi'; runner: RunnerId; rbi: boolean | null }
   | { type: 'earned'; runner: RunnerId; earned: boolean | null }
   | { type: 'chargedTo'; runner: RunnerId; pitcher: PlayerId | null }
-  /** Starts again from that result's likeliest outcome. */
+  /** See `changeResult` for the moves that are kept. */
   | { type: 'result'; result: Result }
   | { type: 'errors'; errors: number }
   | { type: 'fielder'; fielder: FieldPosition | null }
@@ -96,16 +95,21 @@ function editMove(scene: Scene, play: PlayEvent, runner: RunnerId, edit: (move: 
   return isObeyed && !endsHalf(scene, edited) ? { ...edited, moves: pushed } : edited;
 }
 
-/** Rulings on his run do not follow him elsewhere. */
-function sent(play: PlayEvent, runner: RunnerId, to: Destination): Move {
-  const { cause = bystanderCause(play.result, to), misplay } = moveOf(play, runner) ?? {};
-  return { runner, to, cause, ...(misplay && to !== OUT && { misplay }) };
+/** Returns the move of `runner` to `to`, without the rulings of his previous move. */
+function createMove(play: PlayEvent, runner: RunnerId, to: Destination): Move {
+  const previous = moveOf(play, runner);
+  const misplay = to === OUT ? undefined : previous?.misplay;
+  let cause = previous?.cause ?? bystanderCause(play.result, to);
+  // A steal attempt is scored by its outcome. The scorer can set the cause again afterwards.
+  if (cause === 'steal' && to === OUT) cause = 'caughtStealing';
+  else if (cause === 'caughtStealing' && to !== OUT && !misplay) cause = 'steal';
+  return { runner, to, cause, ...(misplay && { misplay }) };
 }
 
-function withResult(scene: Scene, { id, frame, type, fielder }: PlayEvent, result: Result) {
-  const batter: Move[] = isBatterResult(result) ? [{ runner: BATTER, to: OUT, cause: 'play' }] : [];
-  const play = likelyPlays(scene, result)[0] ?? { result, moves: batter };
-  return { id, frame, type, ...play, ...(fielder && { fielder }) };
+/** Rule 9.07(f): a runner who is safe only because of an error is charged a caught stealing. */
+function setMisplay(move: Move, misplay: Misplay | null): Move {
+  const isFailedSteal = move.cause === 'steal' && misplay === 'missedOut';
+  return withField(isFailedSteal ? { ...move, cause: 'caughtStealing' } : move, 'misplay', misplay);
 }
 
 /** Caught stealing and pickoff put him out. A runner play is renamed if its name no longer fits. */
@@ -129,11 +133,11 @@ function act(scene: Scene, play: PlayEvent, action: DraftAction): PlayEvent {
     editMove(scene, play, runner, (move) => withField(move, key, value));
   switch (action.type) {
     case 'send':
-      return editMove(scene, play, action.runner, () => sent(play, action.runner, action.to));
+      return editMove(scene, play, action.runner, () => createMove(play, action.runner, action.to));
     case 'cause':
       return withCause(scene, play, action.runner, action.cause);
     case 'misplay':
-      return set(action.runner, 'misplay', action.misplay);
+      return editMove(scene, play, action.runner, (move) => setMisplay(move, action.misplay));
     case 'rbi':
       return set(action.runner, 'rbi', action.rbi);
     case 'earned':
@@ -141,7 +145,7 @@ function act(scene: Scene, play: PlayEvent, action: DraftAction): PlayEvent {
     case 'chargedTo':
       return set(action.runner, 'chargedTo', action.pitcher);
     case 'result':
-      return action.result === play.result ? play : withResult(scene, play, action.result);
+      return action.result === play.result ? play : changeResult(scene, play, action.result);
     case 'errors':
       return withField(play, 'errors', action.errors || null);
     case 'fielder':

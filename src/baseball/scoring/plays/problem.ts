@@ -1,10 +1,17 @@
 import { HOME, OUT, OUTS_PER_HALF } from '../../bases/bases';
 import { baseName } from '../../bases/names';
 import type { Play } from '../events';
-import { hitBases, isBatterResult, isSacrifice } from '../results';
+import { hitBases, isBatterResult, isSacrifice, type Result } from '../results';
 import { BATTER } from '../runners';
 import { hasRepeats } from '../setup';
 import { endsHalf, moveOf, originOf, outsOn, type Scene } from './scene';
+
+const OUTS_BEFORE_FIRST: readonly Result[] = [
+  'groundOut',
+  'flyOut',
+  'lineOut',
+  'batterInterference',
+];
 
 function castProblem(scene: Scene, play: Play): string | null {
   if (hasRepeats(play.moves.map(({ runner }) => runner))) return 'A runner moves twice.';
@@ -56,6 +63,21 @@ export function resultProblem(scene: Scene, play: Play): string | null {
   return moves.length === 0 && !play.errors ? 'No runner moves.' : null;
 }
 
+/** Rule 5.08(a)(1): whether the third out is the batter's, before he reaches first base. */
+export function isThirdOutBeforeFirst(scene: Scene, play: Play): boolean {
+  const isBatterOut = moveOf(play, BATTER)?.to === OUT;
+  return scene.situation.outs === 2 && isBatterOut && OUTS_BEFORE_FIRST.includes(play.result);
+}
+
+function findTimingProblem(scene: Scene, play: Play): string | null {
+  return play.runsBeforeOut && isThirdOutBeforeFirst(scene, play)
+    ? 'No run counts when the batter makes the third out before first base.'
+    : null;
+}
+
 /** Why the play cannot have happened here, in plain words. Null if it can. */
 export const playProblem = (scene: Scene, play: Play) =>
-  castProblem(scene, play) ?? trafficProblem(scene, play) ?? resultProblem(scene, play);
+  castProblem(scene, play) ??
+  trafficProblem(scene, play) ??
+  resultProblem(scene, play) ??
+  findTimingProblem(scene, play);

@@ -2,7 +2,7 @@ import { basesOn, OUT, OUTS_PER_HALF, PLATE } from '../../bases/bases';
 import type { Move, Play } from '../events';
 import { bystanderCause, type Result } from '../results';
 import { BATTER } from '../runners';
-import { playProblem, resultProblem } from './problem';
+import { isThirdOutBeforeFirst, playProblem, resultProblem } from './problem';
 import { moveOf, originOf, outsOn, type Scene } from './scene';
 
 /** What a result becomes when its moves no longer bear it out. */
@@ -43,5 +43,6 @@ export function refit<Stored extends Play>(scene: Scene, play: Stored): Stored |
   const moved = { ...kept, moves: makeRoom(scene, kept) };
   const result = resultProblem(scene, moved) ? (PLAINER[play.result] ?? play.result) : play.result;
   const fitted = { ...moved, result };
+  if (isThirdOutBeforeFirst(scene, fitted)) delete fitted.runsBeforeOut;
   return playProblem(scene, fitted) ? null : fitted;
 }

@@ -17,14 +17,16 @@ export interface Alternative {
   gesture: Gesture;
 }
 
-function otherPlays(entry: LogEntry, { result }: Play): Play[] {
+function getCandidatePlays(entry: LogEntry, { result, bunt, noPitch }: Play): Play[] {
+  // The ball is dead after an automatic call and after a foul bunt, so no runner can advance.
+  if (noPitch || (result === 'strikeout' && bunt)) return [];
   const reached = entry.after.outs === entry.before.outs;
   return likelyPlays(sceneOf(entry), result === 'strikeout' && reached ? 'droppedThird' : result);
 }
 
 /** The same event with other moves. What the scorer said of the ball itself stays. */
 function withMoves(event: EventOf<'play'>, play: Play): EventOf<'play'> {
-  const { id, frame, type, fielder, bunt, noPitch } = event;
+  const { id, frame, type, fielder, bunt } = event;
   return {
     id,
     frame,
@@ -32,7 +34,6 @@ function withMoves(event: EventOf<'play'>, play: Play): EventOf<'play'> {
     ...play,
     ...(fielder && { fielder }),
     ...(bunt && { bunt }),
-    ...(noPitch && { noPitch }),
   };
 }
 
@@ -51,7 +52,7 @@ export function alternatives(game: Game, nameOf: NameOf): Alternative[] {
   if (event?.type !== 'play' || !entry?.applied) return [];
 
   const offered = asPartOfBattedBall(game, event);
-  for (const play of otherPlays(entry, event)) {
+  for (const play of getCandidatePlays(entry, event)) {
     if (offered.length === MOST_ALTERNATIVES) break;
     const label = describeDifference(entry, play, nameOf);
     if (!label || offered.some((other) => other.label === label)) continue;

@@ -17,6 +17,15 @@ function followsSign(state: GameState, play: Play): boolean {
   return cause === play.result && (cause === 'steal' || cause === 'caughtStealing');
 }
 
+/** Whether `play` is a steal of third directly after a walk, with the walked batter holding. */
+function isStealOnBallFour(state: GameState, play: Play): boolean {
+  const previousEvent = state.halves.at(-1)?.entries.at(-1)?.event;
+  const followsWalk = previousEvent?.type === 'play' && previousEvent.result === 'walk';
+  return (
+    followsWalk && play.result === 'steal' && play.moves.every(({ to }) => to === 3) && !play.errors
+  );
+}
+
 /** What a tap on a pad that applies adds to the game. */
 export function padEvents(state: GameState, pad: Pad): EventBody[] {
   const ballsToSpare = BALLS_FOR_WALK - 1 - state.situation.balls;
@@ -25,7 +34,10 @@ export function padEvents(state: GameState, pad: Pad): EventBody[] {
     Array.from({ length }, (): EventBody => ({ type: 'pitch', call }));
   const play = (kind: PlayPad, details?: Partial<Play>): EventBody[] => {
     const plays = likelyPlays(state, kind);
-    const likeliest = plays.find((candidate) => followsSign(state, candidate)) ?? plays[0];
+    const likeliest =
+      plays.find((candidate) => followsSign(state, candidate)) ??
+      plays.find((candidate) => isStealOnBallFour(state, candidate)) ??
+      plays[0];
     return likeliest ? [{ type: 'play', ...likeliest, ...details }] : [];
   };
 

@@ -1,25 +1,42 @@
 import { OUTS_PER_HALF } from '../../bases/bases';
-import { otherSide, SIDES, type Side } from '../../vocabulary';
+import { SIDES } from '../../vocabulary';
 import type { EventOf } from '../events';
 import { slotOf } from '../lineup';
 import { correctedOnto, leadFirst } from '../runners';
 import type { GameState, LogEntry, Runner } from '../state';
 import { addOuts } from './apply-play';
-import { refreshLead } from './innings';
-import { addPitches, battingLine, countPitch, offence, onMound, outing } from './lines';
-import { refreshMatchup, setRunners } from './order';
+import { correctScore } from './correct-score';
+import { addPitches, battingLine, countPitch, defence, offence, onMound } from './lines';
+import { clearCount, refreshMatchup, setRunners } from './order';
 
 type CorrectionEvent = EventOf<'correction'>;
 
-/** A longer count means pitches that were missed, and pitch limits must not be undercounted. */
+/** Counts the pitches that a higher count implies, so that pitch limits are not undercounted. */
 function correctCount(state: GameState, correction: CorrectionEvent): void {
   const { situation } = state;
-  const { balls = situation.balls, strikes = situation.strikes } = correction;
-  const missed = balls + strikes - situation.balls - situation.strikes;
-  for (let pitch = 0; pitch < missed; pitch++) {
-    countPitch(state, pitch < balls - situation.balls ? 'ball' : 'strike');
+  const { dueUp } = offence(state);
+  const { balls = situation.balls, strikes = situation.strikes, slot = dueUp } = correction;
+  const isLowerCount = balls < situation.balls || strikes < situation.strikes;
+  // Another batter with a lower count is a new plate appearance, so all its pitches are missing.
+  if (slot !== dueUp && isLowerCount) clearCount(state);
+
+  const missedBallCount = balls - situation.balls;
+  const missedPitchCount = missedBallCount + strikes - situation.strikes;
+  for (let index = 0; index < missedPitchCount; index++) {
+    countPitch(state, index < missedBallCount ? 'ball' : 'strike');
   }
   Object.assign(situation, { balls, strikes });
+}
+
+/** Adds outs to the current pitcher, or removes them from the latest pitchers who have any. */
+function correctOuts(state: GameState, outs: number): void {
+  const { situation } = state;
+  if (outs > situation.outs) addOuts(state, outs - situation.outs);
+  while (situation.outs > outs) {
+    const latestOuting = defence(state).outings.findLast(({ line }) => line.outs > 0);
+    if (latestOuting) latestOuting.line.outs -= 1;
+    situation.outs -= 1;
+  }
 }
 
 /** A player who was on base already stays the same runner, charged to the same pitcher. */
@@ -40,29 +57,6 @@ function correctedRunners(
     .sort(leadFirst);
 }
 
-/**
- * Missed runs go to the side's latest half and, as earned, to the pitcher facing it. Runs that
- * never scored come off the latest halves and pitchers that have any.
- */
-function correctScore(state: GameState, side: Side, runs: number): void {
-  const halves = state.halves.filter((half) => half.side === side);
-  const pitching = state.teams[otherSide(side)];
-  for (; state.score[side] < runs; state.score[side] += 1) {
-    const half = halves.at(-1);
-    const { line } = outing(pitching, pitching.pitcher);
-    if (half) half.runs += 1;
-    line.runs += 1;
-    line.earnedRuns += 1;
-  }
-  for (; state.score[side] > runs; state.score[side] -= 1) {
-    const half = halves.findLast((candidate) => candidate.runs > 0);
-    const line = pitching.outings.findLast((candidate) => candidate.line.runs > 0)?.line;
-    if (half) half.runs -= 1;
-    if (line) line.earnedRuns = Math.min(line.earnedRuns, (line.runs -= 1));
-  }
-  refreshLead(state);
-}
-
 export function applyCorrection(state: GameState, event: CorrectionEvent, entry: LogEntry): void {
   const { score, slot, pitches } = event;
   const outs = event.endHalf ? OUTS_PER_HALF : event.outs;
@@ -78,5 +72,5 @@ export function applyCorrection(state: GameState, event: CorrectionEvent, entry:
     offence(state).dueUp = slot;
     refreshMatchup(state);
   }
-  if (outs !== undefined) addOuts(state, outs - state.situation.outs);
+  if (outs !== undefined) correctOuts(state, outs);
 }

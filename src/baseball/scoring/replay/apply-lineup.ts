@@ -26,28 +26,33 @@ function noteStint(team: TeamState, { slot, player, position }: LineupChange, at
   if (slot !== null) battingLine(team, player);
 }
 
-function relieve(state: GameState, reliever: PlayerId): void {
+function applyRelief(state: GameState, reliever: PlayerId): void {
   const { balls, strikes } = state.situation;
   // Rule 9.16(h)(1): at 2–0, 2–1, 3–0, 3–1 and 3–2.
   if (balls >= 2 && balls > strikes) state.turn.walkChargedTo ??= state.pitcher;
-  // Tiebreak runners belong to whoever starts the half.
-  const entries = state.halves.at(-1)?.entries ?? [];
-  if (!entries.some(({ event }) => event.type === 'pitch' || event.type === 'play')) {
-    setRunners(
-      state,
-      state.runners.map((runner) => ({ ...runner, pitcher: reliever })),
-    );
-  }
+  // Tiebreak runners are charged to the pitcher who starts the half.
+  const hasHalfStarted = state.halves
+    .at(-1)
+    ?.entries.some(({ event }) => ['pitch', 'play', 'correction'].includes(event.type));
+  if (hasHalfStarted) return;
+  const runners = state.runners.map((runner) => ({ ...runner, pitcher: reliever }));
+  setRunners(state, runners);
 }
 
 function replaceOnOffence(state: GameState, entry: LogEntry, changes: LineupChange[]): void {
-  const successor = ({ player }: Runner) =>
-    changes.find(({ slot }, index) => slot !== null && entry.replaced[index] === player)?.player;
-  if (entry.runners.some(successor)) {
-    setRunners(
-      state,
-      entry.runners.map((runner) => ({ ...runner, player: successor(runner) ?? runner.player })),
-    );
+  // A pinch runner matches by slot, because the player on base may be a courtesy runner.
+  const findSubstitute = (runner: Runner) =>
+    changes.find(
+      ({ slot, position }, index) =>
+        (slot !== null && entry.replaced[index] === runner.player) ||
+        (position === 'PR' && slot === runner.slot),
+    )?.player;
+  if (entry.runners.some(findSubstitute)) {
+    const runners = entry.runners.map((runner) => ({
+      ...runner,
+      player: findSubstitute(runner) ?? runner.player,
+    }));
+    setRunners(state, runners);
   }
   const batterLeaves = offence(state).lineup[entry.slot]?.player !== entry.batter;
   if (batterLeaves && state.situation.strikes === STRIKES_FOR_OUT - 1) {
@@ -71,7 +76,7 @@ export function applySubstitution(
 
   const reliever = changes.findLast(({ position }) => position === 'P')?.player;
   if (reliever && reliever !== team.pitcher) {
-    if (side !== state.battingSide) relieve(state, reliever);
+    if (side !== state.battingSide) applyRelief(state, reliever);
     team.pitcher = reliever;
     outing(team, reliever);
   }

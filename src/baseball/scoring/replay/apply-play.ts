@@ -8,8 +8,8 @@ import { outsOn } from '../plays/scene';
 import { hitBases, isBatterResult, isWalk, type Cause, type PitchCall } from '../results';
 import { reachedOn } from '../runners';
 import type { AppliedMove, GameState, HalfInning, LogEntry, PlateAppearance } from '../state';
+import { countRun } from './correct-score';
 import { judgeRuns } from './earned-runs';
-import { refreshLead } from './innings';
 import { battingLine, countPitch, defence, offence, onMound, outing, snapshot } from './lines';
 import { nextBatter, setRunners } from './order';
 
@@ -27,9 +27,8 @@ export function applyPitch(state: GameState, call: PitchCall): void {
 }
 
 export function addOuts(state: GameState, outs: number): void {
-  const { line } = onMound(state);
   state.situation.outs += outs;
-  line.outs = Math.max(0, line.outs + outs);
+  onMound(state).line.outs += outs;
 }
 
 function countMoves(state: GameState, half: HalfInning, moves: readonly AppliedMove[]): void {
@@ -38,13 +37,8 @@ function countMoves(state: GameState, half: HalfInning, moves: readonly AppliedM
     if (cause === 'steal') line().steals += 1;
     if (cause === 'caughtStealing') line().caughtStealing += 1;
     if (!run) continue;
-    const pitcher = outing(defence(state), run.pitcher).line;
     line().runs += 1;
-    pitcher.runs += 1;
-    pitcher.earnedRuns += 1;
-    half.runs += 1;
-    state.score[state.battingSide] += 1;
-    refreshLead(state);
+    countRun(state, half, run, 1);
   }
 }
 
@@ -65,6 +59,16 @@ function countBatter(state: GameState, play: PlayEvent, appearance: PlateAppeara
   if (result === 'hitByPitch') pitcher.hitBatters += 1;
 }
 
+/** Removes each `chargedTo` whose pitcher has not pitched, as after an edit of an earlier event. */
+function dropStaleCharges(state: GameState, play: PlayEvent): PlayEvent {
+  const hasPitched = (player: PlayerId) =>
+    defence(state).outings.some(({ pitcher }) => pitcher === player);
+  const moves = play.moves.map((move) =>
+    move.chargedTo && !hasPitched(move.chargedTo) ? { ...move, chargedTo: undefined } : move,
+  );
+  return { ...play, moves };
+}
+
 /** Counts every run as earned. `judgeEarnedRuns` follows, once the play is in the half's log. */
 export function applyPlay(
   state: GameState,
@@ -79,7 +83,7 @@ export function applyPlay(
   const pitcher = (isWalk(result) && turn.walkChargedTo) || entry.pitcher;
   const scene = { situation: entry.before, runners: entry.runners, batter: atPlate };
   const batterRunner = { id: reachedOn(play.id), player: atPlate, slot: entry.slot, pitcher };
-  const { moves, runners } = playOut(scene, play, batterRunner);
+  const { moves, runners } = playOut(scene, dropStaleCharges(state, play), batterRunner);
   const involves = (cause: Cause) => result === cause || moves.some((move) => move.cause === cause);
 
   const pitch = pitchOf(play);

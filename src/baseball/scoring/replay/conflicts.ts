@@ -1,9 +1,10 @@
 import { BALLS_FOR_WALK, STRIKES_FOR_OUT } from '../../bases/bases';
 import { counted, halfInningName } from '../../format';
-import { otherSide } from '../../vocabulary';
+import { otherSide, type PlayerId, type Side } from '../../vocabulary';
 import type { EventOf, GameEvent } from '../events';
 import type { FieldGesture } from '../gestures';
 import { lineupProblem } from '../lineup';
+import { playersIn } from '../mentions';
 import { playProblem } from '../plays/problem';
 import { refit } from '../plays/refit';
 import type { Scene } from '../plays/scene';
@@ -105,6 +106,19 @@ function correctionProblem(state: GameState, event: EventOf<'correction'>): stri
   return scoresUnseen ? 'The home team has not batted yet.' : null;
 }
 
+/** Detects a runner or a tactic call of the fielding team, as after a home/away swap. */
+function findWrongTeamProblem(state: GameState, event: GameEvent): string | null {
+  if (!isPartOfAHalf(event)) return null;
+  const hasPlayedFor = (side: Side, player: PlayerId) =>
+    state.teams[side].stints.some((stint) => stint.player === player);
+  const namesFielder = playersIn([event]).some(
+    (player) =>
+      hasPlayedFor(otherSide(state.battingSide), player) &&
+      !hasPlayedFor(state.battingSide, player),
+  );
+  return namesFielder ? 'That player’s team is in the field.' : null;
+}
+
 function otherProblem(state: GameState, event: GameEvent): string | null {
   const onlyWhen = (...statuses: GameStatus[]) =>
     statuses.includes(state.status) ? null : STATUS_REASONS[state.status];
@@ -132,7 +146,7 @@ function otherProblem(state: GameState, event: GameEvent): string | null {
       return onlyWhen('live', 'final');
     case 'end':
       if (event.reason === 'forfeit') return event.winner ? null : 'A forfeit needs its winner.';
-      if (event.reason === 'tie' && state.situation.lead !== 0) return 'The score is not level.';
+      if (event.reason === 'tie' && state.situation.lead !== 0) return 'The score is not tied.';
       return onlyWhen('live', 'suspended');
     default:
       return null;
@@ -144,7 +158,7 @@ export function conflictOf(state: GameState, scene: Scene, event: GameEvent): Co
   const mistimed = isPartOfAHalf(event) ? timingConflict(state, event) : null;
   if (mistimed) return mistimed;
   if (event.type !== 'pitch' && event.type !== 'play') {
-    const reason = otherProblem(state, event);
+    const reason = findWrongTeamProblem(state, event) ?? otherProblem(state, event);
     return reason ? conflict(event, reason) : null;
   }
   if (!scene.batter) {

@@ -46,7 +46,16 @@ export function openHalf(state: GameState): void {
   refreshMatchup(state);
   const placed = tiebreak ? tiebreakRunners(offence(state), tiebreak.bases, state.pitcher) : [];
   setRunners(state, placed);
-  state.halves.push({ inning, half, side, runs: 0, begun: false, placed, entries: [] });
+  state.halves.push({
+    inning,
+    half,
+    side,
+    runs: 0,
+    correctedRunPitchers: [],
+    begun: false,
+    placed,
+    entries: [],
+  });
 }
 
 function leader({ score }: GameState): Side | null {

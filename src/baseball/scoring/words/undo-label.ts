@@ -54,7 +54,7 @@ function editNoun({ journal }: Game, { replace = [], remove = [] }: JournalEntry
   const staying = playersIn([event]);
   const [gone, alsoGone] = playersIn([old]).filter((player) => !staying.includes(player));
   const named = gone && !alsoGone && placeholderName(gone);
-  return named ? `naming ${named}` : `change to ${noun(old)}`;
+  return named ? `naming ${named}` : `change to ${noun(event)}`;
 }
 
 /** "Undo ball", "Undo change to single". Null when there is nothing to undo. */
