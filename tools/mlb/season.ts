@@ -1,53 +1,20 @@
-import type { Base } from '../../src/baseball/vocabulary';
+import type {
+  CLUBS,
+  GAME_COLUMNS,
+  GAME_RESULT_COLUMNS,
+  PLAY_COLUMNS,
+  RULING_COLUMNS,
+  SUB_COLUMNS,
+} from './columns';
 import { readTable } from './files';
 
-export const CLUBS = ['AWAY', 'HOME'] as const;
 export type Club = (typeof CLUBS)[number];
 
-type ClubColumn =
-  | 'TEAM_ID'
-  | 'START_PIT_ID'
-  | 'LINE_TX'
-  | `${'HITS' | 'ERR' | 'LOB'}_CT`
-  | `LINEUP${number}_${'BAT_ID' | 'FLD_CD'}`;
-export type GameRow = Record<
-  'GAME_ID' | 'GAME_DT' | 'SCHED_INN_CT' | `${Club}_${ClubColumn}`,
-  string
->;
-
-export type PlayRow = Record<
-  | 'GAME_ID'
-  | 'EVENT_ID'
-  | 'INN_CT'
-  | 'BAT_HOME_ID'
-  | 'OUTS_CT'
-  | 'START_BASES_CD'
-  | 'BAT_LINEUP_ID'
-  | 'PITCH_SEQ_TX'
-  | 'EVENT_TX'
-  | 'EVENT_CD'
-  | 'BATTEDBALL_CD'
-  | 'ERR_CT'
-  | 'EVENT_OUTS_CT'
-  | 'BAT_DEST_ID'
-  | `${'BAT_EVENT' | 'SH' | 'SF' | 'WP' | 'PB' | 'BAT_SAFE_ERR'}_FL`
-  | `BASE${Base}_RUN_ID`
-  | `RUN${Base}_${'DEST_ID' | 'SB_FL' | 'CS_FL' | 'PK_FL'}`,
-  string
->;
-
-export type SubRow = Record<
-  | 'GAME_ID'
-  | 'EVENT_ID'
-  | 'SUB_ID'
-  | 'SUB_HOME_ID'
-  | 'SUB_LINEUP_ID'
-  | 'SUB_FLD_CD'
-  | 'PITCH_SEQ_TX',
-  string
->;
-
-export type RulingRow = Record<'GAME_ID' | 'EVENT_ID' | 'RBI_CT' | 'UNEARNED_TX', string>;
+type Row<Columns extends readonly string[]> = Record<Columns[number], string>;
+export type GameRow = Row<typeof GAME_COLUMNS> & Row<typeof GAME_RESULT_COLUMNS>;
+export type PlayRow = Row<typeof PLAY_COLUMNS>;
+export type SubRow = Row<typeof SUB_COLUMNS>;
+export type RulingRow = Row<typeof RULING_COLUMNS>;
 
 /** One game of the play-by-play. */
 export interface RecordedGame {

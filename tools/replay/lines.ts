@@ -1,9 +1,11 @@
 import type { GameState } from '../../src/baseball/scoring/state';
 import { lineScore } from '../../src/baseball/stats/box-score';
-import type { BattingLine, PitchingLine } from '../../src/baseball/stats/record';
+import { addRecord, emptyRecord } from '../../src/baseball/stats/record';
+import type { BattingLine, PitchingLine, PlayerRecord } from '../../src/baseball/stats/record';
 import { summarize } from '../../src/baseball/stats/summary';
-import { SIDES } from '../../src/baseball/vocabulary';
-import { CLUBS, splitPlayerId, type RecordedGame } from '../mlb/season';
+import type { PlayerId } from '../../src/baseball/vocabulary';
+import { CLUBS } from '../mlb/columns';
+import { splitPlayerId, type RecordedGame } from '../mlb/season';
 
 export const BATTING_COLUMNS: Record<string, keyof BattingLine> = {
   B_PA: 'plateAppearances',
@@ -47,19 +49,31 @@ export const LINE_COLUMNS = ['GAME_ID', 'TEAM_ID', 'PLAYER_ID', ...COUNT_COLUMNS
 /** One player's game, in the columns of Chadwick's `cwdaily`. */
 export type Line = Record<string, string>;
 
+function formatLine(gameId: string, playerId: PlayerId, { batting, pitching }: PlayerRecord): Line {
+  const { team, retrosheetId } = splitPlayerId(playerId);
+  const line: Line = { GAME_ID: gameId, TEAM_ID: team, PLAYER_ID: retrosheetId };
+  for (const [column, key] of Object.entries(BATTING_COLUMNS)) line[column] = `${batting[key]}`;
+  for (const [column, key] of Object.entries(PITCHING_COLUMNS)) line[column] = `${pitching[key]}`;
+  return line;
+}
+
+/**
+ * Returns the lines of a game that was scored as the home team, visitors first. As in `cwdaily`,
+ * a player who appears for both teams has all his counts on his first line, and zeros on the other.
+ */
 export function linesOf(gameId: string, state: GameState): Line[] {
   const { players } = summarize(state);
-  return [...SIDES].reverse().flatMap((side) =>
-    Object.entries(players[side]).map(([id, { batting, pitching }]) => {
-      const { team, retrosheetId } = splitPlayerId(id);
-      const line: Line = { GAME_ID: gameId, TEAM_ID: team, PLAYER_ID: retrosheetId };
-      for (const [column, count] of Object.entries(BATTING_COLUMNS))
-        line[column] = `${batting?.[count] ?? 0}`;
-      for (const [column, count] of Object.entries(PITCHING_COLUMNS))
-        line[column] = `${pitching?.[count] ?? 0}`;
-      return line;
-    }),
-  );
+  const rows = Object.entries({ ...players.them, ...players.us }).map(([playerId, summary]) => ({
+    playerId,
+    retrosheetId: splitPlayerId(playerId).retrosheetId,
+    summary,
+    record: emptyRecord(),
+  }));
+  for (const row of rows) {
+    const firstRow = rows.find(({ retrosheetId }) => retrosheetId === row.retrosheetId) ?? row;
+    addRecord(firstRow.record, row.summary);
+  }
+  return rows.map(({ playerId, record }) => formatLine(gameId, playerId, record));
 }
 
 export interface Difference {

@@ -7,6 +7,7 @@ import { seasonDir, SEASONS } from '../mlb/files';
 import { LINE_COLUMNS } from './lines';
 import { emptyTally } from './replay-games';
 import { replaySeason } from './replay-season';
+import { validateSeason } from './validate-season';
 import { findings } from './verdict';
 
 const NAME_WIDTH = 42;
@@ -17,11 +18,13 @@ runCommand(async () => {
     options: { lines: { type: 'string' } },
     allowPositionals: true,
   });
-  const total = emptyTally();
+  const directories = positionals.length > 0 ? positionals : SEASONS.map(seasonDir);
+  directories.forEach(validateSeason);
 
+  const total = emptyTally();
   if (values.lines) writeFileSync(values.lines, `${LINE_COLUMNS.join()}\n`);
-  for (const dir of positionals.length > 0 ? positionals : SEASONS.map(seasonDir)) {
-    for (const { tally, lines, faults } of await replaySeason(dir)) {
+  for (const directory of directories) {
+    for (const { tally, lines, faults } of await replaySeason(directory)) {
       addCounts(total, tally);
       for (const fault of faults) console.error(fault);
       if (values.lines && lines.length > 0)

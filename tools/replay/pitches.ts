@@ -1,7 +1,6 @@
 import { BALLS_FOR_WALK, STRIKES_FOR_OUT } from '../../src/baseball/bases/bases';
 import type { Correction } from '../../src/baseball/scoring/events';
 import type { Pad } from '../../src/baseball/scoring/pads';
-import { padRefusal } from '../../src/baseball/scoring/propose/pad-refusal';
 import type { PitchCall, Result } from '../../src/baseball/scoring/results';
 import { otherSide } from '../../src/baseball/vocabulary';
 import type { Scorer } from './scorer';
@@ -51,7 +50,5 @@ export function tapResult(scorer: Scorer, result: Result, letter: string): void 
     if (scorer.state.situation[count] < FULL_COUNT[count])
       setCount(scorer, { [count]: FULL_COUNT[count] });
   }
-  const pad = padFor(result, letter);
-  // A freak that its own pad does not expect starts as a ground out, and is renamed in the editor.
-  scorer.take({ type: 'pad', pad: padRefusal(scorer.state, pad) ? 'groundOut' : pad });
+  scorer.take({ type: 'pad', pad: padFor(result, letter) });
 }

@@ -3,9 +3,9 @@ import type { Game } from '../../src/baseball/scoring/game';
 import { playersInJournal } from '../../src/baseball/scoring/journal';
 import type { Team } from '../../src/baseball/team';
 import { THROWING_HANDS } from '../../src/baseball/vocabulary';
+import { CLUBS } from '../mlb/columns';
 import { readTable, seasonDir } from '../mlb/files';
 import {
-  CLUBS,
   readByGame,
   readRulings,
   readSeason,

@@ -1,10 +1,9 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { readByGame, readRulings, readSeason, type RecordedGame } from '../mlb/season';
 import { lineDifferences, linesOf, teamDifferences, type Line } from './lines';
 import { applyRulings } from './rulings';
 import { scoreGame, type ScoredGame } from './score-game';
 import { tapsOf } from './scorer';
+import { hasExpectedResults } from './validate-season';
 
 export const emptyTally = () => ({
   games: 0,
@@ -78,14 +77,22 @@ function replayGame(recorded: RecordedGame, answers: Answers | null): GameReport
   return { tally, lines, faults: overridden.map(({ text }) => `${id}: ${text}`) };
 }
 
-/** Scores some games of a season. One that cannot be scored is reported, and the rest go on. */
-export function replayGames(dir: string, ids: ReadonlySet<string>): GameReport[] {
-  const answers = existsSync(join(dir, 'expected')) ? readAnswers(dir, ids) : null;
-  return readSeason(dir, (row) => ids.has(row.GAME_ID)).map((recorded) => {
+/** Returns a report for each of `gameIds`, in order. A game that fails does not stop the rest. */
+export function replayGames(directory: string, gameIds: readonly string[]): GameReport[] {
+  const gameIdSet = new Set(gameIds);
+  const answers = hasExpectedResults(directory) ? readAnswers(directory, gameIdSet) : null;
+  const games = readSeason(directory, (row) => gameIdSet.has(row.GAME_ID));
+  games.sort((a, b) => gameIds.indexOf(a.id) - gameIds.indexOf(b.id));
+  return games.map((recorded) => {
     try {
       return replayGame(recorded, answers);
     } catch (error) {
-      return { tally: { games: 1, unscored: 1 }, lines: [], faults: [String(error)] };
+      const message = error instanceof Error ? error.message : String(error);
+      return {
+        tally: { games: 1, unscored: 1 },
+        lines: [],
+        faults: [`${recorded.id}: ${message}`],
+      };
     }
   });
 }

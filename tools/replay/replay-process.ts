@@ -1,7 +1,7 @@
 import { runCommand } from '../command';
 import { replayGames } from './replay-games';
-import type { Share } from './replay-season';
+import type { Batch } from './replay-season';
 
-process.once('message', ({ dir, ids }: Share) => {
-  runCommand(() => process.send?.(replayGames(dir, new Set(ids))));
+process.once('message', ({ directory, gameIds }: Batch) => {
+  runCommand(() => process.send?.(replayGames(directory, gameIds)));
 });

@@ -8,7 +8,7 @@ import { clubOf, playerId, type Club, type PlayRow, type RecordedGame } from '..
 import { seenPlays, type SeenPlay } from '../mlb/seen-play';
 import { setupOf } from '../mlb/setup';
 import { isAutomatic, lettersOf, tapPitch, tapResult } from './pitches';
-import { putRunnersRight, type Fit } from './runners';
+import { correctLastPlay, type Fit } from './runners';
 import { Scorer, type Step } from './scorer';
 import { substitute } from './substitutions';
 
@@ -65,7 +65,7 @@ function scorePlay(scorer: Scorer, { result, outcome, errors }: SeenPlay, letter
   const seen = { ...playOf(scorer.state, result, outcome), errors: errors || undefined };
   if (pitchOf(seen) && (!letter || isAutomatic(letter))) seen.noPitch = true;
   tapResult(scorer, result, letter);
-  return { fit: putRunnersRight(scorer, seen), id: scorer.state.lastPlay };
+  return { fit: correctLastPlay(scorer, seen), id: scorer.state.lastPlay };
 }
 
 function scoreRow(scorer: Scorer, game: RecordedGame, row: PlayRow, previous?: PlayRow) {
@@ -103,7 +103,7 @@ export function scoreGame(recorded: RecordedGame, ours: Club = 'HOME'): ScoredGa
     try {
       return scoreRow(scorer, recorded, row, plays[index - 1]);
     } catch (cause) {
-      throw new Error(`${recorded.id}, play ${row.EVENT_ID} (${row.EVENT_TX}): ${String(cause)}`, {
+      throw new Error(`EVENT_ID ${row.EVENT_ID} (${row.EVENT_TX}): ${String(cause)}`, {
         cause,
       });
     }

@@ -15,28 +15,34 @@ export type Step =
   /** The editor on the last play: open it, tap each action, and save. */
   | { type: 'edit'; actions: DraftAction[] };
 
-const OPEN_AND_SAVE = 2;
-/** A sheet that is reached through the game's menu. */
-const MENU_OPEN_AND_SAVE = 3;
+const OPEN_AND_SAVE_TAPS = 2;
+/** A sheet that opens from the game menu. */
+const MENU_OPEN_AND_SAVE_TAPS = 3;
+/** A value that is selected from a list: one press opens the list. */
+const LIST_SELECTION_TAPS = 2;
 
-/** Every press that the step takes. Substitutions are left out of the count. */
+/** Returns the number of presses that `step` takes on screen. Substitutions count as zero. */
 export function tapsOf(step: Step): number {
   switch (step.type) {
     case 'pad':
-      return MORE_PADS.includes(step.pad) ? 2 : 1;
+      return MORE_PADS.includes(step.pad) ? LIST_SELECTION_TAPS : 1;
     case 'alternative':
       return 1;
     case 'edit':
-      // The result is picked from a list, which takes a tap to open.
       return step.actions.reduce(
-        (taps, { type }) => taps + (type === 'result' ? 2 : 1),
-        OPEN_AND_SAVE,
+        (tapCount, { type }) => tapCount + (type === 'result' ? LIST_SELECTION_TAPS : 1),
+        OPEN_AND_SAVE_TAPS,
       );
+    case 'chooseTiebreakRunners':
+      return OPEN_AND_SAVE_TAPS + LIST_SELECTION_TAPS * step.runners.length;
     case 'correct':
-      return MENU_OPEN_AND_SAVE + Object.keys(step.correction).length;
+      return Object.keys(step.correction).reduce(
+        (tapCount, field) => tapCount + (field === 'slot' ? LIST_SELECTION_TAPS : 1),
+        MENU_OPEN_AND_SAVE_TAPS,
+      );
     case 'end':
     case 'playOn':
-      return MENU_OPEN_AND_SAVE + 1;
+      return MENU_OPEN_AND_SAVE_TAPS + 1;
     default:
       return 0;
   }
