@@ -33,7 +33,7 @@ export function Chip({
       flexDirection="row"
       alignItems="center"
       gap="xs"
-      paddingHorizontal="s"
+      paddingHorizontal={isDense ? 'xxs' : 's'}
       borderRadius="m"
       borderWidth={1}
       borderColor={isLikely ? 'primary' : 'outline'}

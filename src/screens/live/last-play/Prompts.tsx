@@ -21,7 +21,7 @@ interface PromptProps {
   children: ReactNode;
 }
 
-function Prompt({ text, tone = 'live', children }: PromptProps) {
+function Prompt({ text, tone = 'warning', children }: PromptProps) {
   const { ground, ink } = TONES[tone];
   const { chip } = useSizes();
   return (

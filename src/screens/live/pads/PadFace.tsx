@@ -7,16 +7,17 @@ interface PadFaceProps {
   look: PadLook;
   text: string;
   variant: TextProps['variant'];
+  /** The text shrinks to fit this many lines. */
+  lineCount: number;
   /** Small words under the text. */
   caption?: string | null;
 }
 
-export function PadFace({ look, text, variant, caption }: PadFaceProps) {
+export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProps) {
   return (
     <Box
       flexGrow={1}
       justifyContent="center"
-      paddingHorizontal="xxs"
       borderRadius="m"
       borderWidth={1}
       borderColor={look.border}
@@ -26,7 +27,7 @@ export function PadFace({ look, text, variant, caption }: PadFaceProps) {
         variant={variant}
         color={look.ink}
         textAlign="center"
-        numberOfLines={2}
+        numberOfLines={lineCount}
         adjustsFontSizeToFit
       >
         {text}

@@ -58,6 +58,7 @@ export function PadPicker<Offered extends Pad>({
                 look={reason ? PAD_LOOKS.idle : lookOf(pad)}
                 text={PAD_NAMES[pad]}
                 variant="strong"
+                lineCount={2}
                 caption={reason ?? PAD_HINTS[pad]}
               />
             </Tappable>

@@ -38,6 +38,7 @@ function Face({ pad, isPitch }: { pad: Pad; isPitch: boolean }) {
       look={applies ? lookOf(pad) : PAD_LOOKS.idle}
       text={text}
       variant={isPitch ? pitchPad : resultVariant}
+      lineCount={isCompact && text.includes(' ') ? 2 : 1}
       caption={isCompact ? null : caption}
     />
   );
@@ -61,7 +62,7 @@ function MorePad() {
   const { padWords } = useSizes();
   return (
     <Tappable label="More" onPress={() => openSheet({ name: 'more' })} flex={1}>
-      <PadFace look={PAD_LOOKS.plain} text="More…" variant={padWords} />
+      <PadFace look={PAD_LOOKS.plain} text="More…" variant={padWords} lineCount={1} />
     </Tappable>
   );
 }
