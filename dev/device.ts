@@ -8,14 +8,19 @@ import { createDatabase } from './sqlite/database';
 import { createToaster } from './toast';
 
 export function createBrowserDevice(): Device {
+  const toast = createToaster();
   return {
     database: createDatabase(),
     share: download,
+    async shareMessage(message) {
+      await navigator.clipboard.writeText(message);
+      toast({ kind: 'done', title: 'Copied to the clipboard' });
+    },
     createFileWriter,
     sharePdf: printPage,
     eraseTemporaryFiles: removePrintedPage,
     pickFile,
-    toast: createToaster(),
+    toast,
     keepAwake,
     now: () => new Date(),
     newId: () => randomId((count) => crypto.getRandomValues(new Uint8Array(count))),

@@ -5,7 +5,7 @@ import { createDatabase } from './database';
 import { DayPicker } from './DayPicker';
 import { keepAwake } from './keep-awake';
 import { pickFile } from './pick-file';
-import { createFileWriter, share, sharePdf } from './share';
+import { createFileWriter, share, shareMessage, sharePdf } from './share';
 import { eraseTemporaryFiles } from './temporary-files';
 import { toast } from './toast';
 
@@ -13,6 +13,7 @@ export function createNativeDevice(): Device {
   return {
     database: createDatabase(),
     share,
+    shareMessage,
     createFileWriter,
     sharePdf,
     eraseTemporaryFiles,

@@ -1,6 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import type { Anchor, FileWriter, PrintedFile, TextFile } from '../device/device';
 import { FILE_TYPES } from '../device/file-types';
 import { temporaryFile } from './temporary-files';
@@ -49,4 +50,9 @@ export async function sharePdf({ name, html, paper }: PrintedFile, anchor?: Anch
   const file = temporaryFile(name);
   await new File(printed.uri).move(file, { overwrite: true });
   await shareAsync(file.uri, { ...FILE_TYPES.pdf, anchor });
+}
+
+/** Without the `anchor` option, React Native centres the iPad popover. */
+export async function shareMessage(message: string) {
+  await Share.share({ message });
 }

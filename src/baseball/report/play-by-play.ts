@@ -2,7 +2,7 @@ import type { EventId, GameEvent } from '../scoring/events';
 import { logOf } from '../scoring/log';
 import { halfInningOf } from '../scoring/replay/innings';
 import { isBatterResult } from '../scoring/results';
-import type { Conflict, GameState, LogEntry, Repair } from '../scoring/state';
+import type { Conflict, GameState, LogEntry, Repair, Runner } from '../scoring/state';
 import type { Half, Side } from '../vocabulary';
 
 /** The consecutive log entries of one plate appearance, complete or not. */
@@ -22,6 +22,7 @@ export interface HalfInningGroup {
   half: Half;
   side: Side;
   runs: number;
+  tiebreakRunners: readonly Runner[];
   appearances: AppearanceGroup[];
 }
 
@@ -31,7 +32,9 @@ const endsAppearance = (event: GameEvent) =>
 function createHalfInningGroup({ setup, halves }: GameState, frame: number): HalfInningGroup {
   const { inning, half } = halfInningOf(frame);
   const side = (half === 'bottom') === setup.isHome ? 'us' : 'them';
-  return { frame, inning, half, side, runs: halves[frame]?.runs ?? 0, appearances: [] };
+  const runs = halves[frame]?.runs ?? 0;
+  const tiebreakRunners = halves[frame]?.placed ?? [];
+  return { frame, inning, half, side, runs, tiebreakRunners, appearances: [] };
 }
 
 function addEntry({ frame, inning, half, appearances }: HalfInningGroup, entry: LogEntry): void {
@@ -97,3 +100,9 @@ export function findConflict(appearance: AppearanceGroup): Conflict | null {
 
 export const listConflictingAppearances = (groups: readonly HalfInningGroup[]) =>
   groups.flatMap(({ appearances }) => appearances).filter(findConflict);
+
+/** Counts plate appearances, as the play-by-play shows them. `state.conflicts` counts each pitch. */
+export function countConflictingPlays(state: GameState): number {
+  if (state.conflicts.length === 0) return 0;
+  return listConflictingAppearances(buildPlayByPlay(state)).length;
+}

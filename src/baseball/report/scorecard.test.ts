@@ -78,3 +78,41 @@ test('a fielder is written by his number', () => {
     resultMark('single', 'LF'),
   ]).toEqual(['F8', 'E6', '1B']);
 });
+
+test('a batter put out stretching a double is drawn to second base', () => {
+  expect(tripsOf(play('2B(B-X)'))).toMatchObject([{ result: '2B', reached: 2, out: 1 }]);
+});
+
+test('only an unearned run is flagged', () => {
+  expect(tripsOf(play('E HR')).map(({ isUnearnedRun }) => isUnearnedRun)).toEqual([true, false]);
+});
+
+test('an inning totals its hits and errors, and its runners left once it is over', () => {
+  expect(cardOf(play('E(B-1) 1B(1-2 B-1) K*6 BB')).inningTotals).toEqual([
+    { inning: 1, hits: 1, errors: 1, leftOnBase: 2 },
+    { inning: 2, hits: 0, errors: 0, leftOnBase: null },
+  ]);
+});
+
+test('a reliever is listed with the inning and slot of his first batter', () => {
+  const game = carryOn(play('K*7'), { type: 'changePitcher', side: 'them', player: 'them10' }, 'K');
+  expect(cardOf(game).pitchers).toMatchObject([
+    { name: 'themP', inning: 1, slot: 0 },
+    { name: 'them10', inning: 2, slot: 4 },
+  ]);
+});
+
+test('a starter who re-enters has totals on his first line only', () => {
+  const game = carryOn(
+    play(),
+    { type: 'pinchHit', player: 'us10' },
+    '1B',
+    { type: 'pinchRun', base: 1, player: 'us1', anyway: true },
+    'HR',
+  );
+  expect(cardOf(game).slots[0]).toMatchObject([
+    { name: 'us1', line: { hits: 0, runs: 1 } },
+    { name: 'us10', line: { hits: 1, runs: 0 } },
+    { name: 'us1', line: null },
+  ]);
+});

@@ -16,6 +16,7 @@ export interface Trip {
   /** Before the last pitch. Null for one who did not bat. */
   count: { balls: number; strikes: number } | null;
   rbi: number;
+  isUnearnedRun: boolean;
   /** The base on which he was placed, or the plate. */
   start: number;
   /** The last base that he reached safely. Home is a run. */
@@ -38,6 +39,7 @@ const newTrip = (trip: TripStart): Trip => ({
   isHit: false,
   count: null,
   rbi: 0,
+  isUnearnedRun: false,
   start: PLATE,
   reached: PLATE,
   marks: {},
@@ -56,8 +58,9 @@ function tripAtBat({ event, appearance, slot, pitcher, before, after }: LogEntry
   const { batter, rbi } = appearance;
   const count = { balls: before.balls, strikes: before.strikes };
   const result = resultMark(appearance.result, event.fielder);
-  const isHit = hitBases(appearance.result) > 0;
-  return newTrip({ slot, batter, pitcher, result, isHit, count, rbi });
+  // A batter who is put out stretching a hit has still reached the base of that hit.
+  const reached = hitBases(appearance.result);
+  return newTrip({ slot, batter, pitcher, result, isHit: reached > 0, reached, count, rbi });
 }
 
 /** On these the batter is out before any runner. On the rest the lead runner is taken to be first. */
@@ -80,11 +83,12 @@ function follow(trip: Trip, move: AppliedMove, entry: LogEntry): void {
   const mark = moveMark(move, entry);
   if (move.to === OUT) {
     trip.out = outNumber(move, entry);
-    if (mark) trip.marks[move.from + 1] = mark;
+    if (mark) trip.marks[trip.reached + 1] = mark;
   } else if (move.to > trip.reached) {
     trip.reached = move.to;
     if (mark) trip.marks[move.to] = mark;
   }
+  if (move.run) trip.isUnearnedRun = !move.run.earned;
 }
 
 export function tripsOf({ placed, entries }: HalfInning): Trip[] {

@@ -100,6 +100,7 @@ export function printDiamond(trip: Trip | undefined): Html {
     start !== PLATE && html`<circle cx="${corner(start)[0]}" cy="${corner(start)[1]}" r="3.2" />`,
     relievedAt !== null &&
       html`<circle class="line" style="fill: white" cx="${reliefX}" cy="${reliefY}" r="3.5" />`,
+    trip.isUnearnedRun && html`<text class="strong" x="30" y="40.5">U</text>`,
     out !== null && outMark(trip),
     MARK_PLACES.filter(({ base }) => marks[base]).map(
       ({ base, x, y, anchor }) =>

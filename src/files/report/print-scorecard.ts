@@ -1,133 +1,145 @@
 import { ordinal } from '../../baseball/format';
 import { fullName } from '../../baseball/player-names';
-import type { ScorecardColumn, ScorecardLine } from '../../baseball/report/scorecard';
+import type {
+  ScorecardColumn,
+  ScorecardLine,
+  ScorecardPitcher,
+} from '../../baseball/report/scorecard';
 import type { TeamReport } from '../../baseball/report/team-report';
 import type { Trip } from '../../baseball/report/trips';
-import { css, html, type Html } from '../html';
+import { BATTING_HEADINGS } from '../../baseball/stats/headings';
+import type { BattingLine } from '../../baseball/stats/record';
+import { html, type Content, type Html } from '../html';
 import { printDiamond } from './print-diamond';
+import { paginateColumns } from './scorecard-pages';
 
-/** More than this, and the boxes are too small to read on an upright page. */
-const MOST_COLUMNS_ON_A_PAGE = 11;
+const GRID_HEIGHT_MM = 168;
+const MAX_BOX_HEIGHT_MM = 18;
+const MIN_BOX_HEIGHT_MM = 12;
 
-/** In millimetres. A long lineup gets shorter boxes, and past the shortest runs on to another page. */
-const BOX_HEIGHT = { tallest: 20, shortest: 12, allTogether: 180 };
+const PLAYER_TOTALS = ['atBats', 'runs', 'hits', 'rbi'] as const;
 
-export const SCORECARD_STYLE = css`
-  .scorecard {
-    width: calc(100% - 1pt);
-    margin: 8pt 0 6pt;
-    table-layout: fixed;
-  }
-  .scorecard th,
-  .scorecard td {
-    padding: 0;
-    border: 0.5pt solid var(--outline);
-    text-align: center;
-  }
-  .scorecard thead th,
-  .scorecard .totals > * {
-    padding: 2.5pt 0;
-    background: var(--ground);
-  }
-  .scorecard .slot {
-    width: 6mm;
-  }
-  .scorecard tr .players {
-    width: 44mm;
-    padding: 1pt 4pt;
-    font-size: 8.5pt;
-    line-height: 1.2;
-    text-align: left;
-  }
-  .scorecard .players div + div {
-    margin-top: 1.5pt;
-  }
-  .scorecard .display {
-    font-size: 12pt;
-  }
-  .scorecard .diamond .display {
-    font-size: 17px;
-  }
-  .scorecard .new-batter {
-    border-left: 2.5pt solid var(--ink);
-  }
-  .scorecard .new-pitcher {
-    border-top: 2.5pt solid var(--ink);
-  }
-`;
-
-const LEGEND = html`<p class="note">
-  A filled diamond is a run, a circled number an out, and each dot at the top a run batted in. The
-  count is that before the last pitch. Beside a base path stands what moved the runner: the batter’s
-  place in the order, SB stolen base, CS caught stealing, PO pickoff, WP wild pitch, PB passed ball,
-  BK balk, DI indifference, E error, TH on the throw. GO, FO and LO are ground, fly and line outs,
-  or G6, F8 and L4 where the fielder was noted. TB is a tiebreak runner, and ? a runner put on base
-  by a correction. A ring on a base marks a pinch or courtesy runner, a heavy left edge a new
-  batter, and a heavy top edge a new pitcher.
+const LEGEND = html`<p class="note legend">
+  A filled diamond is a run (U: unearned), a circled number an out, and each dot at the top a run
+  batted in. The count is that before the last pitch. Beside a base path stands what moved the
+  runner: the batter’s place in the order, SB stolen base, CS caught stealing, PO pickoff, WP wild
+  pitch, PB passed ball, BK balk, DI indifference, E error, TH on the throw. A barred path shows a
+  runner put out after leaving that base. GO, FO and LO are ground, fly and line outs, or G6, F8 and
+  L4 where the fielder was noted. TB is a tiebreak runner, and ? a runner put on base by a
+  correction. A ring on a base marks a pinch or courtesy runner, a heavy left edge a new batter, and
+  a heavy top edge a new pitcher. AB, R, H and RBI are for the whole game.
 </p>`;
 
-function playerLine(line: ScorecardLine): Html {
-  const { positions, enteredInning } = line;
-  const since = enteredInning === null ? [] : [`in ${ordinal(enteredInning)}`];
-  return html`<div>
-    <span class="${enteredInning === null && 'strong'}">${fullName(line)}</span>
-    <span class="note">${[positions.join('/'), ...since].filter(Boolean).join(', ')}</span>
-  </div>`;
+/** Shrinks the boxes to fit one page. If that would make them illegible, the rows span pages. */
+function getBoxHeight(slotCount: number): number {
+  const fittedHeight = Math.min(MAX_BOX_HEIGHT_MM, GRID_HEIGHT_MM / slotCount);
+  return fittedHeight < MIN_BOX_HEIGHT_MM ? MAX_BOX_HEIGHT_MM : fittedHeight;
 }
 
-const tripBox = (trip: Trip | undefined) =>
-  html`<td class="${trip?.isNewBatter && 'new-batter'} ${trip?.isNewPitcher && 'new-pitcher'}">
+function printPlayerCell(player: ScorecardLine): Html {
+  const { positions, enteredInning } = player;
+  const details = [positions.join('/'), enteredInning !== null && `in ${ordinal(enteredInning)}`];
+  return html`<td class="players">
+    <span class="${enteredInning === null && 'strong'}">${fullName(player)}</span>
+    <span class="note">${details.filter(Boolean).join(', ')}</span>
+  </td>`;
+}
+
+const printTotalCells = (line: BattingLine | null) =>
+  PLAYER_TOTALS.map((count) => html`<td>${line?.[count]}</td>`);
+
+const printTripCell = (trip: Trip | undefined, rowSpan: number) =>
+  html`<td
+    rowspan="${rowSpan}"
+    class="${trip?.isNewBatter && 'new-batter'} ${trip?.isNewPitcher && 'new-pitcher'}"
+  >
     ${printDiamond(trip)}
   </td>`;
 
-function grid(team: TeamReport, columns: readonly ScorecardColumn[]): Html {
-  const { slots } = team.scorecard;
-  const { tallest, shortest, allTogether } = BOX_HEIGHT;
-  const boxHeight = Math.max(shortest, Math.min(tallest, allTogether / slots.length));
-  const columnsOf = (inning: number, among = columns) => among.filter((c) => c.inning === inning);
-  const hitsIn = (inning: number) =>
-    columnsOf(inning, team.scorecard.columns).flatMap(({ trips }) => trips.filter((t) => t.isHit));
-
-  const byInning = (title: string, figureOf: (inning: number) => string | number | undefined) =>
-    html`<tr class="totals">
-      <td class="slot"></td>
-      <td class="players label">${title}</td>
-      ${[...new Set(columns.map(({ inning }) => inning))].map(
-        (inning) =>
-          html`<td class="display" colspan="${columnsOf(inning).length}">${figureOf(inning)}</td>`,
-      )}
-    </tr>`;
-  const rows = slots.map(
-    (players, slot) =>
+/** One row for each player of `slot`. The slot number and the boxes span all of them. */
+function printSlot(players: ScorecardLine[], slot: number, columns: ScorecardColumn[]): Html {
+  const slotCell = html`<td class="display" rowspan="${players.length}">${slot + 1}</td>`;
+  const tripCells = columns
+    .map(({ trips }) => trips.find((trip) => trip.slot === slot))
+    .map((trip) => printTripCell(trip, players.length));
+  const rows = players.map(
+    (player, index) =>
       html`<tr>
-        <td class="display">${slot + 1}</td>
-        <td class="players">${players.map(playerLine)}</td>
-        ${columns.map(({ trips }) => tripBox(trips.find((trip) => trip.slot === slot)))}
+        ${index === 0 && slotCell}${printPlayerCell(player)}${index === 0 && tripCells}
+        ${printTotalCells(player.line)}
       </tr>`,
   );
+  return html`<tbody class="together">
+    ${rows}
+  </tbody>`;
+}
+
+function printInningCells(
+  title: string,
+  columns: ScorecardColumn[],
+  getValue: (inning: number) => Content,
+): Html {
+  const innings = columns.map(({ inning }) => inning);
+  const cells = [...new Set(innings)].map((inning) => {
+    const columnSpan = innings.filter((other) => other === inning).length;
+    return html`<td class="display" colspan="${columnSpan}">${getValue(inning)}</td>`;
+  });
+  return html`<td class="slot"></td>
+    <td class="players label">${title}</td>
+    ${cells}`;
+}
+
+function printFooterRows(team: TeamReport, columns: ScorecardColumn[]): Html[] {
+  const getTotals = (inning: number) =>
+    team.scorecard.inningTotals.find((totals) => totals.inning === inning);
+  const teamTotalCells = PLAYER_TOTALS.map(
+    (count) => html`<td class="display" rowspan="4">${team.battingTotals.line[count]}</td>`,
+  );
+  const rows = [
+    [printInningCells('Runs', columns, (inning) => team.inningMarks[inning - 1]), teamTotalCells],
+    printInningCells('Hits', columns, (inning) => getTotals(inning)?.hits),
+    printInningCells('Fielders’ errors', columns, (inning) => getTotals(inning)?.errors),
+    printInningCells('Left on base', columns, (inning) => getTotals(inning)?.leftOnBase),
+  ];
+  return rows.map(
+    (cells) =>
+      html`<tr class="totals">
+        ${cells}
+      </tr>`,
+  );
+}
+
+function formatPitcher(pitcher: ScorecardPitcher, index: number): string {
+  const firstBatter = `${ordinal(pitcher.inning)}, batter ${pitcher.slot + 1}`;
+  return index === 0 ? fullName(pitcher) : `${fullName(pitcher)} (${firstBatter})`;
+}
+
+function printGrid(team: TeamReport, columns: ScorecardColumn[]): Html {
+  const { slots, pitchers } = team.scorecard;
+  const totalHeadings = PLAYER_TOTALS.map(
+    (count) => html`<td class="label player-total">${BATTING_HEADINGS[count]}</td>`,
+  );
+  const pitcherList = pitchers.map(formatPitcher).join(', ');
 
   return html`<table
       class="scorecard"
       aria-label="${team.name} scorecard"
-      style="--box-height: ${boxHeight}mm"
+      style="--box-height: ${getBoxHeight(slots.length)}mm"
     >
       <thead>
-        ${byInning('Inning', (inning) => inning)}
+        <tr class="totals">
+          ${printInningCells('Inning', columns, String)}${totalHeadings}
+        </tr>
       </thead>
-      <tbody>
-        ${rows}${byInning('Runs', (inning) => team.inningMarks[inning - 1])}
-        ${byInning('Hits', (inning) => (team.innings[inning - 1] === null ? '' : hitsIn(inning).length))}
+      ${slots.map((players, slot) => printSlot(players, slot, columns))}
+      <tbody class="together">
+        ${printFooterRows(team, columns)}
       </tbody>
     </table>
+    ${pitcherList && html`<p class="pitchers-faced"><b>Pitchers faced:</b> ${pitcherList}</p>`}
     ${LEGEND}`;
 }
 
-/** A team's scorecard, a grid for each page that its innings need. */
-export function printScorecard(team: TeamReport): Html[] {
-  const { columns } = team.scorecard;
-  const pages = Math.ceil(columns.length / MOST_COLUMNS_ON_A_PAGE);
-  const perPage = Math.ceil(columns.length / pages);
-  return Array.from({ length: pages }, (_, page) =>
-    grid(team, columns.slice(page * perPage, (page + 1) * perPage)),
-  );
-}
+/** One grid for each page of the team's scorecard. */
+export const printScorecard = (team: TeamReport): Html[] =>
+  paginateColumns(team.scorecard.columns).map((columns) => printGrid(team, columns));

@@ -14,8 +14,9 @@ import { printTable, type PrintColumn } from '../print-table';
 import { printCalls } from './print-calls';
 import { CHART_STYLE, printChart } from './print-chart';
 import { DIAMOND_STYLE } from './print-diamond';
-import { printScorecard, SCORECARD_STYLE } from './print-scorecard';
+import { printScorecard } from './print-scorecard';
 import { REPORT_STYLE } from './report-style';
+import { SCORECARD_STYLE } from './scorecard-style';
 
 interface PageOptions {
   eraInnings: number;

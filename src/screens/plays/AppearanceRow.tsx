@@ -9,10 +9,11 @@ import { Badge } from '../../ui/Badge';
 import { BasesGlyph } from '../../ui/Bases';
 import { Box, Row } from '../../ui/Box';
 import { Icon } from '../../ui/Icon';
+import { useLayout } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { ConflictPanel } from './ConflictPanel';
-import { describeOpenAppearance, formatPitchSequence } from './entry-text';
+import { describeOpenAppearance, formatPitchSequence, joinJerseyNumbers } from './entry-text';
 import { EventMark, MARK_WIDTH } from './EventMark';
 
 /** The score after `entry`, if it changed. */
@@ -47,7 +48,7 @@ function EntryLine({ entry, isResult, detail }: EntryLineProps) {
       <Row flex={1} flexWrap="wrap" justifyContent="space-between" rowGap="xs">
         <Box flexShrink={1}>
           <Text variant={isResult ? 'strong' : 'smallStrong'} color={isResult ? 'ink' : 'muted'}>
-            {describeEntry(entry, nameOf)}
+            {joinJerseyNumbers(describeEntry(entry, nameOf))}
           </Text>
           {!!detail && <Text variant="small">{detail}</Text>}
         </Box>
@@ -69,6 +70,7 @@ export const AppearanceRow = memo(function AppearanceRow({
   onInsertBefore,
 }: AppearanceRowProps) {
   const nameOf = useNameOf();
+  const { isNarrow } = useLayout();
   const { key, entries, result } = appearance;
   const listedEntries = entries.filter(({ event }) => event.type !== 'pitch');
   const pitchSequence = formatPitchSequence(appearance);
@@ -111,7 +113,7 @@ export const AppearanceRow = memo(function AppearanceRow({
           )}
         </Box>
         <BaseOutState entry={entries.at(-1) ?? entries[0]} />
-        <Icon name="forward" color="muted" />
+        {!isNarrow && <Icon name="forward" color="muted" />}
       </Tappable>
       {conflict && <ConflictPanel conflict={conflict} onInsertBefore={onInsertBefore} />}
     </Box>

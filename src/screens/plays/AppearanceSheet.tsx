@@ -1,16 +1,22 @@
-import { useState } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { halfInningName } from '../../baseball/format';
-import { listAppearanceEventIds, type AppearanceGroup } from '../../baseball/report/play-by-play';
+import {
+  countConflictingPlays,
+  listAppearanceEventIds,
+  type AppearanceGroup,
+} from '../../baseball/report/play-by-play';
 import type { EventId, GameEvent } from '../../baseball/scoring/events';
-import { useGameCommands } from '../../state/game';
+import { useGameCommands, useOpenGame } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
+import { formatConflictCount } from './entry-text';
 import { EventEditor, isEditable } from './EventEditor';
 import { EventRow } from './EventRow';
 import { InsertSheet } from './InsertSheet';
+import { StatusBanner } from './StatusBanner';
 import { UndoButton } from './UndoButton';
 
 interface AppearanceSheetProps {
@@ -24,6 +30,11 @@ export function AppearanceSheet({ appearance, onClose }: AppearanceSheetProps) {
   const { apply } = useGameCommands();
   const [editedEvent, setEditedEvent] = useState<GameEvent | null>(null);
   const [insertBeforeId, setInsertBeforeId] = useState<EventId | null>(null);
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { journal, state } = useOpenGame();
+  const [initialJournalLength] = useState(journal.length);
+  const hasEdits = journal.length > initialJournalLength;
+  const conflictCount = countConflictingPlays(state);
   const { entries } = appearance;
   const appearanceEventIds = listAppearanceEventIds(appearance);
   const matchup = entries.findLast(
@@ -48,12 +59,18 @@ export function AppearanceSheet({ appearance, onClose }: AppearanceSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <UndoButton />
+          {hasEdits && <UndoButton flex={1} />}
           <Button label="Done" kind="primary" onPress={onClose} />
         </>
       }
     >
-      <ScrollView>
+      {/* The result is the last event and the one most often edited. */}
+      <ScrollView
+        ref={scrollView}
+        onContentSizeChange={() => {
+          if (!hasEdits) scrollView.current?.scrollToEnd({ animated: false });
+        }}
+      >
         {entries.map((entry) => (
           <EventRow
             key={entry.event.id}
@@ -80,6 +97,9 @@ export function AppearanceSheet({ appearance, onClose }: AppearanceSheetProps) {
           )}
         </Row>
       </ScrollView>
+      {hasEdits && conflictCount > 0 && (
+        <StatusBanner tone="bad" text={formatConflictCount(conflictCount)} />
+      )}
 
       {editedEvent && <EventEditor event={editedEvent} onClose={() => setEditedEvent(null)} />}
       {insertBeforeId !== null && (

@@ -5,7 +5,7 @@ import { Box, Row } from '../../ui/Box';
 import { Button, IconButton } from '../../ui/Button';
 import { useLayout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { describeRuns, formatBaseOutState } from './entry-text';
+import { describeRuns, formatBaseOutState, joinJerseyNumbers } from './entry-text';
 import { EventMark } from './EventMark';
 
 /** Widths below which the buttons wrap under the description. */
@@ -62,7 +62,7 @@ export function EventRow({ entry, canChange, onInsertBefore, onChange, onRemove 
       >
         <EventMark event={entry.event} />
         <Box flex={1}>
-          <Text variant="strong">{description}</Text>
+          <Text variant="strong">{joinJerseyNumbers(description)}</Text>
           <EntryDetails entry={entry} />
         </Box>
       </Row>

@@ -1,12 +1,16 @@
-import { useRef, type ComponentRef } from 'react';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ordinal } from '../../baseball/format';
 import { Box } from '../../ui/Box';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
+import { lightTheme, TAP_SIZE } from '../../ui/theme';
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const BUTTON_WIDTH = 52;
+const BUTTON_GAP = lightTheme.spacing.xs;
+
+const styles = StyleSheet.create({ scrollView: { flexGrow: 0 } });
 
 interface InningPickerProps {
   innings: readonly number[];
@@ -26,6 +30,16 @@ export function InningPicker({
 }: InningPickerProps) {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const flexDirection = isVertical ? 'column' : 'row';
+  const [contentWidth, setContentWidth] = useState(0);
+  const precedingCount = innings.findIndex((inning) => visibleInnings.includes(inning));
+  const stride = (isVertical ? TAP_SIZE : BUTTON_WIDTH) + BUTTON_GAP;
+
+  // Keeps the first visible inning and the one before it in view, once the content is laid out.
+  useEffect(() => {
+    if (contentWidth === 0 || precedingCount < 0) return;
+    const offset = Math.max(0, precedingCount - 1) * stride;
+    scrollView.current?.scrollTo(isVertical ? { y: offset } : { x: offset });
+  }, [contentWidth, precedingCount, stride, isVertical]);
 
   return (
     <Box
@@ -33,6 +47,7 @@ export function InningPicker({
       aria-label="Go to inning"
       flexDirection={flexDirection}
       alignItems="center"
+      justifyContent="center"
       backgroundColor="surface"
       borderColor="line"
       borderRightWidth={isVertical ? 1 : 0}
@@ -44,8 +59,8 @@ export function InningPicker({
       <ScrollView
         ref={scrollView}
         horizontal={!isVertical}
-        contentContainerStyle={styles.content}
-        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+        style={styles.scrollView}
+        onContentSizeChange={setContentWidth}
       >
         <Box flexDirection={flexDirection} gap="xs" padding="xs">
           {innings.map((inning) => {
@@ -59,7 +74,7 @@ export function InningPicker({
                 flexDirection="row"
                 alignItems="center"
                 gap="xxs"
-                minWidth={52}
+                minWidth={BUTTON_WIDTH}
                 paddingHorizontal="xs"
                 borderRadius="m"
                 backgroundColor={isVisible ? 'primary' : 'sunken'}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { counted } from '../../baseball/format';
 import {
   listConflictingAppearances,
   type AppearanceGroup,
@@ -7,7 +6,9 @@ import {
 } from '../../baseball/report/play-by-play';
 import type { EventId } from '../../baseball/scoring/events';
 import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
 import { useLayout } from '../../ui/layout';
+import { formatConflictCount } from './entry-text';
 import { InningPicker } from './InningPicker';
 import { PlayList } from './PlayList';
 import { StatusBanner } from './StatusBanner';
@@ -69,12 +70,9 @@ export function PlayBrowser({ groups, ...rowCallbacks }: PlayBrowserProps) {
           {...rowCallbacks}
         />
         {firstConflicting && (
-          <StatusBanner
-            tone="bad"
-            text={`${counted(conflicting.length, 'play no longer fits', 'plays no longer fit')}.`}
-            action="Show"
-            onPress={() => showAppearance(firstConflicting)}
-          />
+          <StatusBanner tone="bad" text={formatConflictCount(conflicting.length)}>
+            <Button label="Show" onPress={() => showAppearance(firstConflicting)} />
+          </StatusBanner>
         )}
       </Box>
     </Box>

@@ -50,12 +50,9 @@ function GamePlays() {
         </EmptyState>
       )}
       {wasFinal && !isFinal && (
-        <StatusBanner
-          tone="warning"
-          text="The game is no longer over."
-          action="Resume scoring"
-          onPress={openLiveGame}
-        />
+        <StatusBanner tone="warning" text="The game is no longer over.">
+          <Button label="Resume scoring" onPress={openLiveGame} />
+        </StatusBanner>
       )}
 
       {openAppearance && (

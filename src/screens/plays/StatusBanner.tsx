@@ -1,5 +1,5 @@
+import type { ReactNode } from 'react';
 import { Row } from '../../ui/Box';
-import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TONES, type Tone } from '../../ui/theme';
@@ -7,12 +7,11 @@ import { TONES, type Tone } from '../../ui/theme';
 interface StatusBannerProps {
   tone: Tone;
   text: string;
-  action: string;
-  onPress: () => void;
+  children?: ReactNode;
 }
 
 /** A single-row alert that stays below the list while it scrolls. */
-export function StatusBanner({ tone, text, action, onPress }: StatusBannerProps) {
+export function StatusBanner({ tone, text, children }: StatusBannerProps) {
   const { ground, ink } = TONES[tone];
   return (
     <Row
@@ -26,7 +25,7 @@ export function StatusBanner({ tone, text, action, onPress }: StatusBannerProps)
       <Text role="alert" variant="smallStrong" color={ink} flex={1}>
         {text}
       </Text>
-      <Button label={action} onPress={onPress} />
+      {children}
     </Row>
   );
 }

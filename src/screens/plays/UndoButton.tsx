@@ -3,7 +3,7 @@ import { useDevice } from '../../device/context';
 import { useGameCommands, useGameSelector } from '../../state/game';
 import { Button, type ButtonProps } from '../../ui/Button';
 
-export function UndoButton(props: Pick<ButtonProps, 'kind' | 'maxWidth'>) {
+export function UndoButton(props: Pick<ButtonProps, 'kind' | 'maxWidth' | 'flex'>) {
   const device = useDevice();
   const { undo } = useGameCommands();
   const label = useGameSelector(undoLabel);

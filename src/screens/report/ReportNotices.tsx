@@ -1,4 +1,5 @@
 import { counted } from '../../baseball/format';
+import { countConflictingPlays } from '../../baseball/report/play-by-play';
 import { useOpenGame } from '../../state/game';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -8,7 +9,7 @@ import { useStack } from '../navigation/routes';
 export function ReportNotices({ onOpenPlays }: { onOpenPlays: () => void }) {
   const stack = useStack();
   const { id: gameId, state } = useOpenGame();
-  const unfit = counted(state.conflicts.length, 'play needs', 'plays need');
+  const unfit = counted(countConflictingPlays(state), 'play needs', 'plays need');
 
   return (
     <>

@@ -10,16 +10,21 @@ import { Field } from '../../ui/Field';
 import { Sheet } from '../../ui/Sheet';
 import { useShare } from '../sharing/use-share';
 
+const PAPER_NAMES = { a4: 'A4', letter: 'Letter' };
+
 /** It stays open after a tap, because iOS presents the share sheet from it. */
 export function ShareSheet({ report, onClose }: { report: Report; onClose: () => void }) {
-  const { shareFile, sharePdf } = useShare();
-  const { eraInnings } = useSettings();
+  const { shareFile, shareMessage, sharePdf } = useShare();
+  const { eraInnings, paper } = useSettings();
   const { label: tables } = useExpectancy();
   const named = (extension: string) => fileName([report.date, report.title], extension);
 
   return (
     <Sheet title="Share the report" size="small" onClose={onClose}>
-      <Field label="For the meeting" hint="Everything here, with a scorecard for each team.">
+      <Field
+        label="For the meeting"
+        hint={`Everything here, with a scorecard for each team. On ${PAPER_NAMES[paper]} paper, as chosen in Settings.`}
+      >
         <Button
           label="Share as PDF"
           icon="print"
@@ -32,9 +37,18 @@ export function ShareSheet({ report, onClose }: { report: Report; onClose: () =>
           }
         />
       </Field>
-      <Field label="For the team chat" hint="The result, the key plays and each player’s day.">
+      <Field
+        label="For the team chat"
+        hint="The result, the key plays and each player’s day, as a message or a text file."
+      >
+        <Button
+          label="Send as a message"
+          icon="share"
+          onPress={() => shareMessage(reportText(report))}
+        />
         <Button
           label="Share as text"
+
           icon="file"
           onPress={(press) =>
             shareFile({ name: named('txt'), type: 'text', text: reportText(report) }, press)

@@ -5,8 +5,8 @@ import { useSettings } from '../../state/settings';
 import { anchorOf } from '../../ui/anchor';
 
 /**
- * Hands a file to the share sheet, which on an iPad points at the control pressed. Each resolves to
- * false, having said so, if the file could not be shared.
+ * Opens the system share sheet, and shows a toast on failure. `shareFile` and `sharePdf` anchor the
+ * iPad popover at `press`, and resolve to whether they succeeded.
  */
 export function useShare() {
   const device = useDevice();
@@ -24,6 +24,10 @@ export function useShare() {
   return {
     shareFile: (file: TextFile, press: GestureResponderEvent) =>
       attempt(device.share(file, anchorOf(press))),
+    shareMessage: (message: string) =>
+      device.shareMessage(message).catch(() => {
+        device.toast({ kind: 'error', title: 'Could not share the message. Try again.' });
+      }),
     sharePdf: (file: Omit<PrintedFile, 'paper'>, press: GestureResponderEvent) =>
       attempt(device.sharePdf({ ...file, paper }, anchorOf(press))),
   };

@@ -18,6 +18,13 @@ export function expectToAddUp({ flow, teams, winner }: Report): void {
       8,
     );
 
+    const sumInnings = (key) => sum(scorecard.inningTotals.map((totals) => totals[key] ?? 0));
+    expect(['hits', 'errors', 'leftOnBase'].map(sumInnings)).toEqual([
+      hits,
+      teams[otherSide(side)].errors,
+      teams[side].leftOnBase,
+    ]);
+
     const trips = scorecard.columns.flatMap((column) => column.trips);
     expect({
       runs: trips.filter(({ reached }) => reached === HOME).length,

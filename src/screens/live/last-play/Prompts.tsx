@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { counted } from '../../../baseball/format';
+import { countConflictingPlays } from '../../../baseball/report/play-by-play';
 import { callToAsk } from '../../../baseball/scoring/calls';
 import { needsPitcher } from '../../../baseball/scoring/eligibility';
 import type { GameState } from '../../../baseball/scoring/state';
@@ -117,7 +118,7 @@ function TiebreakRunners() {
 function Conflicts() {
   const stack = useStack();
   const gameId = useGameId();
-  const count = useGameSelector(({ state }) => state.conflicts.length);
+  const count = useGameSelector(({ state }) => countConflictingPlays(state));
   return (
     <Prompt tone="bad" text={`${counted(count, 'play no longer fits', 'plays no longer fit')}.`}>
       <Chip
