@@ -26,7 +26,7 @@ export interface Game {
   checkpoint: Checkpoint;
 }
 
-const applyAll = (state: GameState, events: readonly GameEvent[]) =>
+export const applyEvents = (state: GameState, events: readonly GameEvent[]) =>
   produce(state, (draft) => {
     for (const event of events) applyEvent(draft, event);
   });
@@ -37,7 +37,7 @@ function replay(events: readonly GameEvent[], checkpoint: Checkpoint, done = che
   while (count < events.length) {
     const due = checkpoint.count + EVENTS_PER_CHECKPOINT;
     const next = Math.min(due, events.length);
-    state = applyAll(state, events.slice(count, next));
+    state = applyEvents(state, events.slice(count, next));
     count = next;
     if (count === due) checkpoint = { count, state, earlier: checkpoint };
   }
@@ -104,5 +104,5 @@ export function stateBefore(game: Game, id: EventId): GameState {
   const index = game.events.findLastIndex((event) => event.id === id);
   if (index < 0) return game.state;
   const { count, state } = checkpointWithin(game, index) ?? opening(game.events);
-  return applyAll(state, game.events.slice(count, index));
+  return applyEvents(state, game.events.slice(count, index));
 }

@@ -124,6 +124,11 @@ describe('one-tap corrections', () => {
     expect(getAlternatives(play(`1B s s ${pad}`))).toEqual([]);
   });
 
+  test('count ball four of a pitched intentional walk', () => {
+    const game = chooseAlternative(play('b b b IBB'), 'Ball four was pitched');
+    expect(getPitchingLine(game, 'themP').pitches).toBe(4);
+  });
+
   test('merge a run into the preceding hit, with its RBI', () => {
     const game = chooseAlternative(play('2B 1B(2-3 B-1) runScored'), 'Scored on the single');
     expect(getBattingLine(game, 'us2').rbi).toBe(1);

@@ -1,4 +1,4 @@
-import { HOME } from '../../bases/bases';
+import { BALLS_FOR_WALK, HOME } from '../../bases/bases';
 import type { EventOf, Play } from '../events';
 import type { Game } from '../game';
 import type { Gesture } from '../gestures';
@@ -45,13 +45,22 @@ function asPartOfBattedBall(game: Game, event: EventOf<'play'>): Alternative[] {
   return [{ label, gesture: { type: 'joinPlays', event: event.id } }];
 }
 
+/** An intentional walk counts no pitch by default, but at three balls it may have been pitched. */
+function offerPitchedWalk(entry: LogEntry, { noPitch, ...event }: EventOf<'play'>): Alternative[] {
+  const isPossible =
+    event.result === 'intentionalWalk' && entry.before.balls === BALLS_FOR_WALK - 1;
+  return isPossible && noPitch
+    ? [{ label: 'Ball four was pitched', gesture: { type: 'change', event } }]
+    : [];
+}
+
 /** The next likeliest outcomes of the play just scored, until anything else is recorded. */
 export function alternatives(game: Game, nameOf: NameOf): Alternative[] {
   const event = game.events.at(-1);
   const entry = event?.type === 'play' ? entryOf(game.state, event.id) : null;
   if (event?.type !== 'play' || !entry?.applied) return [];
 
-  const offered = asPartOfBattedBall(game, event);
+  const offered = [...asPartOfBattedBall(game, event), ...offerPitchedWalk(entry, event)];
   for (const play of getCandidatePlays(entry, event)) {
     if (offered.length === MOST_ALTERNATIVES) break;
     const label = describeDifference(entry, play, nameOf);

@@ -1,7 +1,6 @@
-import type { EventId, GameEvent } from '../events';
-import { appendEntry, stateBefore, type Game } from '../game';
+import { eventSchema, type EventId, type GameEvent } from '../events';
+import { applyEvents, stateBefore, type Game } from '../game';
 import type { FieldGesture } from '../gestures';
-import { journalEntrySchema } from '../journal';
 import { entryOf } from '../log';
 import { currentFrame } from '../replay/innings';
 import { getFieldEvents, proposeAddition, type EntryOrRefusal } from './field-events';
@@ -11,8 +10,9 @@ export const MISSING_EVENT_REASON = 'That play is no longer in the game.';
 
 export function proposeChange(game: Game, event: GameEvent): EntryOrRefusal {
   if (!entryOf(game.state, event.id) || event.type === 'setup') return MISSING_EVENT_REASON;
-  const entry = journalEntrySchema.safeParse({ replace: [event] }).data;
-  const logEntry = entry && entryOf(appendEntry(game, entry).state, event.id);
+  const parsedEvent = eventSchema.safeParse(event).data;
+  const state = parsedEvent && applyEvents(stateBefore(game, event.id), [parsedEvent]);
+  const logEntry = state && entryOf(state, event.id);
   return logEntry?.conflict && !logEntry.applied ? logEntry.conflict.reason : { replace: [event] };
 }
 
