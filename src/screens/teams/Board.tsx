@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/Box';
+import { useLayout } from '../../ui/layout';
 import { Stat } from '../../ui/Stat';
 
 interface BoardProps {
@@ -11,12 +12,20 @@ interface BoardProps {
 }
 
 /** Four bare figures, or two with notes, fill a row on a phone. */
-const WIDTH = { bare: 66, withNote: 150 };
+const WIDTH = { bare: 75, withNote: 150 };
 
 /** Headline figures on the scoreboard's green. */
 export function Board({ figures, subject, action }: BoardProps) {
+  const { fontScale } = useLayout();
   return (
-    <Row flexWrap="wrap" gap="m" padding="l" borderRadius="m" backgroundColor="board">
+    <Row
+      flexWrap="wrap"
+      rowGap="m"
+      columnGap="s"
+      padding="l"
+      borderRadius="m"
+      backgroundColor="board"
+    >
       {subject}
       {figures.map((figure) => (
         <Stat
@@ -24,7 +33,7 @@ export function Board({ figures, subject, action }: BoardProps) {
           {...figure}
           isOnBoard
           flexGrow={1}
-          minWidth={figure.note ? WIDTH.withNote : WIDTH.bare}
+          flexBasis={fontScale * (figure.note ? WIDTH.withNote : WIDTH.bare)}
         />
       ))}
       {action}

@@ -14,7 +14,7 @@ export function OpponentRow({ team }: { team: Team }) {
   const finalGames = useGameHeaders().filter(
     ({ opponentTeamId, status }) => opponentTeamId === team.id && status === 'final',
   );
-  const record = finalGames.length > 0 && `Our record ${winsAndLosses(standingOf(finalGames))}`;
+  const record = finalGames.length > 0 && `We are ${winsAndLosses(standingOf(finalGames))}`;
 
   return (
     <ListRow

@@ -49,9 +49,13 @@ function Faults({ roster: { refusal, skipped } }: { roster: Roster }) {
   return (
     <Box gap="s" paddingHorizontal="l" paddingBottom="m">
       {refusal !== null && <Notice tone="bad" text={refusal} />}
-      {skipped.map((row, index) => (
-        <Notice key={index} tone="warning" text={describeSkipped(row)} />
-      ))}
+      <RowLimit rowCount={skipped.length}>
+        {(maxRowCount) =>
+          skipped
+            .slice(0, maxRowCount)
+            .map((row, index) => <Notice key={index} tone="warning" text={describeSkipped(row)} />)
+        }
+      </RowLimit>
     </Box>
   );
 }

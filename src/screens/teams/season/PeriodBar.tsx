@@ -7,6 +7,7 @@ import { Box, Row } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
 import { ChoiceSheet, type Choice } from '../../../ui/ChoiceSheet';
 import { DayField } from '../../../ui/DayField';
+import { useLayout } from '../../../ui/layout';
 import type { PeriodChoice } from './use-period';
 
 type Pickable = Season | 'all' | 'dates';
@@ -59,8 +60,13 @@ function RangeFields({
   range: DayRange;
   onChange: (range: DayRange) => void;
 }) {
+  const { isNarrow } = useLayout();
   return (
-    <Row flexWrap="wrap" alignItems="flex-start" justifyContent="flex-end">
+    <Row
+      flexWrap="wrap"
+      alignItems="flex-start"
+      justifyContent={isNarrow ? 'flex-start' : 'flex-end'}
+    >
       <DayField label="From" value={range.from} onChange={(from) => onChange({ ...range, from })} />
       <DayField
         label="To"

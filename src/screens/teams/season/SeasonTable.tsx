@@ -72,7 +72,7 @@ export function SeasonTable({ discipline, season }: SeasonTableProps) {
   const note = dotted(
     counted(games.length, 'game'),
     unfinishedCount > 0 && `${unfinishedCount} unfinished`,
-    'Tap a heading to sort',
+    !isNarrow && 'Tap a heading to sort',
     tableWidth + TABLE_MARGINS > windowWidth && 'Swipe for more columns',
   );
   const title = DISCIPLINE_NAMES[discipline];

@@ -5,6 +5,7 @@ import type { PlayerRecord } from '../../../baseball/stats/record';
 import type { TableColumn } from '../../../ui/TableRow';
 import { TAP_SIZE } from '../../../ui/theme';
 
+const MIN_COLUMN_WIDTH = 30;
 const DIGIT_WIDTH = 9.5;
 const TITLE_LETTER_WIDTH = 8.5;
 /** The gap before a column, which also holds its sorting arrow. */
@@ -29,6 +30,6 @@ export const fitColumns = <Item>(columns: readonly TableColumn<Item>[], rows: re
     const maxLength = Math.max(0, ...rows.map((row) => String(column.text(row)).length));
     const textWidth = Math.max(maxLength * DIGIT_WIDTH, column.title.length * TITLE_LETTER_WIDTH);
     // The heading of a sortable column is a tap target.
-    const minWidth = column.sortKey ? TAP_SIZE : 0;
+    const minWidth = column.sortKey ? TAP_SIZE : MIN_COLUMN_WIDTH;
     return { ...column, width: Math.max(minWidth, textWidth + GUTTER) };
   });
