@@ -14,6 +14,16 @@ test('a team created from a quick list persists after a reload', async ({ page }
   await expect(button(page, 'Bo Park')).toBeVisible();
 });
 
+test('a roster renders 70 rows until more are requested', async ({ page }) => {
+  const players = Array.from({ length: 71 }, (_, index) => `${index + 1} Ren Abe`);
+  await createTeam(page, { name: 'Hawks', players });
+  await expect(page.getByText('Showing 70 of 71')).toBeVisible();
+  await expect(button(page, '#71 Ren Abe')).toHaveCount(0);
+
+  await button(page, 'Show more').click();
+  await expect(button(page, '#71 Ren Abe')).toBeVisible();
+});
+
 test('a team name must be present and unique', async ({ page }) => {
   await createTeam(page, { name: 'Hawks' });
   await openTeams(page);
