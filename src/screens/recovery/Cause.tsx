@@ -1,10 +1,14 @@
+import { Box } from '../../ui/Box';
 import { Text } from '../../ui/Text';
 
-/** The fault in the machine's own words, to copy into a request for help. */
+/** The raw error message, selectable so that it can be copied into a support request. */
 export function Cause({ text }: { text: string }) {
   return (
-    <Text selectable variant="small" textAlign="center">
-      {text}
-    </Text>
+    <Box gap="xs" padding="m" borderRadius="m" backgroundColor="sunken">
+      <Text variant="label">Technical details</Text>
+      <Text selectable variant="small">
+        {text}
+      </Text>
+    </Box>
   );
 }

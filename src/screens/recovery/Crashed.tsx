@@ -1,7 +1,9 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { GameId } from '../../baseball/vocabulary';
 import { useCommands } from '../../state/commands';
+import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,6 +12,9 @@ import { useStack, type Routes } from '../navigation/routes';
 import { Cause } from './Cause';
 import type { CrashProps } from './CrashBoundary';
 import { FullPage } from './FullPage';
+import { RecoveryActions } from './RecoveryActions';
+
+const styles = StyleSheet.create({ centered: { margin: 'auto' } });
 
 const UNDO = {
   title: 'Undo the last entry?',
@@ -20,7 +25,7 @@ const UNDO = {
 
 function Apology({ cause, children }: { cause: string; children: ReactNode }) {
   return (
-    <>
+    <Box width="100%" maxWidth={600} style={styles.centered}>
       <EmptyState
         icon="warning"
         title="Something went wrong"
@@ -29,7 +34,7 @@ function Apology({ cause, children }: { cause: string; children: ReactNode }) {
         {children}
       </EmptyState>
       <Cause text={cause} />
-    </>
+    </Box>
   );
 }
 
@@ -68,7 +73,7 @@ function WaysBackToGame({ gameId, onRetry }: { gameId: GameId; onRetry: () => vo
   }
 
   return (
-    <>
+    <RecoveryActions>
       <Button label="Back to the game" kind="primary" onPress={onRetry} />
       <Button label="Open its plays" onPress={() => stack.navigate('Plays', { gameId })} />
       <ConfirmButton
@@ -77,6 +82,6 @@ function WaysBackToGame({ gameId, onRetry }: { gameId: GameId; onRetry: () => vo
         question={UNDO}
         onConfirm={undoAndRetry}
       />
-    </>
+    </RecoveryActions>
   );
 }

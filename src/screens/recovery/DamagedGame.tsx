@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { useStack } from '../navigation/routes';
+import { RecoveryActions } from './RecoveryActions';
 
 const SALVAGE = {
   title: 'Keep what can be read?',
@@ -30,16 +31,18 @@ export function DamagedGame({ gameId }: { gameId: GameId }) {
     <EmptyState
       icon="warning"
       title="This game cannot be read"
-      message="Part of its record is damaged. Your other games are not affected. A backup made before the damage brings it back: import it in Settings."
+      message="Part of its record is damaged. Your other games are not affected. Importing an earlier backup in Settings brings it back, and returns all your data to that day."
     >
-      <Button label="Try again" kind="primary" onPress={() => reloadGame(gameId)} />
-      <ConfirmButton
-        label="Keep what can be read"
-        kind="secondary"
-        question={SALVAGE}
-        onConfirm={() => salvageGame(gameId)}
-      />
-      <ConfirmButton label="Delete game" question={DELETE} onConfirm={deleteAndLeave} />
+      <RecoveryActions>
+        <Button label="Try again" kind="primary" onPress={() => reloadGame(gameId)} />
+        <ConfirmButton
+          label="Keep what can be read"
+          kind="secondary"
+          question={SALVAGE}
+          onConfirm={() => salvageGame(gameId)}
+        />
+        <ConfirmButton label="Delete game" question={DELETE} onConfirm={deleteAndLeave} />
+      </RecoveryActions>{' '}
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
-import { useContents } from '../../state/backup';
-import type { PreparedImport } from '../../state/commands/backup';
+import { useContents, useReplacement } from '../../state/backup';
+import type { Contents, PreparedImport } from '../../state/commands/backup';
+import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
-import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -15,7 +15,8 @@ interface ConfirmImportProps {
 
 export function ConfirmImport({ prepared, onConfirm, onCancel }: ConfirmImportProps) {
   const { fileName, exportedAt, contents } = prepared;
-  const current = useContents();
+  const currentContents = useContents();
+  const replacement = useReplacement();
 
   return (
     <Sheet
@@ -29,13 +30,41 @@ export function ConfirmImport({ prepared, onConfirm, onCancel }: ConfirmImportPr
         </>
       }
     >
-      <Field label="This replaces" hint="All that is on this device now, with its settings">
-        <Text variant="heading">{listContents(current)}</Text>
-      </Field>
-      <Field label="With" hint={`From ${fileName}, made ${dayAndTime(exportedAt)}`}>
-        <Text variant="heading">{listContents(contents)}</Text>
-      </Field>
-      <Notice text="Until the next import, you can take this one back in Settings." />
+      <ContentsSummary
+        label="This replaces"
+        contents={currentContents}
+        source="All that is on this device now, with its settings"
+      />
+      <ContentsSummary
+        label="With"
+        contents={contents}
+        source={`From ${fileName}, made ${dayAndTime(exportedAt)}`}
+      />
+      <Box gap="s">
+        <Notice text="Until the next import, you can take this one back in Settings." />
+        {replacement && (
+          <Notice
+            tone="warning"
+            text={`The data that was set aside on ${dayAndTime(replacement.at)} will be deleted for good.`}
+          />
+        )}
+      </Box>
     </Sheet>
+  );
+}
+
+interface ContentsSummaryProps {
+  label: string;
+  contents: Contents;
+  source: string;
+}
+
+function ContentsSummary({ label, contents, source }: ContentsSummaryProps) {
+  return (
+    <Box role="group" aria-label={label} gap="xxs">
+      <Text variant="label">{label}</Text>
+      <Text variant="heading">{listContents(contents)}</Text>
+      <Text variant="small">{source}</Text>
+    </Box>
   );
 }

@@ -3,21 +3,28 @@ import { useCommands } from '../../state/commands';
 import { settingsSchema, useSettings } from '../../state/settings';
 import { TextField } from '../../ui/TextField';
 
-/** Takes the decimal comma and the full-width digits that some keypads type. */
-const parse = (text: string) =>
+/** Accepts the decimal comma and the full-width digits that some keypads type. */
+const parseRuns = (text: string) =>
   settingsSchema.shape.typedRunsPerNine.safeParse(Number(text.normalize('NFKC').replace(',', '.')));
 
-/** Saves as it is typed, so that leaving the screen loses nothing. */
+interface Draft {
+  text: string;
+  /** The stored value when editing began. */
+  initialRuns: number;
+}
+
+/** Saves on every keystroke, so that leaving the screen loses nothing. */
 export function RunsPerNineField() {
   const { typedRunsPerNine } = useSettings();
   const { updateSettings } = useCommands();
-  const [draft, setDraft] = useState<string | null>(null);
-  const error = draft === null ? undefined : parse(draft).error?.issues[0]?.message;
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const error = draft ? parseRuns(draft.text).error?.issues[0]?.message : undefined;
 
-  function change(text: string) {
-    setDraft(text);
-    const runs = parse(text).data;
-    if (runs !== undefined) void updateSettings({ typedRunsPerNine: runs });
+  function saveText(text: string) {
+    const initialRuns = draft?.initialRuns ?? typedRunsPerNine;
+    setDraft({ text, initialRuns });
+    // Invalid text restores `initialRuns`. Otherwise typing "99" would leave its prefix, 9, stored.
+    void updateSettings({ typedRunsPerNine: parseRuns(text).data ?? initialRuns });
   }
 
   return (
@@ -27,8 +34,8 @@ export function RunsPerNineField() {
       error={error}
       inputMode="decimal"
       maxLength={6}
-      value={draft ?? String(typedRunsPerNine)}
-      onChangeText={change}
+      value={draft?.text ?? String(typedRunsPerNine)}
+      onChangeText={saveText}
       onBlur={() => setDraft(error ? draft : null)}
     />
   );

@@ -1,7 +1,7 @@
 import { Column, Columns } from '../../ui/Columns';
 import { Screen } from '../../ui/Screen';
 import { AboutCard } from './AboutCard';
-import { BackupCard } from './BackupCard';
+import { BackupPanel } from './BackupPanel';
 import { DisplayCard } from './DisplayCard';
 import { EraseCard } from './EraseCard';
 import { LeagueCard } from './LeagueCard';
@@ -10,14 +10,14 @@ import { StatisticsCard } from './StatisticsCard';
 export function SettingsScreen() {
   return (
     <Screen title="Settings">
+      <BackupPanel />
       <Columns>
         <Column>
           <LeagueCard />
           <StatisticsCard />
-          <DisplayCard />
         </Column>
         <Column>
-          <BackupCard />
+          <DisplayCard />
           <EraseCard />
           <AboutCard />
         </Column>

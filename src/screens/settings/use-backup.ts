@@ -16,6 +16,7 @@ type Step =
   | { name: 'problem'; text: string };
 
 const IDLE: Step = { name: 'idle' };
+const COMPLETE: Progress = { done: 1, total: 1 };
 
 const failed = ({ message, detail }: Failure): Step => ({
   name: 'problem',
@@ -48,9 +49,10 @@ export function useBackup() {
     else setStep(outcome.value ? { name: 'confirming', prepared: outcome.value } : IDLE);
   }
 
-  function finishImport() {
+  async function finishImport() {
+    setStep({ name: 'working', label: 'Importing the backup', progress: COMPLETE });
+    await withToast(commands.finishImport(), 'Backup imported');
     setStep(IDLE);
-    return withToast(commands.finishImport(), 'Backup imported');
   }
 
   function cancelImport() {

@@ -1,0 +1,53 @@
+import { anchorOf } from '../../ui/anchor';
+import { Box, Row } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { GameProgress } from '../recovery/GameProgress';
+import { ConfirmImport } from './ConfirmImport';
+import { LastBackup } from './LastBackup';
+import { TakeBack } from './TakeBack';
+import { useBackup } from './use-backup';
+
+export function BackupPanel() {
+  const { step, backUp, pickBackup, finishImport, cancelImport } = useBackup();
+  const isWorking = step.name === 'working';
+
+  return (
+    <Box gap="s">
+      <Row flexWrap="wrap" gap="l" padding="l" borderRadius="m" backgroundColor="board">
+        <Box flexGrow={100} flexShrink={1} flexBasis={320}>
+          <LastBackup />
+        </Box>
+        <Row flexGrow={1} flexShrink={1} flexWrap="wrap">
+          <Button
+            label="Export a backup"
+            icon="share"
+            kind="accent"
+            flexGrow={1}
+            disabled={isWorking}
+            onPress={(event) => backUp(anchorOf(event))}
+          />
+          <Button
+            label="Import a backup"
+            icon="import"
+            kind="board"
+            flexGrow={1}
+            disabled={isWorking}
+            onPress={pickBackup}
+          />
+        </Row>
+      </Row>
+      {isWorking && (
+        <Card>
+          <GameProgress label={step.label} progress={step.progress} />
+        </Card>
+      )}
+      {step.name === 'problem' && <Notice tone="bad" text={step.text} />}
+      {step.name === 'confirming' && (
+        <ConfirmImport prepared={step.prepared} onConfirm={finishImport} onCancel={cancelImport} />
+      )}
+      {!isWorking && <TakeBack />}
+    </Box>
+  );
+}
