@@ -7,6 +7,6 @@ export const teamSchema = z.object({
   isOwn: z.boolean(),
   /** Part of the made-up season. Sample teams play only each other, so they can be removed whole. */
   isSample: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
 });
 export type Team = z.infer<typeof teamSchema>;

@@ -21,7 +21,7 @@ export const settingsSchema = z.object({
   seasonFirstMonth: z.int().min(1).max(12),
   theme: z.enum(THEMES),
   paper: z.enum(PAPERS),
-  lastBackupAt: z.iso.datetime().nullable(),
+  lastBackupAt: z.iso.datetime({ offset: true }).nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

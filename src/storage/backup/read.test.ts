@@ -27,6 +27,8 @@ it.each([
   ['is cut in a game', VALID_TEXT.slice(0, -200), 'cut short'],
   ['is cut between games', VALID_TEXT.slice(0, VALID_TEXT.indexOf('{"id":"two"')), 'cut short'],
   ['is newer', replaceText('"version":1', '"version":2'), 'from a newer release'],
+  ['has an unknown play', replaceText('"homeRun"', '"homer"'), 'does not know that value.'],
+  ['has text for a version', replaceText('"version":1', '"version":"1"'), 'damaged at version'],
   ['is deeply nested', `{"a":${'['.repeat(1_000_000)}`, 'nested too deeply'],
   ['has a 6 MB game', replaceText('"journal":[', `$&${' '.repeat(6e6)}`), '5 MB at most'],
   ['has 10,001 games', `{"games":[${'{"journal":[]},'.repeat(10_001)}`, '10000 games at most'],
@@ -50,6 +52,12 @@ it.each([
   ['has a journal of numbers', replaceText(/"journal":.*\]/, '"journal":[0,9]'), 'damaged at [0]'],
 ])('names the cause when a file %s', async (_, file, cause) => {
   await expect(readGames(file)).rejects.toMatchObject({ detail: expect.stringContaining(cause) });
+});
+
+it('accepts timestamps with a UTC offset', async () => {
+  const text = VALID_TEXT.replaceAll('T00:00:00.000Z', 'T05:30:00+05:30');
+  const { exportedAt } = await readBackup(createPickedFile(text));
+  expect(new Date(exportedAt)).toEqual(new Date(0));
 });
 
 it('reads every game of a file that spans several chunks', async () => {

@@ -24,9 +24,10 @@ export interface Backup extends Rosters {
 const NOT_A_BACKUP =
   'The file is not a backup from this app. A backup is a .json file in UTF-8, made by “Export a backup”.';
 
-const labelSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
+const versionSchema = z.object({ version: z.int().min(1) });
 const outlineSchema = z.object({
-  exportedAt: z.iso.datetime(),
+  exportedAt: z.iso.datetime({ offset: true }),
   settings: settingsSchema,
   teams: z.array(z.unknown()),
   players: z.array(z.unknown()),
@@ -34,12 +35,21 @@ const outlineSchema = z.object({
 });
 const gameSchema = z.object({ id: idSchema, journal: z.tuple([z.int(), z.int()], 'Not a list') });
 
-function check<Value>(schema: z.ZodType<Value>, value: unknown, what: string): Value {
-  const result = schema.safeParse(value);
+/** Replaces zod's default text, which lists every allowed value, where a schema has none of its own. */
+const describeIssue: z.core.$ZodErrorMap = ({ code, input }) => {
+  if (input === undefined) return 'A value is missing.';
+  if (code === 'invalid_type') return 'The value is of the wrong kind.';
+  if (code === 'invalid_value' || code === 'invalid_union')
+    return 'The app does not know that value.';
+  return undefined;
+};
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, label: string): Value {
+  const result = schema.safeParse(value, { error: describeIssue });
   if (result.success) return result.data;
   const { path = [], message = '' } = result.error.issues[0] ?? {};
-  const place = path.length > 0 ? ` at ${z.core.toDotPath(path)}` : '';
-  return refuseImport(`${what} is damaged${place}: ${message.replace(/\.?$/, '.')}`);
+  const location = path.length > 0 ? ` at ${z.core.toDotPath(path)}` : '';
+  return refuseImport(`${label} is damaged${location}: ${message.replace(/\.?$/, '.')}`);
 }
 
 function checkEach<Item extends { id: string }>(
@@ -50,7 +60,7 @@ function checkEach<Item extends { id: string }>(
   const items = new Map<string, Item>();
   for (const value of values) {
     const what = `${noun} ${items.size + 1} of the backup`;
-    const item = check(schema, value, what);
+    const item = parseValue(schema, value, what);
     if (items.has(item.id)) refuseImport(`${what} repeats the id "${item.id}".`);
     items.set(item.id, item);
   }
@@ -99,17 +109,18 @@ async function readOutline(reader: RangeReader) {
   const json = parseJson(text);
   if (json === undefined && text.includes(BACKUP_FORMAT)) refuseImport(TRUNCATED);
 
-  const { version } = labelSchema.safeParse(json).data ?? refuseImport(NOT_A_BACKUP);
+  if (!formatSchema.safeParse(json).success) refuseImport(NOT_A_BACKUP);
+  const { version } = parseValue(versionSchema, json, 'The backup');
   if (version > BACKUP_VERSION) {
     refuseImport('The backup is from a newer release of this app. Update the app, then import it.');
   }
-  return check(outlineSchema, json, 'The backup');
+  return parseValue(outlineSchema, json, 'The backup');
 }
 
 function parseJournal(bytes: Uint8Array, rosters: Rosters, gameLabel: string) {
   const json = parseJson(decodeUtf8(bytes));
   if (json === undefined) refuseImport(`${gameLabel} is damaged: its plays cannot be read.`);
-  const journal = check(journalSchema, json, gameLabel);
+  const journal = parseValue(journalSchema, json, gameLabel);
   const referenceError = brokenReference(journal, rosters);
   return referenceError ? refuseImport(`${gameLabel} ${referenceError}.`) : journal;
 }
