@@ -21,6 +21,7 @@ export default defineConfig({
   projects: [
     { name: 'app', testDir: 'e2e', testIgnore: '**/e2e/mlb/**', timeout: 90_000 },
     { name: 'mlb', testDir: 'e2e/mlb', timeout: 900_000 },
+    { name: 'kill', testDir: 'e2e', testMatch: 'kill.spec.ts', timeout: 1_800_000 },
   ],
   webServer: {
     command: `npx vite build --logLevel warn && npx vite preview --port ${port} --strictPort`,

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { writeBackup } from '../../src/storage/backup/write';
+import { button } from './controls';
 import { pickFile, sharedFile, toast } from './device';
 
 type Backup = Parameters<typeof writeBackup>[0] | string;
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** In Settings, hands a file to Import. */
