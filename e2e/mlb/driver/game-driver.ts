@@ -20,10 +20,10 @@ import { installPressCounter, readPressCount } from './press-counter';
 const SUBSTITUTION_TYPES = ['pinchHit', 'pinchRun', 'courtesyRun', 'changePitcher', 'substitute'];
 const RULING_TYPES = ['rbi', 'earned'];
 
-/** The replay's tap count excludes lineup changes and overrides of the automatic rulings. */
+/** The replay's tap count excludes substitutions and overrides of the automatic rulings. */
 function isCountedStep({ type, actions }) {
   if (type === 'edit') return !actions.every((action) => RULING_TYPES.includes(action.type));
-  return !SUBSTITUTION_TYPES.includes(type) && type !== 'chooseTiebreakRunners';
+  return !SUBSTITUTION_TYPES.includes(type);
 }
 
 export const getExpectedPressCount = ({ steps }) =>
