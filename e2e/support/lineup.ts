@@ -1,6 +1,6 @@
 import { baseName } from '../../src/baseball/bases/names';
 import { ordinal } from '../../src/baseball/format';
-import { button, choose, sheet, stepTo } from './controls';
+import { button, choose, endingWith, sheet, stepTo } from './controls';
 import { fromGameMenu } from './live';
 import { expect } from './test';
 
@@ -31,6 +31,11 @@ export const getPositionButton = (page, slot) =>
 /** A player's tile in the top sheet. `name` may omit the jersey number. */
 export const getPlayerTile = (page, name) =>
   button(sheet(page), new RegExp(`^(#\\d+ )?${escapeRegExp(name)}(,|$)`));
+
+export async function expectSlot(page, slot, expectedName, expectedPosition) {
+  await expect(getSlotRow(page, slot)).toHaveAccessibleName(endingWith(expectedName));
+  await expect(getPositionButton(page, slot)).toHaveText(expectedPosition);
+}
 
 export async function openSubstitutions(page, tabTitle) {
   await button(page, 'Substitution').click();

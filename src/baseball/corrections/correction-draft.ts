@@ -29,9 +29,9 @@ export function createCorrectionDraft(state: GameState, initial: Correction = {}
   };
 }
 
-/** The current pitcher's pitch count, including the pitches that a longer count in `draft` adds. */
-export function getPitchCount(game: Game, { balls, strikes }: CorrectionDraft): number {
-  const proposal = propose(game, { type: 'correct', correction: { balls, strikes } });
+/** The current pitcher's pitch count, including the pitches that the count in `draft` implies. */
+export function getPitchCount(game: Game, { balls, strikes, slot }: CorrectionDraft): number {
+  const proposal = propose(game, { type: 'correct', correction: { balls, strikes, slot } });
   const { state } = proposal.ok ? appendEntry(game, proposal.entry) : game;
   const { outings } = state.teams[otherSide(state.battingSide)];
   return outings.find(({ pitcher }) => pitcher === state.pitcher)?.line.pitches ?? 0;
