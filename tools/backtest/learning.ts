@@ -1,7 +1,7 @@
 import {
   asChances,
   totalOf,
-  weighted,
+  applyWeights,
   type ByEnding,
   type Ending,
 } from '../../src/baseball/expectancy/endings';
@@ -47,11 +47,11 @@ export function backtestAppearances(
   const league = { ...getLeague('mlb'), ...fitLeague(trainingPlays) };
   const buckets = predictSeason(testPlays, (play, getProfile) => {
     if (!isSwingingAway(play)) return null;
-    const weights = weighted(
+    const weights = applyWeights(
       batterWeights(getProfile(play.batter), league),
       pitcherWeights(getProfile(play.pitcher), league),
     );
-    return { ending: play.ending, chances: asChances(weighted(league.endings, weights)) };
+    return { ending: play.ending, chances: asChances(applyWeights(league.endings, weights)) };
   });
 
   const computeBucketLosses = (computeLoss: LossFunction): BucketLoss[] =>

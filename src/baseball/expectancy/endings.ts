@@ -29,10 +29,20 @@ export const AVERAGE_WEIGHTS: Weights = byEnding(() => 1);
 export const onBaseWeights = (odds: number): Weights =>
   byEnding((ending) => (REACHES_BASE[ending] ? odds : 1));
 
-export const weighted = (base: ByEnding, weights: Partial<Weights>): ByEnding =>
-  byEnding((ending) => base[ending] * (weights[ending] ?? 1));
+/** Element-wise product. Unrolled, since a loop over keys is several times slower without a JIT. */
+export const applyWeights = (base: ByEnding, weights: Partial<Weights>): ByEnding => ({
+  walk: base.walk * (weights.walk ?? 1),
+  single: base.single * (weights.single ?? 1),
+  double: base.double * (weights.double ?? 1),
+  triple: base.triple * (weights.triple ?? 1),
+  homeRun: base.homeRun * (weights.homeRun ?? 1),
+  error: base.error * (weights.error ?? 1),
+  strikeout: base.strikeout * (weights.strikeout ?? 1),
+  groundOut: base.groundOut * (weights.groundOut ?? 1),
+  airOut: base.airOut * (weights.airOut ?? 1),
+});
 
-/** Unrolled, since a loop over keys is several times slower without a JIT. */
+/** Unrolled, like `applyWeights`. */
 export const sumAllEndings = (amounts: ByEnding) =>
   amounts.walk +
   amounts.single +

@@ -50,7 +50,7 @@ function lookUpIn(tables: Tables, onBaseOdds: number): Omit<Expectancy, 'isResca
 
 /**
  * The bundled MLB tables, or with a number the same chain solved again at that scoring level.
- * Solving takes tens of milliseconds on a tablet: keep the result, and never do it on a tap.
+ * Solving takes about 100 ms without a JIT: cache the result, and never call this on a tap.
  */
 export function createExpectancy(runsPerNine: number | null): Expectancy {
   if (runsPerNine === null) {

@@ -1,4 +1,4 @@
-import { asChances, byEnding, sumAllEndings, type ByEnding, type Weights } from './endings';
+import { applyWeights, asChances, sumAllEndings, type ByEnding, type Weights } from './endings';
 import { entry, type Count, type State } from './states';
 
 export interface Transition {
@@ -51,7 +51,7 @@ export function endingChances(
 ): ByEnding {
   const { endings } = entry(model.counts, count);
   const stateWeights = entry(model.states, state).weights;
-  return asChances(byEnding((ending) => endings[ending] * stateWeights[ending] * weights[ending]));
+  return asChances(applyWeights(applyWeights(endings, stateWeights), weights));
 }
 
 /** Misses per swing. A hit batter, under `ends.walk`, did not swing. */

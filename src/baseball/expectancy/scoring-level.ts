@@ -1,5 +1,5 @@
 import { OUTS_PER_HALF } from '../bases/bases';
-import { LEAGUES } from '../tactics/priors';
+import { LEAGUES, MIN_SAMPLE_SIZE } from '../tactics/priors';
 import runTable from './data/run-expectancy.json';
 import { entry } from './states';
 import { FRESH_ROW } from './tables';
@@ -10,9 +10,6 @@ export const NINE_INNINGS = 9;
 /** The scoring levels that the tables can be rescaled to. */
 export const RUNS_PER_NINE_RANGE = { min: 1, max: 25 };
 
-/** Both teams' outs in three seven-inning games. Fewer say too little about a league. */
-export const MIN_RECORDED_OUTS = 126;
-
 export const withinScoringRange = (runsPerNine: number) =>
   Math.min(Math.max(runsPerNine, RUNS_PER_NINE_RANGE.min), RUNS_PER_NINE_RANGE.max);
 
@@ -21,6 +18,6 @@ export const levelRunsPerNine = (level: Level) =>
 
 /** One team's runs per nine innings, from both teams' runs and outs. Null while there are too few. */
 export const recordedRunsPerNine = (runs: number, outs: number) =>
-  outs < MIN_RECORDED_OUTS
+  outs < MIN_SAMPLE_SIZE.scoringLevelOuts
     ? null
     : withinScoringRange((runs * NINE_INNINGS * OUTS_PER_HALF) / outs);

@@ -1,4 +1,4 @@
-import { AVERAGE_WEIGHTS, byEnding, weighted, type Weights } from '../expectancy/endings';
+import { AVERAGE_WEIGHTS, byEnding, applyWeights, type Weights } from '../expectancy/endings';
 import { AVERAGE_RATING, type Ratings } from '../player';
 import measured from './data/measured.json';
 import type { League } from './league';
@@ -43,7 +43,7 @@ export const pitcherWeights = (pitcher: Profile, league: League) =>
 export function weightsAgainst(batter: Profile, { throws }: Profile, league: League): Weights {
   const weights = batterWeights(batter, league);
   if (batter.bats === null || throws === null) return weights;
-  return weighted(weights, measured.hands[batter.bats === throws ? 'same' : 'opposite']);
+  return applyWeights(weights, measured.hands[batter.bats === throws ? 'same' : 'opposite']);
 }
 
 /** The average runner's chance of stealing second at this level. */

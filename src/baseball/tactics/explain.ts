@@ -8,7 +8,7 @@ import { mergeOutcomes, OUTCOME_LABELS } from './outcomes';
 import { HALF_WEIGHT } from './priors';
 import { createSpot } from './spot';
 import type { ExplainedOutcome, Explanation, Matchup } from './types';
-import { wordsFor } from './words';
+import { getTacticWords } from './words';
 
 /** What `neededChance` reads when success is worth no more than failure, and both fall short. */
 const OUT_OF_REACH = 2;
@@ -64,6 +64,6 @@ export function explain(
     record: plan.battingRecord?.record ?? calls,
     recordWeight: plan.battingRecord?.weight ?? recordWeight(calls.attempts, HALF_WEIGHT.calls),
     priorChance: plan.battingRecord ? chanceByRatingsAlone() : evaluation.prior.success.chance,
-    ...wordsFor(tactic, matchup),
+    ...getTacticWords(tactic, matchup),
   };
 }

@@ -5,7 +5,7 @@ import {
   onBaseWeights,
   sumAllEndings,
   totalOf,
-  weighted,
+  applyWeights,
   type ByEnding,
   type Weights,
 } from '../expectancy/endings';
@@ -57,11 +57,11 @@ function getLevelEndings(level: LeagueLevel): ByEnding {
  * scaled to a mean run value of zero, so that only the tables in use set the scoring level.
  */
 function getMixWeights(endings: ByEnding): Weights {
-  const runValues = weighted(endings, measured.runValues);
+  const runValues = applyWeights(endings, measured.runValues);
   const runsGained = totalOf(runValues, ON_BASE_ENDINGS);
   const runsLost = runsGained - sumAllEndings(runValues);
   const ratios = byEnding((ending) => endings[ending] / MIX_APPEARANCES / MLB.endings[ending]);
-  return weighted(ratios, onBaseWeights(runsLost / runsGained));
+  return applyWeights(ratios, onBaseWeights(runsLost / runsGained));
 }
 
 /** Ability varies more among amateurs, so a smaller sample carries the same weight. */

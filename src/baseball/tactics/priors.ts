@@ -131,5 +131,13 @@ export const HALF_WEIGHT = {
   amateurShare: 1 / 3,
 };
 
+/** The smallest samples that are used. Assumed. */
+export const MIN_SAMPLE_SIZE = {
+  /** Appearances, to suggest a rating other than 3. */
+  ratingAppearances: 25,
+  /** Both teams' outs, to measure a scoring level: three seven-inning games. */
+  scoringLevelOuts: 126,
+};
+
 /** Scores within this many runs of the best are too close to matter. Assumed. */
 export const TOO_CLOSE = 0.015;

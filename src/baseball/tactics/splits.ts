@@ -2,7 +2,7 @@ import {
   byEnding,
   sumAllEndings,
   totalOf,
-  weighted,
+  applyWeights,
   type ByEnding,
   type Ending,
   type Weights,
@@ -71,7 +71,7 @@ export function learn(
   league: ByEnding,
   halfWeights: HalfWeights,
 ): Weights {
-  const expected = weighted(league, prior);
+  const expected = applyWeights(league, prior);
   const weights = { ...prior };
   for (const split of SPLITS) {
     const halfWeight = halfWeights[split.name];

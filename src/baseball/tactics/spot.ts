@@ -1,5 +1,5 @@
 import { occupiedBases } from '../bases/bases';
-import { weighted, type Weights } from '../expectancy/endings';
+import { applyWeights, type Weights } from '../expectancy/endings';
 import type { PlateModel } from '../expectancy/plate-model';
 import { countOf, stateOf, type Count, type State } from '../expectancy/states';
 import type { Expectancy } from '../expectancy/types';
@@ -56,10 +56,10 @@ export function createSpot(matchup: Matchup, expectancy: Expectancy): Spot {
     (toState, toCount, runs) => valueOf(toState, toCount, runs) - currentValue,
   );
 
-  const average = weighted(tableWeights, league.mixWeights);
-  const pitcher = weighted(average, pitcherWeights(matchup.pitcher, league));
-  const batter = weighted(pitcher, weightsAgainst(matchup.batter, matchup.pitcher, league));
-  const onDeck = weighted(pitcher, weightsAgainst(matchup.onDeck, matchup.pitcher, league));
+  const average = applyWeights(tableWeights, league.mixWeights);
+  const pitcher = applyWeights(average, pitcherWeights(matchup.pitcher, league));
+  const batter = applyWeights(pitcher, weightsAgainst(matchup.batter, matchup.pitcher, league));
+  const onDeck = applyWeights(pitcher, weightsAgainst(matchup.onDeck, matchup.pitcher, league));
   const lineup = { average, batter, onDeck, advanceBias: getAdvanceBias(matchup, league) };
   const averageLineup = { average, batter: average, onDeck: average, advanceBias: 0 };
 

@@ -3,7 +3,7 @@ import {
   AVERAGE_WEIGHTS,
   sumAllEndings,
   totalOf,
-  weighted,
+  applyWeights,
   type ByEnding,
 } from '../expectancy/endings';
 import type { Level } from '../expectancy/types';
@@ -12,11 +12,8 @@ import type { BattingLine } from '../stats/record';
 import { withinRatings } from './ability';
 import { getLeague } from './league';
 import { blend } from './odds';
-import { HALF_WEIGHT, RATING_STEPS } from './priors';
+import { HALF_WEIGHT, MIN_SAMPLE_SIZE, RATING_STEPS } from './priors';
 import { battingEndings, learn } from './splits';
-
-/** A smaller sample leaves every rating at 3. */
-const FEWEST_APPEARANCES = 25;
 
 /** What each rating shows up in. */
 const SIGNS = {
@@ -36,7 +33,7 @@ export function suggestRatings(
 
   function stepsShown(rating: keyof typeof SIGNS) {
     const sign = (weights: Partial<ByEnding>) =>
-      Math.log(SIGNS[rating](asChances(weighted(league.endings, weights))));
+      Math.log(SIGNS[rating](asChances(applyWeights(league.endings, weights))));
     return (sign(learned) - sign({})) / (sign(RATING_STEPS[rating]) - sign({}));
   }
   const steals = { successes: line.steals, attempts: record.walk + record.single };
@@ -44,7 +41,9 @@ export function suggestRatings(
 
   const rating = (steps: number) =>
     AVERAGE_RATING +
-    (sumAllEndings(record) < FEWEST_APPEARANCES ? 0 : Math.round(withinRatings(steps)));
+    (sumAllEndings(record) < MIN_SAMPLE_SIZE.ratingAppearances
+      ? 0
+      : Math.round(withinRatings(steps)));
   return {
     contact: rating(stepsShown('contact')),
     power: rating(stepsShown('power')),

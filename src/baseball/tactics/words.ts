@@ -1,8 +1,11 @@
 import { isOccupied } from '../bases/bases';
 import { stealsFrom } from '../expectancy/break-even';
+import type { Level } from '../expectancy/types';
 import { percent } from '../format';
 import type { BaseMask, Tactic } from '../vocabulary';
+import { getLeague } from './league';
 import { RUNNING } from './priors';
+import { ON_BASE, splitOf } from './splits';
 import type { Explanation, Matchup } from './types';
 
 type Words = Pick<Explanation, 'description' | 'successMeans' | 'evidence' | 'evidenceNote'>;
@@ -114,10 +117,20 @@ function isStraightStealOfHome(tactic: Tactic, bases: BaseMask): boolean {
   return (tactic === 'steal' || tactic === 'delayedSteal') && stealsFrom(bases)[0] === 'home';
 }
 
-export function wordsFor(tactic: Tactic, { situation, level }: Matchup): Words {
+/** Explains why the displayed on-base chance can be below both the record and the prior. */
+function getOnBaseNote(level: Level): string {
+  const { successes, attempts } = splitOf(getLeague(level).endings, ON_BASE);
+  return `A batter's record is judged against your level's average of ${percent(successes / attempts)} on base, then fitted to this count and to the scoring level in use.`;
+}
+
+export function getTacticWords(tactic: Tactic, { situation, level }: Matchup): Words {
   const words = WORDS[tactic];
   if (isStraightStealOfHome(tactic, situation.bases)) return { ...words, ...STEAL_OF_HOME };
   if (level === 'mlb' || words.evidence === 'assumed') return words;
-  const evidenceNote = `${words.evidenceNote} What ratings and your league level change is mostly assumed.`;
-  return { ...words, evidenceNote };
+  const notes = [
+    words.evidenceNote,
+    'What ratings and your league level change is mostly assumed.',
+  ];
+  if (tactic === 'swingAway' || tactic === 'pinchHitter') notes.push(getOnBaseNote(level));
+  return { ...words, evidenceNote: notes.join(' ') };
 }

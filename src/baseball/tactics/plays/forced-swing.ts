@@ -1,4 +1,4 @@
-import { byEnding, sumAllEndings, weighted } from '../../expectancy/endings';
+import { byEnding, sumAllEndings, applyWeights } from '../../expectancy/endings';
 import { getMissRate, type PitchChances } from '../../expectancy/plate-model';
 import { entry, type Count } from '../../expectancy/states';
 import measured from '../data/measured.json';
@@ -30,7 +30,7 @@ export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
   const contact = free.calledStrike + chase - miss;
   const fair = contact * withOdds(measured.hitAndRun.fairOnContact, 1 / strikeoutOdds);
 
-  const weakEndings = { ...weighted(free.ends, FORCED_SWING.endings), walk: 0 };
+  const weakEndings = { ...applyWeights(free.ends, FORCED_SWING.endings), walk: 0 };
   const scale = fair / sumAllEndings(weakEndings);
   return {
     ball: free.ball - chase,

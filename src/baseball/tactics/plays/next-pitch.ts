@@ -1,4 +1,4 @@
-import { byEnding, sumAllEndings, weighted, type Weights } from '../../expectancy/endings';
+import { byEnding, sumAllEndings, applyWeights, type Weights } from '../../expectancy/endings';
 import type { PitchChances } from '../../expectancy/plate-model';
 import { afterBall, afterStrike, entry, type Count } from '../../expectancy/states';
 import type { Spot } from '../spot';
@@ -8,9 +8,11 @@ import type { Spot } from '../spot';
  * to, so playing the appearance out pitch by pitch gives just what swinging away does.
  */
 export function nextPitch({ model, state }: Spot, count: Count, weights: Weights): PitchChances {
-  const here = weighted(entry(model.states, state).weights, weights);
+  const here = applyWeights(entry(model.states, state).weights, weights);
   const weightOf = (next: Count | null, otherwise: number) =>
-    next === null ? otherwise : sumAllEndings(weighted(entry(model.counts, next).endings, here));
+    next === null
+      ? otherwise
+      : sumAllEndings(applyWeights(entry(model.counts, next).endings, here));
 
   const { pitch } = entry(model.counts, count);
   const strikeWeight = weightOf(afterStrike(count), here.strikeout);
@@ -18,7 +20,7 @@ export function nextPitch({ model, state }: Spot, count: Count, weights: Weights
   const calledStrike = pitch.calledStrike * strikeWeight;
   const miss = pitch.miss * strikeWeight;
   const foul = pitch.foul * (hasTwoStrikes(count) ? weightOf(count, 0) : strikeWeight);
-  const ends = weighted(pitch.ends, here);
+  const ends = applyWeights(pitch.ends, here);
 
   const total = ball + calledStrike + miss + foul + sumAllEndings(ends);
   return {

@@ -3,7 +3,6 @@ import { stealers, stealsFrom } from '../../expectancy/break-even';
 import { afterBall, entry } from '../../expectancy/states';
 import type { Base, Tactic } from '../../vocabulary';
 import measured from '../data/measured.json';
-import { withOdds } from '../odds';
 import { RUNNING } from '../priors';
 import { runnerOn, type Spot } from '../spot';
 import type { Profile } from '../types';

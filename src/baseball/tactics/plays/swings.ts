@@ -6,7 +6,7 @@ import {
   REACHES_BASE,
   sumAllEndings,
   totalOf,
-  weighted,
+  applyWeights,
   type Weights,
 } from '../../expectancy/endings';
 import { endingChances, totalChance } from '../../expectancy/plate-model';
@@ -65,11 +65,11 @@ export function planPinchHitter(spot: Spot): Plan {
   const { model, state, count, valuer } = spot;
   const endingOutcomes = valuer.getEndingOutcomes(state, 0);
   const endingValues = byEnding((ending) => expectedValue(endingOutcomes[ending]));
-  const penalized = weighted(spot.weights.pitcher, onBaseWeights(measured.pinchHitOdds));
+  const penalized = applyWeights(spot.weights.pitcher, onBaseWeights(measured.pinchHitOdds));
   const candidates = spot.bench.map((player) => {
-    const weights = weighted(penalized, weightsAgainst(player, spot.pitcher, spot.league));
+    const weights = applyWeights(penalized, weightsAgainst(player, spot.pitcher, spot.league));
     const value = sumAllEndings(
-      weighted(endingValues, endingChances(model, state, count, weights)),
+      applyWeights(endingValues, endingChances(model, state, count, weights)),
     );
     return { player, weights, value };
   });
@@ -85,7 +85,7 @@ function planApproach(
   const { endings, outs } = APPROACHES[approach];
   return {
     player: spot.batter,
-    outcomes: getSwingOutcomes(spot, weighted(spot.weights.both, endings), outs),
+    outcomes: getSwingOutcomes(spot, applyWeights(spot.weights.both, endings), outs),
     successes: [...ON_BASE_ENDINGS, ...successfulOuts],
   };
 }
