@@ -117,7 +117,7 @@ function runnerMove(row: PlayRow, result: Result, from: Base): SeenMove {
 
 export function outcomeOf(result: Result, moves: readonly SeenMove[]): Outcome {
   const word = ({ from, to, cause, misplay }: SeenMove) => {
-    const trip = `${from === PLATE ? 'B' : from}-${DESTINATION_LETTERS[to]}`;
+    const trip = `${from === PLATE ? 'B' : from}-${DESTINATION_LETTERS.charAt(to)}`;
     return [trip, cause !== usualCause(result) && cause, misplay].filter(Boolean).join(':');
   };
   return moves.map(word).join(' ');

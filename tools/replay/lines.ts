@@ -90,7 +90,7 @@ export function lineDifferences(
   expectedLines: readonly Line[],
 ): Difference[] {
   const byPlayer = (all: readonly Line[]) =>
-    new Map(all.map((line) => [`${line.TEAM_ID} ${line.PLAYER_ID}`, line]));
+    new Map(all.map((line) => [[line.TEAM_ID, line.PLAYER_ID].join(' '), line]));
   const [ours, expected] = [byPlayer(lines), byPlayer(expectedLines)];
   return [...new Set([...ours.keys(), ...expected.keys()])].flatMap((player) =>
     COUNT_COLUMNS.flatMap((column) =>

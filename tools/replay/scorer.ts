@@ -27,6 +27,7 @@ export function tapsOf(step: Step): number {
     case 'pad':
       return MORE_PADS.includes(step.pad) ? LIST_SELECTION_TAPS : 1;
     case 'alternative':
+    case 'playOn':
       return 1;
     case 'edit':
       return step.actions.reduce(
@@ -41,8 +42,7 @@ export function tapsOf(step: Step): number {
         MENU_OPEN_AND_SAVE_TAPS,
       );
     case 'end':
-    case 'playOn':
-      return MENU_OPEN_AND_SAVE_TAPS + 1;
+      return OPEN_AND_SAVE_TAPS + 1;
     default:
       return 0;
   }

@@ -15,7 +15,7 @@ export const isPlaceholder = (player: PlayerId) => PLACEHOLDER.test(player);
 
 /** "Batter 3", "Pitcher 1"; null for a real player. */
 export function placeholderName(player: PlayerId): string | null {
-  const [, role, number] = PLACEHOLDER.exec(player) ?? [];
+  const [, role, number = ''] = PLACEHOLDER.exec(player) ?? [];
   return role === 'batter' || role === 'pitcher' ? `${ROLE_NAMES[role]} ${number}` : null;
 }
 

@@ -69,13 +69,13 @@ export function openRunnerDraft(state: GameState, runner: RunnerId): PlayDraft |
 }
 
 /** Sets an optional field. Null leaves it out, so that the stored play stays small. */
-function withField<Whole, Key extends keyof Whole>(
+function withField<Whole extends object, Key extends keyof Whole>(
   whole: Whole,
   key: Key,
   value: Whole[Key] | null,
 ) {
   const copy = { ...whole };
-  if (value === null) delete copy[key];
+  if (value === null) Reflect.deleteProperty(copy, key);
   else copy[key] = value;
   return copy;
 }

@@ -23,7 +23,9 @@ export function getFieldEvents(state: GameState, gesture: FieldGesture): EventsO
     case 'emptySlotOut':
       return [{ type: 'emptySlot' }];
     case 'correct': {
-      const isEmpty = Object.values(gesture.correction).every((value) => value === undefined);
+      const isEmpty = Object.values<unknown>(gesture.correction).every(
+        (value) => value === undefined,
+      );
       return isEmpty ? [] : [{ ...gesture.correction, type: 'correction' }];
     }
     case 'end':

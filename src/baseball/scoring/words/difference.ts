@@ -42,7 +42,7 @@ export function describeDifference(entry: LogEntry, play: Play, nameOf: NameOf):
   return [...entry.runners, { ...batterRunner, base: PLATE } as const]
     .flatMap(({ id, player, base }) => {
       const [was, now] = [entry.moves, moves].map((all) => all.find(({ runner }) => runner === id));
-      const [before, after] = [was, now].map((move) =>
+      const [before, after = ''] = [was, now].map((move) =>
         move ? shortPhrase(move, usual) : destinationPhrase({ from: base, to: base }),
       );
       // When another runner is the one put out, it goes without saying that this one was not.
