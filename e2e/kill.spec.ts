@@ -24,10 +24,12 @@ async function launchApp() {
     ...systemChromium(),
     baseURL: test.info().project.use.baseURL,
   });
+  // A large import or export can exceed the action timeout. The test's timeout still applies.
+  context.setDefaultTimeout(0);
   await exposeDatabase(context);
   const [page] = context.pages();
   await page.goto('/');
-  await page.getByRole('tab', { name: 'Games' }).waitFor({ timeout: 0 });
+  await page.getByRole('tab', { name: 'Games' }).waitFor();
   expect(await runSql(page, 'PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
 
   const session = await context.browser().newBrowserCDPSession();
@@ -117,7 +119,7 @@ async function startImport(page, backupText) {
 function waitForImportProgress(page, percent) {
   const hasReached = (minimum) =>
     Number(document.querySelector('[aria-label="Checking the backup"]')?.ariaValueNow) >= minimum;
-  return page.waitForFunction(hasReached, percent, { timeout: 0 });
+  return page.waitForFunction(hasReached, percent);
 }
 
 test('an import is whole or absent after a kill', async () => {
@@ -134,7 +136,7 @@ test('an import is whole or absent after a kill', async () => {
     if (killIndex % 2 === 0) {
       await waitForImportProgress(app.page, 10 + (80 * killIndex) / importKillCount);
     } else {
-      await button(app.page, 'Replace').click({ timeout: 0 });
+      await button(app.page, 'Replace').click();
       await app.page.waitForTimeout((killIndex - 1) * 20);
       allowedResults.push(serializeGames(backupText));
     }

@@ -11,7 +11,7 @@ import { brokenReference, type Rosters } from '../references';
 import { parseJson } from '../rows';
 import { settingsSchema, type Settings } from '../settings';
 import { CHUNK_BYTES, createBufferedReader } from './buffered-reader';
-import { BACKUP_FORMAT, BACKUP_VERSION, checkImportSize, refuseImport, TRUNCATED } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, refuseImport, TRUNCATED } from './format';
 import { findJournalSpans, type Span } from './journal-spans';
 
 export interface Backup extends Rosters {
