@@ -5,7 +5,7 @@ import { openTeam, readTable } from '../support/teams';
 import { expect, test } from '../support/test';
 
 const SEASON = 2024;
-const TEAM_ID = 'PHI';
+const TEAM_ID = 'NYN';
 
 /** Formats with integer arithmetic, rounding half up, independently of the app's formatters. */
 function formatRatio(numerator, denominator, decimalPlaces) {

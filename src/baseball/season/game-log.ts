@@ -23,18 +23,23 @@ export function createDayFormatter(log: readonly LoggedGame[]): (day: Day) => st
   return years.size > 1 ? dayWithYear : shortDay;
 }
 
-export const RECENT_GAMES = 5;
+/** The size of the trend's moving window. A longer log gets a larger one, to keep the line legible. */
+export function getWindowSize(gameCount: number): number {
+  if (gameCount <= 50) return 5;
+  return gameCount <= 200 ? 15 : 30;
+}
 
-/** After each game, oldest first: the figure so far, and over the last few games. */
-export function trendOf(
+/** For each game of `log`: the cumulative value, and the value over the last `windowSize` games. */
+export function computeTrend(
   log: readonly LoggedGame[],
   { value }: Statistic,
+  windowSize: number,
 ): { date: Day; toDate: Rate; recent: Rate }[] {
   const records = log.map(({ record }) => record);
   const total = emptyRecord();
   return log.map(({ header, record }, index) => ({
     date: header.date,
     toDate: value(addRecord(total, record)),
-    recent: value(sumRecords(records.slice(Math.max(0, index + 1 - RECENT_GAMES), index + 1))),
+    recent: value(sumRecords(records.slice(Math.max(0, index + 1 - windowSize), index + 1))),
   }));
 }

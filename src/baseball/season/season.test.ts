@@ -3,7 +3,7 @@ import { headerOf } from '../game-header';
 import { loadGame } from '../scoring/game';
 import { sumRecords } from '../stats/record';
 import { summarize } from '../stats/summary';
-import { gameLog, trendOf } from './game-log';
+import { computeTrend, gameLog } from './game-log';
 import { resultText, standingOf, winsAndLosses } from './results';
 import { scoutingSheet } from './scouting';
 import { battingSplits, pitchingSplits } from './splits';
@@ -122,10 +122,10 @@ describe('splits', () => {
   });
 });
 
-describe('trendOf', () => {
-  test('computes the recent value over the last five games', () => {
+describe('computeTrend', () => {
+  test('computes the recent value over the last windowSize games', () => {
     const [hitlessGame, oneHitGame] = gameLog(games, 'us2');
-    const trend = trendOf([oneHitGame, ...Array(5).fill(hitlessGame)], BATTING.average);
+    const trend = computeTrend([oneHitGame, ...Array(5).fill(hitlessGame)], BATTING.average, 5);
     expect(trend.slice(-2)).toMatchObject([
       { toDate: 1 / 5, recent: 1 / 5 },
       { toDate: 1 / 6, recent: 0 },

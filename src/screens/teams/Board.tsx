@@ -3,8 +3,14 @@ import { Row } from '../../ui/Box';
 import { useLayout } from '../../ui/layout';
 import { Stat } from '../../ui/Stat';
 
+interface Figure {
+  label: string;
+  value: string;
+  note?: string;
+}
+
 interface BoardProps {
-  figures: readonly { label: string; value: string; note?: string }[];
+  figures: readonly Figure[];
   /** Whose figures they are, before them. */
   subject?: ReactNode;
   /** A button after them. */
@@ -12,7 +18,11 @@ interface BoardProps {
 }
 
 /** Four bare figures, or two with notes, fill a row on a phone. */
-const WIDTH = { bare: 75, withNote: 150 };
+const WIDTH = { bare: 66, withNote: 150 };
+const DIGIT_WIDTH = 13;
+
+const getMinWidth = ({ value, note }: Figure) =>
+  note ? WIDTH.withNote : Math.max(WIDTH.bare, value.length * DIGIT_WIDTH);
 
 /** Headline figures on the scoreboard's green. */
 export function Board({ figures, subject, action }: BoardProps) {
@@ -33,7 +43,7 @@ export function Board({ figures, subject, action }: BoardProps) {
           {...figure}
           isOnBoard
           flexGrow={1}
-          flexBasis={fontScale * (figure.note ? WIDTH.withNote : WIDTH.bare)}
+          flexBasis={fontScale * getMinWidth(figure)}
         />
       ))}
       {action}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { average, decimal } from '../../../baseball/format';
 import {
+  computeTrend,
   createDayFormatter,
-  RECENT_GAMES,
-  trendOf,
+  getWindowSize,
   type LoggedGame,
 } from '../../../baseball/season/game-log';
 import {
@@ -43,17 +43,21 @@ export function TrendCard({ discipline, log }: TrendCardProps) {
   const formatValue = (value: Rate) =>
     isBatting ? average(value) : decimal(value, statistic.places);
   const formatDay = createDayFormatter(log);
+  const windowSize = getWindowSize(log.length);
 
   // The x value is the game's index, so that the two games of a doubleheader stay separate.
-  const points = trendOf(log, statistic).map((point, index) => ({ ...point, index }));
+  const points = computeTrend(log, statistic, windowSize).map((point, index) => ({
+    ...point,
+    index,
+  }));
   const selected = points[tappedIndex] ?? points.at(-1);
   if (!selected) return null;
 
-  // Up to RECENT_GAMES games, the two series are identical.
-  const hasRecentSeries = points.length > RECENT_GAMES;
+  // Up to `windowSize` games, the two series are identical.
+  const hasRecentSeries = points.length > windowSize;
   const summary = dotted(
     `${formatValue(selected.toDate)} through ${formatDay(selected.date)}`,
-    selected.index >= RECENT_GAMES && `${formatValue(selected.recent)} in the last ${RECENT_GAMES}`,
+    selected.index >= windowSize && `${formatValue(selected.recent)} in the last ${windowSize}`,
   );
   const cumulativeSeries = {
     yKey: 'toDate',
@@ -64,7 +68,7 @@ export function TrendCard({ discipline, log }: TrendCardProps) {
   } as const;
   const recentSeries = {
     yKey: 'recent',
-    label: `Last ${RECENT_GAMES} games`,
+    label: `Last ${windowSize} games`,
     color: colors.outline,
     strokeWidth: 1.5,
     strokeDasharray: [4, 3],
