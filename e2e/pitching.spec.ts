@@ -1,6 +1,6 @@
 import { PITCH_LIMIT_PRESETS } from '../src/baseball/pitching/pitch-limit';
 import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
-import { coachPane, getStat } from './support/advice';
+import { coachPane, expectShares, getStat } from './support/advice';
 import { importBackup } from './support/backup';
 import { button, sheet } from './support/controls';
 import { playFinalGame, resumeWithHistory } from './support/game-history';
@@ -76,6 +76,25 @@ test('the bullpen says who is rested, who is not until when, and who is out', as
     /^#12 OkaforRested31 pitches on Apr 15/,
     /^#10 QuinnOut of the game/,
   ]);
+});
+
+test('a resting pitcher is not listed as rested in the first render after a third out', async ({
+  page,
+}) => {
+  const earlierGames = [playOuting('2027-04-15', 70, 'us10')];
+  await resumeWithHistory(page, play('K K'), { earlierGames });
+  await expectShares(page);
+  const renderedTexts = await coachPane(page).evaluateHandle((pane) => {
+    const texts = [];
+    const observer = new MutationObserver(() => texts.push(pane.textContent));
+    observer.observe(pane, { subtree: true, childList: true });
+    return texts;
+  });
+
+  await tap(page, 'Strikeout');
+  await expect(button(page, 'Bullpen')).toBeVisible();
+  const firstRender = (await renderedTexts.jsonValue()).find((text) => text.includes('Bullpen'));
+  expect(firstRender).toContain('Not until Apr 19: #11 Mori');
 });
 
 test("the pane shows the batter's scouting note and earlier results", async ({ page }) => {

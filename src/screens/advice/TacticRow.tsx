@@ -10,7 +10,7 @@ import { ShareBar } from './ShareBar';
 
 const MARKS: Partial<Record<Standing, string>> = {
   best: 'Best',
-  close: 'As good',
+  close: 'Close',
 };
 
 function formatGain({ tactics, basis }: Advice, tactic: Tactic): string {

@@ -30,7 +30,7 @@ export function describeMargin(explanation: Explanation): string {
   const margin = getMarginOverSwingAway(explanation);
   const amount = amountOf(margin, basis);
   if (!amount) return 'On average it comes out the same as swinging away.';
-  return `On average it is ${amount} ${margin > 0 ? 'better' : 'worse'} than swinging away.`;
+  return `On average it is ${margin > 0 ? 'better' : 'worse'} than swinging away by ${amount}.`;
 }
 
 /** Null where there is no chance to beat. */
