@@ -122,7 +122,11 @@ export function PlayerFields({ draft, onChange }: FieldsProps) {
       <Select
         label="Batter"
         hint="Batting out of order? Choose who is at the plate. The order carries on from there."
-        error={isBatterOnBase(state, draft) ? 'This batter is also on base.' : undefined}
+        error={
+          isBatterOnBase(state, draft)
+            ? 'This player is on base. Choose who is batting.'
+            : undefined
+        }
         choices={batterChoices}
         value={draft.slot}
         onChange={(slot) => onChange({ ...draft, slot })}

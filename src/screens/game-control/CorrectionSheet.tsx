@@ -2,6 +2,7 @@ import { useState } from 'react';
 import {
   buildCorrection,
   createCorrectionDraft,
+  isBatterOnBase,
 } from '../../baseball/corrections/correction-draft';
 import { halfInningName } from '../../baseball/format';
 import type { Correction } from '../../baseball/scoring/events';
@@ -34,6 +35,8 @@ export function CorrectionSheet({ state, initial, onSubmit, onClose }: Correctio
   const saveCorrection = (correction: Correction) => recordGesture({ type: 'correct', correction });
   const changes = buildCorrection(game, draft);
   const hasChanges = Object.keys(changes).length > 0;
+  const hasPlayerChanges = changes.runners !== undefined || changes.slot !== undefined;
+  const isInvalid = hasPlayerChanges && isBatterOnBase(state, draft);
   const columnFlex = isNarrow ? undefined : 1;
 
   return (
@@ -55,7 +58,7 @@ export function CorrectionSheet({ state, initial, onSubmit, onClose }: Correctio
               label="Save"
               icon="check"
               kind="primary"
-              disabled={!hasChanges}
+              disabled={!hasChanges || isInvalid}
               onPress={() => saveCorrection(changes)}
             />
           </>

@@ -37,7 +37,7 @@ export function TiebreakSheet({ state, onSubmit, onClose }: GestureSheetProps) {
           <RunnerSelect key={base} base={base} runners={runners} isTiebreak onChange={setRunners} />
         ))}
         <Text variant="small">
-          The lineup stays as it is. For a runner who stays in the game, use Substitution.
+          The lineup stays as it is. For a pinch runner, use Substitution.
         </Text>
       </Sheet>
     </EditedStateContext>

@@ -31,6 +31,10 @@ function getGroup({ violation, isInLineup }: Candidate): CandidateGroup {
   return isInLineup ? 'lineup' : 'bench';
 }
 
+/** Sorts options without a violation first. */
+const compareEligibility = (a: PlayerOption, b: PlayerOption) =>
+  Number(a.violation !== null) - Number(b.violation !== null);
+
 const joinDetails = (...details: (string | null | undefined)[]) =>
   details.filter(Boolean).join(' · ');
 
@@ -78,8 +82,21 @@ export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
     return { ...candidate, detail, group: getGroup(candidate) };
   }
 
-  if (role.as !== 'pitcher') return listCandidates(state, query, roster).map(createBatterOption);
-  // `bullpen` is empty until earlier games are loaded, so it only determines the order.
-  const pitchers = [...bullpen.map(({ player }) => player.id), ...roster];
-  return listCandidates(state, query, pitchers).map(createPitcherOption);
+  function createRunnerOption(candidate: Candidate): CandidateOption {
+    const speed = players.get(candidate.player)?.ratings.speed;
+    const assignment = describeAssignment(lineup, candidate.player);
+    const detail = joinDetails(assignment, speed ? `Speed ${speed} of 5` : null);
+    return { ...candidate, detail, group: getGroup(candidate) };
+  }
+
+  if (role.as === 'pitcher') {
+    // `bullpen` is empty until earlier games are loaded, so it only determines the order.
+    const pitchers = [...bullpen.map(({ player }) => player.id), ...roster];
+    return listCandidates(state, query, pitchers).map(createPitcherOption).sort(compareEligibility);
+  }
+  const replacesRunner =
+    role.as === 'courtesyRunner' ||
+    (side === state.battingSide && state.runners.some(({ slot }) => slot === role.slot));
+  const createOption = replacesRunner ? createRunnerOption : createBatterOption;
+  return listCandidates(state, query, roster).map(createOption);
 }
