@@ -24,6 +24,31 @@ const PAD_CASES = [
   ['Dropped foul',           /foul/i,             ['2nd', '3rd'],        0, 0, 5],
 ];
 
+/** Each starts with Abe on 2nd, no outs and a full count. */
+const CORRECTION_CASES = [
+  {
+    name: 'steal on ball four',
+    pad: 'Ball',
+    correction: '#1 to 3rd (SB)',
+    outs: 0,
+    bases: ['1st', '3rd'],
+  },
+  {
+    name: 'steal on strike three',
+    pad: 'Strike',
+    correction: '#1 to 3rd (SB)',
+    outs: 1,
+    bases: ['3rd'],
+  },
+  {
+    name: 'batter safe on a sacrifice',
+    pad: 'Sac bunt',
+    correction: '#2 to 1st',
+    outs: 0,
+    bases: ['1st', '3rd'],
+  },
+];
+
 const openGame = (page, script) => resumeGame(page, withItsTeams(play(script)));
 
 test('each uncommon pad records its play', async ({ page }) => {
@@ -56,45 +81,28 @@ test('defensive indifference advances the runner', async ({ page }) => {
   await expectBoard(page, { bases: ['2nd'] });
 });
 
-const CORRECTION_CASES = [
-  {
-    name: 'a steal on ball four',
-    script: '2B b*3',
-    pad: 'Ball',
-    correction: '#1 to 3rd (SB)',
-    expected: { outs: 0, bases: ['1st', '3rd'] },
-  },
-  {
-    name: 'a steal on strike three',
-    script: '1B s s',
-    pad: 'Strike',
-    correction: '#1 to 2nd (SB)',
-    expected: { outs: 1, bases: ['2nd'] },
-  },
-  {
-    name: 'a batter safe on a sacrifice',
-    script: '1B',
-    pad: 'Sac bunt',
-    correction: '#2 to 1st',
-    expected: { outs: 0, bases: ['1st', '2nd'] },
-  },
-  {
-    name: 'a double play on both runners',
-    script: 'BB BB',
-    pad: 'Double play',
-    correction: '#1 out, #3 to 1st',
-    expected: { outs: 2, bases: ['1st'] },
-  },
-];
+test('each uncommon outcome takes a pad and one correction', async ({ page }) => {
+  await openGame(page, '2B b*3 s*2');
 
-for (const { name, script, pad, correction, expected } of CORRECTION_CASES) {
-  test(`${name} takes a pad and one correction`, async ({ page }) => {
-    await openGame(page, script);
-    await tap(page, pad);
-    await button(page, correction).click();
-    await expectBoard(page, expected);
-  });
-}
+  for (const { name, pad, correction, outs, bases } of CORRECTION_CASES) {
+    await test.step(name, async () => {
+      await tap(page, pad);
+      await button(page, correction).click();
+      await expectBoard(page, { outs, bases });
+
+      await undoButton(page).click();
+      await undoButton(page).click();
+      await expect(lastPlay(page)).toHaveText('#1 Abe doubles');
+    });
+  }
+});
+
+test('a double play can retire both runners instead of the batter', async ({ page }) => {
+  await openGame(page, 'BB BB');
+  await tap(page, 'Double play');
+  await button(page, '#1 out, #3 to 1st').click();
+  await expectBoard(page, { outs: 2, bases: ['1st'] });
+});
 
 test('a triple play ends the half', async ({ page }) => {
   await openGame(page, 'BB BB');

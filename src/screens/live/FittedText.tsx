@@ -1,6 +1,6 @@
 import { Text, type TextProps } from '../../ui/Text';
 
-const MAX_FONT_SCALE = 1.1;
+export const MAX_FONT_SCALE = 1.1;
 
 /** Text in a place of fixed size. It is cut short rather than push a pad out of its place. */
 export function FittedText(props: TextProps) {

@@ -1,42 +1,51 @@
-import { Box } from '../../../ui/Box';
-import type { TextProps } from '../../../ui/Text';
-import { FittedText } from '../FittedText';
+import { StyleSheet, Text, View } from 'react-native';
+import { lightTheme, useTheme } from '../../../ui/theme';
+import { MAX_FONT_SCALE } from '../FittedText';
 import type { PadLook } from './pad-looks';
+
+const styles = StyleSheet.create({
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    borderRadius: lightTheme.borderRadii.m,
+    borderWidth: 1,
+  },
+});
 
 interface PadFaceProps {
   look: PadLook;
   text: string;
-  variant: TextProps['variant'];
-  /** The text shrinks to fit this many lines. */
+  variant: 'strong' | 'tight' | 'heading' | 'title' | 'display';
+  /** `text` shrinks to fit this many lines. */
   lineCount: number;
-  /** Small words under the text. */
   caption?: string | null;
 }
 
+/** Uses React Native's primitives, not the kit: one play can restyle twelve pads at once. */
 export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProps) {
+  const { colors, textVariants } = useTheme();
+  const faceColors = { borderColor: colors[look.border], backgroundColor: colors[look.ground] };
+  const textStyle = { color: colors[look.ink], textAlign: 'center' } as const;
   return (
-    <Box
-      flexGrow={1}
-      justifyContent="center"
-      borderRadius="m"
-      borderWidth={1}
-      borderColor={look.border}
-      backgroundColor={look.ground}
-    >
-      <FittedText
-        variant={variant}
-        color={look.ink}
-        textAlign="center"
+    <View style={[styles.face, faceColors]}>
+      <Text
+        style={[textVariants[variant], textStyle]}
         numberOfLines={lineCount}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {text}
-      </FittedText>
+      </Text>
       {!!caption && (
-        <FittedText variant="caption" color={look.ink} textAlign="center" numberOfLines={3}>
+        <Text
+          style={[textVariants.caption, textStyle]}
+          numberOfLines={lineCount === 1 ? 1 : undefined}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          adjustsFontSizeToFit={lineCount === 1}
+        >
           {caption}
-        </FittedText>
+        </Text>
       )}
-    </Box>
+    </View>
   );
 }
