@@ -52,7 +52,7 @@ export function describeRecord(explanation: Explanation, name: string): string {
     return `${name} has ${missing} on record yet, so the chance is all an estimate from the players, the league and the opponent.`;
   }
   const summary = usesBattingRecord
-    ? `has reached base in ${record.successes} of ${counted(record.attempts, 'appearance')}, with hits, walks and strikeouts each weighed on their own`
+    ? `has reached base in ${record.successes} of ${counted(record.attempts, 'appearance')}, which is judged against the league's average`
     : `has made it work in ${record.successes} of ${counted(record.attempts, 'try', 'tries')}`;
   return `${name} ${summary}. That record makes up ${percent(recordWeight)} of the chance, and counts for more as it grows. Without it the estimate is ${percent(priorChance, 1)}; with it, ${percent(successChance, 1)}.`;
 }
