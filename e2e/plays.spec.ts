@@ -50,7 +50,7 @@ test('a changed result is undone by a button that names it', async ({ page }) =>
   await changeResult(page, /Abe singles/, 'Double');
   await expect(getAppearanceRow(page, /Abe doubles/)).toBeVisible();
 
-  await button(page, 'Undo change to single').click();
+  await button(page, 'Undo change to double').click();
   await expect(getAppearanceRow(page, /Abe singles/)).toBeVisible();
 });
 

@@ -1,7 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { call } from '../src/baseball/report/testing/call';
-import { carryOn, play } from '../src/baseball/scoring/testing/play';
+import { unknownLineup } from '../src/baseball/scoring/placeholders';
+import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
+import { openTab } from './support/backup';
 import { button, choose, sheet } from './support/controls';
+import { toast } from './support/device';
+import { fillNewPlayer } from './support/lineup';
 import { expectBoard, fromGameMenu, tap } from './support/live';
 import { exportPdf, exportReport, exportText, openReport } from './support/report';
 import { withItsTeams } from './support/scored-game';
@@ -138,11 +142,60 @@ test('follows a corrected setup, and deletes its game only after asking', async 
   await button(page, 'Correct the setup').click();
   await page.getByLabel('Date', { exact: true }).fill('2027-04-18');
   await button(page, /^Save/).click();
-  await expect(page.getByText('Hawks at Millers · Sun, Apr 18, 2027')).toBeVisible();
+  await expect(page.getByText('Sun, Apr 18, 2027 · Hawks at Millers')).toBeVisible();
 
   await button(page, 'Delete game').click();
   await button(page, 'Cancel').click();
   await button(page, 'Delete game').click();
   await button(sheet(page), 'Delete').click();
   await expect(page.getByText('No games yet')).toBeVisible();
+});
+
+test('lists five key plays, the largest change first', async ({ page }) => {
+  await openReport(page, withItsTeams(WON));
+  const keyPlays = await button(page, /^Key play \d/).allInnerTexts();
+  const changes = keyPlays.map((text) => Number(/[\d.]+$/.exec(text)[0]));
+  expect(changes).toHaveLength(5);
+  expect(changes).toEqual(changes.toSorted((a, b) => b - a));
+});
+
+test('a call keeps its situation and advice when the league level changes', async ({ page }) => {
+  await openReport(page, withItsTeams(WON));
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Recreational' }).click();
+  await openTab(page, 'Games');
+
+  const bunt = group(page, 'Call 2');
+  await expect(bunt).toContainText(
+    'Top 1st · 0 outs · Runner on 2nd Count 1–0 · Tied · 51% to win',
+  );
+  await expect(bunt).toContainText('Stolen base35%+0.06');
+  await expect(bunt).toContainText('Sacrifice bunt (called)7%−0.19');
+});
+
+test('is shared as a chat message', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openReport(page, withItsTeams(WON));
+  await button(page, 'Share').click();
+  await button(page, 'Send as a message').click();
+  await expect(toast(page)).toHaveText('Copied to the clipboard');
+
+  const message = await page.evaluate(() => navigator.clipboard.readText());
+  expect(message).toMatch(/^⚾ Hawks beat Millers 2–1\n/);
+});
+
+test('a team name is neither a formula nor markup in a file name', async ({ page }) => {
+  const dataSet = withItsTeams(WON);
+  dataSet.teams[0].name = '=1+1';
+  dataSet.teams[1].name = '<b>x';
+  await openReport(page, dataSet);
+  expect((await exportText(page)).name).toBe('2027-04-17-1-1-at-b-x.txt');
+});
+
+test('an unknown pitcher is named from his row of the box score', async ({ page }) => {
+  const lineups = { us: testLineup('us'), them: unknownLineup() };
+  await openReport(page, withItsTeams(play('HR K*6', { lineups, rules: { innings: 1 } })));
+  await page.getByRole('table', { name: 'Millers pitching' }).getByText('Pitcher 1').click();
+  await fillNewPlayer(page, { number: 40, name: 'Sato' });
+  await expect(group(page, 'Loss: #40 Sato')).toBeVisible();
 });

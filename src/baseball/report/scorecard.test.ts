@@ -83,8 +83,13 @@ test('a batter put out stretching a double is drawn to second base', () => {
   expect(tripsOf(play('2B(B-X)'))).toMatchObject([{ result: '2B', reached: 2, out: 1 }]);
 });
 
-test('only an unearned run is flagged', () => {
-  expect(tripsOf(play('E HR')).map(({ isUnearnedRun }) => isUnearnedRun)).toEqual([true, false]);
+test('a run is marked earned or unearned', () => {
+  expect(tripsOf(play('E HR')).map(({ run }) => run.earned)).toEqual([false, true]);
+});
+
+test('a run removed by a score correction is not marked', () => {
+  const game = carryOn(play('HR'), { type: 'correct', correction: { score: { us: 0 } } });
+  expect(tripsOf(game)).toMatchObject([{ run: null }]);
 });
 
 test('an inning totals its hits and errors, and its runners left once it is over', () => {

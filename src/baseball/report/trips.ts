@@ -1,7 +1,7 @@
 import { OUT, PLATE } from '../bases/bases';
 import type { RunnerId } from '../scoring/events';
 import { hitBases, type BatterResult } from '../scoring/results';
-import type { AppliedMove, HalfInning, LogEntry, Runner } from '../scoring/state';
+import type { AppliedMove, HalfInning, LogEntry, Run, Runner } from '../scoring/state';
 import type { PlayerId } from '../vocabulary';
 import { moveMark, resultMark } from './scorecard-marks';
 
@@ -16,10 +16,11 @@ export interface Trip {
   /** Before the last pitch. Null for one who did not bat. */
   count: { balls: number; strikes: number } | null;
   rbi: number;
-  isUnearnedRun: boolean;
+  /** Null if he did not score, or if a score correction removed the run. */
+  run: Run | null;
   /** The base on which he was placed, or the plate. */
   start: number;
-  /** The last base that he reached safely. Home is a run. */
+  /** The last base that he reached safely. */
   reached: number;
   /** What took him to a base, or put him out on the way there, by that base. */
   marks: Partial<Record<number, string>>;
@@ -39,7 +40,7 @@ const newTrip = (trip: TripStart): Trip => ({
   isHit: false,
   count: null,
   rbi: 0,
-  isUnearnedRun: false,
+  run: null,
   start: PLATE,
   reached: PLATE,
   marks: {},
@@ -88,7 +89,7 @@ function follow(trip: Trip, move: AppliedMove, entry: LogEntry): void {
     trip.reached = move.to;
     if (mark) trip.marks[move.to] = mark;
   }
-  if (move.run) trip.isUnearnedRun = !move.run.earned;
+  trip.run = move.run;
 }
 
 export function tripsOf({ placed, entries }: HalfInning): Trip[] {

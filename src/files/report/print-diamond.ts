@@ -91,16 +91,16 @@ const box = (drawing: Content) =>
 
 export function printDiamond(trip: Trip | undefined): Html {
   if (!trip) return box(null);
-  const { start, reached, count, rbi, result, isHit, marks, out, relievedAt } = trip;
+  const { start, reached, count, rbi, run, result, isHit, marks, out, relievedAt } = trip;
   const [reliefX, reliefY] = corner(relievedAt ?? PLATE);
 
   return box([
-    reached === HOME && html`<polygon class="run" points="${way(PLATE, HOME)}" />`,
+    run !== null && html`<polygon class="run" points="${way(PLATE, HOME)}" />`,
     reached > start && html`<polyline class="line way" points="${way(start, reached)}" />`,
     start !== PLATE && html`<circle cx="${corner(start)[0]}" cy="${corner(start)[1]}" r="3.2" />`,
     relievedAt !== null &&
       html`<circle class="line" style="fill: white" cx="${reliefX}" cy="${reliefY}" r="3.5" />`,
-    trip.isUnearnedRun && html`<text class="strong" x="30" y="40.5">U</text>`,
+    run?.earned === false && html`<text class="strong" x="30" y="40.5">U</text>`,
     out !== null && outMark(trip),
     MARK_PLACES.filter(({ base }) => marks[base]).map(
       ({ base, x, y, anchor }) =>

@@ -85,6 +85,7 @@ export function AppearanceSheet({ appearance, onClose }: AppearanceSheetProps) {
           <Button
             label="Insert a missed batter before"
             icon="addPlayer"
+            flexGrow={1}
             onPress={() => setInsertBeforeId(entries[0].event.id)}
           />
           {appearanceEventIds.length > 1 && (
@@ -92,6 +93,7 @@ export function AppearanceSheet({ appearance, onClose }: AppearanceSheetProps) {
               label="Remove the whole at-bat"
               icon="delete"
               kind="caution"
+              flexGrow={1}
               onPress={() => removeEvents(appearanceEventIds)}
             />
           )}

@@ -38,7 +38,7 @@ function GameReport() {
   return (
     <Screen
       title="Report"
-      subtitle={`${report.title} · ${longDay(report.date)}`}
+      subtitle={`${longDay(report.date)} · ${report.title}`}
       actions={
         <>
           {report.status === 'final' && (
