@@ -123,3 +123,18 @@ describe('the recorded scoring level', () => {
     expect(app.tables.recorded.get()).toBeNull();
   });
 });
+
+it('starts up with the same few reads, however many games are stored', async () => {
+  async function listStartupStatements(data) {
+    const { database } = await appWith(data);
+    const statements: string[] = [];
+    database.failWhen((sql) => {
+      statements.push(sql);
+      return false;
+    });
+    await openApp(database);
+    return statements;
+  }
+  const expectedStatements = await listStartupStatements(league());
+  expect(await listStartupStatements(season())).toEqual(expectedStatements);
+});

@@ -137,3 +137,14 @@ it('erases the data, every copy of it and the temporary files, and then works on
   await succeed(app.addDataSet(theirs()));
   expect(gameIds(await openApp(app.database))).toEqual(['theirs', 'unfinished']);
 });
+
+it('does not record a backup whose file could not be written', async () => {
+  const app = await appWith(mine());
+  app.device.createFileWriter = () => ({
+    appendBytes: () => Promise.reject(new Error('No space left on device')),
+    shareFile: () => Promise.resolve(),
+  });
+  await app.exportBackup();
+  expect(app.toasts).toEqual(['The backup was not made. Try again.']);
+  expect(app.catalog.settings.get().lastBackupAt).toBeNull();
+});
