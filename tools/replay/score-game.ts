@@ -7,6 +7,7 @@ import { placedOn } from '../../src/baseball/scoring/runners';
 import { clubOf, playerId, type Club, type PlayRow, type RecordedGame } from '../mlb/season';
 import { seenPlays, type SeenPlay } from '../mlb/seen-play';
 import { setupOf } from '../mlb/setup';
+import { appendEntryInPlace } from './append-in-place';
 import { isAutomatic, lettersOf, tapPitch, tapResult } from './pitches';
 import { correctLastPlay, type Fit } from './runners';
 import { Scorer, type Step } from './scorer';
@@ -98,7 +99,7 @@ function scoreRow(scorer: Scorer, game: RecordedGame, row: PlayRow, previous?: P
 /** Scores a recorded game through the app's gestures, as the coach of `ours`. */
 export function scoreGame(recorded: RecordedGame, ours: Club = 'HOME'): ScoredGame {
   const { plays, subs } = recorded;
-  const scorer = new Scorer(setupOf(recorded, ours));
+  const scorer = new Scorer(setupOf(recorded, ours), appendEntryInPlace);
   const rows = plays.map((row, index) => {
     try {
       return scoreRow(scorer, recorded, row, plays[index - 1]);

@@ -48,10 +48,10 @@ export function tapsOf(step: Step): number {
   }
 }
 
-export function perform(game: Game, gesture: Gesture): Game {
+export function perform(game: Game, gesture: Gesture, append = appendEntry): Game {
   const proposal = propose(game, gesture);
   if (!proposal.ok) throw new Error(`${JSON.stringify(gesture)} was refused: ${proposal.reason}`);
-  return appendEntry(game, proposal.entry);
+  return append(game, proposal.entry);
 }
 
 /** Someone at the screens: he changes the game only by steps, and keeps the list of them. */
@@ -59,8 +59,11 @@ export class Scorer {
   game: Game;
   readonly steps: Step[] = [];
 
-  constructor(setup: Setup) {
-    this.game = perform(loadGame(newJournal(setup)), { type: 'start' });
+  constructor(
+    setup: Setup,
+    private readonly append = appendEntry,
+  ) {
+    this.game = perform(loadGame(newJournal(setup)), { type: 'start' }, append);
   }
 
   get state() {
@@ -78,7 +81,7 @@ export class Scorer {
   }
 
   take(step: Step): void {
-    this.game = perform(this.game, this.gestureOf(step));
+    this.game = perform(this.game, this.gestureOf(step), this.append);
     this.steps.push(step);
   }
 

@@ -26,7 +26,7 @@ export interface Game {
   checkpoint: Checkpoint;
 }
 
-export const applyEvents = (state: GameState, events: readonly GameEvent[]) =>
+const applyEvents = (state: GameState, events: readonly GameEvent[]) =>
   produce(state, (draft) => {
     for (const event of events) applyEvent(draft, event);
   });
@@ -104,5 +104,5 @@ export function stateBefore(game: Game, id: EventId): GameState {
   const index = game.events.findLastIndex((event) => event.id === id);
   if (index < 0) return game.state;
   const { count, state } = checkpointWithin(game, index) ?? opening(game.events);
-  return applyEvents(state, game.events.slice(count, index));
+  return count === index ? state : applyEvents(state, game.events.slice(count, index));
 }

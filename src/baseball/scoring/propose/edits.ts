@@ -1,7 +1,8 @@
-import { eventSchema, type EventId, type GameEvent } from '../events';
-import { applyEvents, stateBefore, type Game } from '../game';
+import type { EventId, GameEvent } from '../events';
+import { stateBefore, type Game } from '../game';
 import type { FieldGesture } from '../gestures';
-import { entryOf } from '../log';
+import { entryOf, sceneOf } from '../log';
+import { conflictOf } from '../replay/conflicts';
 import { currentFrame } from '../replay/innings';
 import { getFieldEvents, proposeAddition, type EntryOrRefusal } from './field-events';
 import { joinedPlay } from './join-plays';
@@ -9,11 +10,10 @@ import { joinedPlay } from './join-plays';
 export const MISSING_EVENT_REASON = 'That play is no longer in the game.';
 
 export function proposeChange(game: Game, event: GameEvent): EntryOrRefusal {
-  if (!entryOf(game.state, event.id) || event.type === 'setup') return MISSING_EVENT_REASON;
-  const parsedEvent = eventSchema.safeParse(event).data;
-  const state = parsedEvent && applyEvents(stateBefore(game, event.id), [parsedEvent]);
-  const logEntry = state && entryOf(state, event.id);
-  return logEntry?.conflict && !logEntry.applied ? logEntry.conflict.reason : { replace: [event] };
+  const original = entryOf(game.state, event.id);
+  if (!original || event.type === 'setup') return MISSING_EVENT_REASON;
+  const conflict = conflictOf(stateBefore(game, event.id), sceneOf(original), event);
+  return conflict?.reason ?? { replace: [event] };
 }
 
 export function proposeRemoval(game: Game, ids: EventId[]): EntryOrRefusal {
