@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
 import { Box, Row } from './Box';
 import { IconButton } from './Button';
 import { useLayout } from './layout';
+import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
 const WIDTHS = { small: 460, medium: 640, large: 940 };
 const MARGIN = 8;
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
-
-interface SheetProps {
+export interface SheetProps extends Pick<OverlayProps, 'renderProviders'> {
   title: string;
   subtitle?: string;
   size?: keyof typeof WIDTHS;
@@ -26,7 +25,7 @@ interface SheetProps {
 
 /**
  * A dialog over the screen, open while it is mounted. It does not animate: the coach has ten seconds.
- * To open one sheet over another, render it among the other's children, as iOS requires.
+ * To open one sheet over another, render it among the other's children.
  */
 export function Sheet({
   title,
@@ -35,71 +34,62 @@ export function Sheet({
   scrolls = true,
   footer,
   onClose,
+  renderProviders,
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { isNarrow } = useLayout();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <Overlay label={title} onClose={onClose} renderProviders={renderProviders}>
+      <Box
+        flex={1}
+        alignItems="center"
+        justifyContent={isNarrow ? 'flex-end' : 'center'}
+        style={{
+          paddingTop: insets.top + MARGIN,
+          paddingBottom: insets.bottom + MARGIN,
+          paddingHorizontal: Math.max(insets.left, insets.right) + MARGIN,
+        }}
+      >
         <Box
-          flex={1}
-          alignItems="center"
-          justifyContent={isNarrow ? 'flex-end' : 'center'}
-          style={{
-            paddingTop: insets.top + MARGIN,
-            paddingBottom: insets.bottom + MARGIN,
-            paddingHorizontal: Math.max(insets.left, insets.right) + MARGIN,
-          }}
+          aria-hidden
+          backgroundColor="scrim"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Box
+          flexShrink={1}
+          width="100%"
+          maxWidth={WIDTHS[size]}
+          overflow="hidden"
+          backgroundColor="surface"
+          borderRadius="l"
+          borderWidth={1}
+          borderColor="line"
         >
-          <Box
-            aria-hidden
-            backgroundColor="scrim"
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <Box
-            flexShrink={1}
-            width="100%"
-            maxWidth={WIDTHS[size]}
-            overflow="hidden"
-            backgroundColor="surface"
-            borderRadius="l"
-            borderWidth={1}
-            borderColor="line"
-          >
-            <Row padding="xs" paddingLeft="l" borderBottomWidth={1} borderColor="line">
-              <Box flex={1} paddingVertical="xs">
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                {!!subtitle && <Text variant="small">{subtitle}</Text>}
+          <Row padding="xs" paddingLeft="l" borderBottomWidth={1} borderColor="line">
+            <Box flex={1} paddingVertical="xs">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {!!subtitle && <Text variant="small">{subtitle}</Text>}
+            </Box>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          {scrolls ? (
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <Box padding="l" gap="l">
+                {children}
               </Box>
-              <IconButton label="Close" icon="close" onPress={onClose} />
-            </Row>
-            {scrolls ? (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                <Box padding="l" gap="l">
-                  {children}
-                </Box>
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer && <ActionBar>{footer}</ActionBar>}
-          </Box>
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <ActionBar>{footer}</ActionBar>}
         </Box>
-      </KeyboardAvoidingView>
-    </Modal>
+      </Box>
+    </Overlay>
   );
 }

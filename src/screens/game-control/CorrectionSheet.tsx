@@ -11,10 +11,10 @@ import { useOpenGame } from '../../state/game';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { useLayout } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
+import { EditedStateSheet } from '../lineup/EditedStateSheet';
 import { useRecordGesture } from '../lineup/use-record-gesture';
 import { ConfirmDiscard } from '../navigation/LeaveGuard';
-import { EditedStateContext, type GestureSheetProps } from '../lineup/edited-game';
+import type { GestureSheetProps } from '../lineup/edited-game';
 import { CountFields, PlayerFields, TotalFields } from './CorrectionFields';
 
 interface CorrectionSheetProps extends GestureSheetProps {
@@ -40,43 +40,42 @@ export function CorrectionSheet({ state, initial, onSubmit, onClose }: Correctio
   const columnFlex = isNarrow ? undefined : 1;
 
   return (
-    <EditedStateContext value={state}>
-      <Sheet
-        title="Correct the state"
-        subtitle={`${halfInningName(state.situation)} · Set things as they stand now.`}
-        size="large"
-        onClose={hasChanges ? () => setConfirmingDiscard(true) : onClose}
-        footer={
-          <>
-            <Button
-              label="End the half"
-              kind="caution"
-              onPress={() => saveCorrection({ ...changes, endHalf: true })}
-            />
-            <Box flexGrow={1} />
-            <Button
-              label="Save"
-              icon="check"
-              kind="primary"
-              disabled={!hasChanges || isInvalid}
-              onPress={() => saveCorrection(changes)}
-            />
-          </>
-        }
-      >
-        <Box flexDirection={isNarrow ? 'column' : 'row'} gap={isNarrow ? 'l' : 'xl'}>
-          <Box flex={columnFlex} gap="s">
-            <CountFields draft={draft} onChange={setDraft} />
-            <TotalFields draft={draft} onChange={setDraft} />
-          </Box>
-          <Box flex={columnFlex} gap="m">
-            <PlayerFields draft={draft} onChange={setDraft} />
-          </Box>
+    <EditedStateSheet
+      state={state}
+      title="Correct the state"
+      subtitle={`${halfInningName(state.situation)} · Set things as they stand now.`}
+      size="large"
+      onClose={hasChanges ? () => setConfirmingDiscard(true) : onClose}
+      footer={
+        <>
+          <Button
+            label="End the half"
+            kind="caution"
+            onPress={() => saveCorrection({ ...changes, endHalf: true })}
+          />
+          <Box flexGrow={1} />
+          <Button
+            label="Save"
+            icon="check"
+            kind="primary"
+            disabled={!hasChanges || isInvalid}
+            onPress={() => saveCorrection(changes)}
+          />
+        </>
+      }
+    >
+      <Box flexDirection={isNarrow ? 'column' : 'row'} gap={isNarrow ? 'l' : 'xl'}>
+        <Box flex={columnFlex} gap="s">
+          <CountFields draft={draft} onChange={setDraft} />
+          <TotalFields draft={draft} onChange={setDraft} />
         </Box>
-        {isConfirmingDiscard && (
-          <ConfirmDiscard onConfirm={onClose} onCancel={() => setConfirmingDiscard(false)} />
-        )}
-      </Sheet>
-    </EditedStateContext>
+        <Box flex={columnFlex} gap="m">
+          <PlayerFields draft={draft} onChange={setDraft} />
+        </Box>
+      </Box>
+      {isConfirmingDiscard && (
+        <ConfirmDiscard onConfirm={onClose} onCancel={() => setConfirmingDiscard(false)} />
+      )}
+    </EditedStateSheet>
   );
 }

@@ -3,11 +3,11 @@ import { getBaseRunners, getPlayerOnBase } from '../../baseball/corrections/base
 import { halfInningName } from '../../baseball/format';
 import { BASES } from '../../baseball/vocabulary';
 import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { EditedStateSheet } from '../lineup/EditedStateSheet';
 import { useRecordGesture } from '../lineup/use-record-gesture';
 import { useTeamName } from '../live/team-names';
-import { EditedStateContext, type GestureSheetProps } from '../lineup/edited-game';
+import type { GestureSheetProps } from '../lineup/edited-game';
 import { RunnerSelect } from './RunnerSelect';
 
 export function TiebreakSheet({ state, onSubmit, onClose }: GestureSheetProps) {
@@ -25,21 +25,18 @@ export function TiebreakSheet({ state, onSubmit, onClose }: GestureSheetProps) {
   }
 
   return (
-    <EditedStateContext value={state}>
-      <Sheet
-        title="Tiebreak runners"
-        subtitle={`${halfInningName(state.situation)} · ${teamName}`}
-        size="small"
-        footer={<Button label="Save" icon="check" kind="primary" onPress={saveRunners} />}
-        onClose={onClose}
-      >
-        {occupiedBases.map((base) => (
-          <RunnerSelect key={base} base={base} runners={runners} isTiebreak onChange={setRunners} />
-        ))}
-        <Text variant="small">
-          The lineup stays as it is. For a pinch runner, use Substitution.
-        </Text>
-      </Sheet>
-    </EditedStateContext>
+    <EditedStateSheet
+      state={state}
+      title="Tiebreak runners"
+      subtitle={`${halfInningName(state.situation)} · ${teamName}`}
+      size="small"
+      footer={<Button label="Save" icon="check" kind="primary" onPress={saveRunners} />}
+      onClose={onClose}
+    >
+      {occupiedBases.map((base) => (
+        <RunnerSelect key={base} base={base} runners={runners} isTiebreak onChange={setRunners} />
+      ))}
+      <Text variant="small">The lineup stays as it is. For a pinch runner, use Substitution.</Text>
+    </EditedStateSheet>
   );
 }

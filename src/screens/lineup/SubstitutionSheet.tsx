@@ -12,10 +12,10 @@ import { useNameOf } from '../../state/players';
 import { Box } from '../../ui/Box';
 import { Confirm } from '../../ui/Confirm';
 import { useLayout } from '../../ui/layout';
-import { Sheet } from '../../ui/Sheet';
 import { useTeamName } from '../live/team-names';
 import { ConfirmDiscard } from '../navigation/LeaveGuard';
-import { EditedStateContext, type GestureSheetProps } from './edited-game';
+import type { GestureSheetProps } from './edited-game';
+import { EditedStateSheet } from './EditedStateSheet';
 import { LineupPanel } from './LineupPanel';
 import type { PlayerViolation } from './panel-props';
 import { BatterPanel, PitcherPanel, RunnerPanel } from './ReplacementPanels';
@@ -69,52 +69,51 @@ export function SubstitutionSheet({ state, onSubmit, onClose }: GestureSheetProp
   }
 
   return (
-    <EditedStateContext value={state}>
-      <Sheet
-        title="Substitution"
-        size="large"
-        scrolls={false}
-        onClose={() => requestNavigation('close')}
-      >
-        <Box height={BODY_HEIGHT} flexShrink={1} flexDirection={isNarrow ? 'column' : 'row'}>
-          <SubstitutionTabList
-            tabs={listTabs(state, getName, teamNames)}
-            selectedTab={tab}
-            onSelect={requestNavigation}
-          />
-          <Box key={tab.title} role="tabpanel" aria-label={tab.title} flex={1}>
-            {tab.type === 'batter' && <BatterPanel onSubmit={submitGesture} />}
-            {tab.type === 'pitcher' && <PitcherPanel onSubmit={submitGesture} />}
-            {tab.type === 'runner' && <RunnerPanel runner={tab.runner} onSubmit={submitGesture} />}
-            {tab.type === 'lineup' && (
-              <LineupPanel
-                side={tab.side}
-                draft={draft ?? createLineupDraft(state.teams[tab.side])}
-                onChange={setDraft}
-                onSubmit={submitGesture}
-              />
-            )}
-          </Box>
+    <EditedStateSheet
+      state={state}
+      title="Substitution"
+      size="large"
+      scrolls={false}
+      onClose={() => requestNavigation('close')}
+    >
+      <Box height={BODY_HEIGHT} flexShrink={1} flexDirection={isNarrow ? 'column' : 'row'}>
+        <SubstitutionTabList
+          tabs={listTabs(state, getName, teamNames)}
+          selectedTab={tab}
+          onSelect={requestNavigation}
+        />
+        <Box key={tab.title} role="tabpanel" aria-label={tab.title} flex={1}>
+          {tab.type === 'batter' && <BatterPanel onSubmit={submitGesture} />}
+          {tab.type === 'pitcher' && <PitcherPanel onSubmit={submitGesture} />}
+          {tab.type === 'runner' && <RunnerPanel runner={tab.runner} onSubmit={submitGesture} />}
+          {tab.type === 'lineup' && (
+            <LineupPanel
+              side={tab.side}
+              draft={draft ?? createLineupDraft(state.teams[tab.side])}
+              onChange={setDraft}
+              onSubmit={submitGesture}
+            />
+          )}
         </Box>
-        {overrideRequest && (
-          <Confirm
-            title="Against this game’s rules"
-            message={`${overrideRequest.message} If the umpire allows it, record it anyway.`}
-            action="Record anyway"
-            onConfirm={() => {
-              setOverrideRequest(null);
-              return recordGesture({ ...overrideRequest.gesture, anyway: true });
-            }}
-            onCancel={() => setOverrideRequest(null)}
-          />
-        )}
-        {blockedTarget && (
-          <ConfirmDiscard
-            onConfirm={() => navigateTo(blockedTarget)}
-            onCancel={() => setBlockedTarget(null)}
-          />
-        )}
-      </Sheet>
-    </EditedStateContext>
+      </Box>
+      {overrideRequest && (
+        <Confirm
+          title="Against this game’s rules"
+          message={`${overrideRequest.message} If the umpire allows it, record it anyway.`}
+          action="Record anyway"
+          onConfirm={() => {
+            setOverrideRequest(null);
+            return recordGesture({ ...overrideRequest.gesture, anyway: true });
+          }}
+          onCancel={() => setOverrideRequest(null)}
+        />
+      )}
+      {blockedTarget && (
+        <ConfirmDiscard
+          onConfirm={() => navigateTo(blockedTarget)}
+          onCancel={() => setBlockedTarget(null)}
+        />
+      )}
+    </EditedStateSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useGameCommands, useOpenGame } from '../../state/game';
+import { Overlay } from '../../ui/Overlay';
 import { CorrectionSheet } from '../game-control/CorrectionSheet';
 import { EndGameSheet } from '../game-control/EndGameSheet';
 import { TiebreakSheet } from '../game-control/TiebreakSheet';
@@ -39,10 +40,18 @@ function OpenSheet({ sheet, onClose }: { sheet: LiveSheet; onClose: () => void }
 /** Lets any part of the screen open a sheet, without the screen rendering again. */
 export function LiveSheets({ children }: { children: ReactNode }) {
   const [sheet, setSheet] = useState<LiveSheet | null>(null);
+  const closeSheet = () => setSheet(null);
   return (
     <OpenSheetContext value={setSheet}>
       {children}
-      {sheet ? <OpenSheet sheet={sheet} onClose={() => setSheet(null)} /> : <DoubleTapGuard />}
+      {sheet ? (
+        // One native modal stays presented while a sheet replaces another.
+        <Overlay label="Live game" onClose={closeSheet}>
+          <OpenSheet sheet={sheet} onClose={closeSheet} />
+        </Overlay>
+      ) : (
+        <DoubleTapGuard />
+      )}
     </OpenSheetContext>
   );
 }

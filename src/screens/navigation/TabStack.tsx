@@ -21,7 +21,12 @@ export function TabStack({ root }: { root: keyof Routes }) {
   return (
     <Stack.Navigator
       initialRouteName={root}
-      screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
+      screenOptions={{
+        headerShown: false,
+        statusBarStyle: 'light',
+        // From iOS 26 the default is true, and a swipe on a wide table would pop the screen.
+        fullScreenGestureEnabled: false,
+      }}
       screenLayout={({ children }) => (
         <CrashBoundary Fallback={CrashedScreen}>{children}</CrashBoundary>
       )}
@@ -29,7 +34,8 @@ export function TabStack({ root }: { root: keyof Routes }) {
       <Stack.Screen name="Games" component={GamesScreen} />
       <Stack.Screen name="GameSetup" component={GameSetupScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
-      <Stack.Screen name="Live" component={LiveScreen} />
+      {/* The pads reach the left edge, where a tap that slides would start the back gesture. */}
+      <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Plays" component={PlaysScreen} />
       <Stack.Screen name="Reference" component={ReferenceScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -42,7 +42,7 @@ export function DamagedGame({ gameId }: { gameId: GameId }) {
           onConfirm={() => salvageGame(gameId)}
         />
         <ConfirmButton label="Delete game" question={DELETE} onConfirm={deleteAndLeave} />
-      </RecoveryActions>{' '}
+      </RecoveryActions>
     </EmptyState>
   );
 }
