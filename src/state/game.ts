@@ -1,5 +1,4 @@
 import { createContext, use, useMemo } from 'react';
-import type { Player } from '../baseball/player';
 import type { GameId } from '../baseball/vocabulary';
 import { createVariable, type Source } from '../storage/source';
 import { useCommands } from './commands';
@@ -60,8 +59,7 @@ export function useGameCommands() {
   const { applyGesture, undo } = useCommands();
   return useMemo(
     () => ({
-      apply: (gesture: GestureInput, newPlayers?: readonly Player[]) =>
-        applyGesture(id, gesture, newPlayers),
+      apply: (gesture: GestureInput) => applyGesture(id, gesture),
       undo: () => undo(id),
     }),
     [id, applyGesture, undo],

@@ -69,14 +69,17 @@ it('undoes after a restart, back across pages, and never the setup', async () =>
   expect(app.catalog.header('g').status).toBe('scheduled');
 });
 
-it('saves a late arrival together with his substitution, and refuses a stranger', async () => {
+it('refuses a substitution by a player who is not stored', async () => {
   const app = await appWith(league(recorded('g')));
-  const pinchHit = { type: 'pinchHit', player: 'late' } as const;
-  await app.applyGesture('g', pinchHit);
+  await app.applyGesture('g', { type: 'pinchHit', player: 'late' });
   expect(app.toasts).toEqual(['Not saved: the game names a player who does not exist.']);
-  const game = await succeed(app.applyGesture('g', pinchHit, [player('late', 'our-team')]));
+});
+
+it('accepts a substitution by a player who was saved during the game', async () => {
+  const app = await appWith(league(recorded('g')));
+  await succeed(app.savePlayers([player('late', 'our-team')]));
+  const game = await succeed(app.applyGesture('g', { type: 'pinchHit', player: 'late' }));
   expect(game.state.batter).toBe('late');
-  expect(app.catalog.players.get().has('late')).toBe(true);
 });
 
 it('hands a game from screen to screen, and releases it after the last', async () => {

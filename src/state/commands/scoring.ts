@@ -1,5 +1,4 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
-import type { Player } from '../../baseball/player';
 import { appendEntry, canUndo, undoLast, type Game } from '../../baseball/scoring/game';
 import type { Gesture } from '../../baseball/scoring/gestures';
 import {
@@ -16,7 +15,6 @@ import type { OpenGame } from '../open-games';
 import type { Scorebook } from '../scorebook';
 import { checkReferences, commitGames } from './commit-games';
 import { valid } from './outcome';
-import { withRosters } from './rosters';
 
 /** As a function, it is given the game as it stands after every earlier tap. */
 export type GestureInput = Gesture | ((state: GameState) => Gesture);
@@ -39,22 +37,22 @@ export async function readyGame({ games }: Scorebook, id: GameId): Promise<OpenG
 const namesNobody = (entry: JournalEntry) =>
   !entry.replace && playersInJournal([entry]).length === 0;
 
-/** `newPlayers`, such as a late arrival, are saved in the same commit. */
 export async function applyGesture(
   scorebook: Scorebook,
   id: GameId,
   input: GestureInput,
-  newPlayers: readonly Player[] = [],
 ): Promise<OpenGame> {
   const before = await readyGame(scorebook, id);
   const gesture = typeof input === 'function' ? input(before.state) : input;
   const entry = entryFor(before, gesture, scorebook.device.now());
   const game = { ...appendEntry(before, entry), id };
-  const { change, rosters } = withRosters(scorebook.storage.catalog, { players: newPlayers });
-  if (!namesNobody(entry)) checkReferences(game.journal, rosters);
+  if (!namesNobody(entry)) {
+    const { teams, players } = scorebook.storage.catalog;
+    checkReferences(game.journal, { teams: teams.get(), players: players.get() });
+  }
 
   const page = lastPageChange(id, game.journal, before.journal.length);
-  await commitGames(scorebook, [{ id, game }], [change, page]);
+  await commitGames(scorebook, [{ id, game }], [page]);
   return game;
 }
 

@@ -22,16 +22,21 @@ function placesIn(node: unknown, path: string[] = []): Place[] {
 }
 
 const nested = (depth: number): unknown => (depth === 0 ? [] : [nested(depth - 1)]);
-const setTo = (value: unknown): Edit => (parent, key) => (parent[key] = value);
+const setTo =
+  (value: unknown): Edit =>
+  (parent, key) =>
+    (parent[key] = value);
 const remove: Edit = (parent, key) =>
   Array.isArray(parent) ? parent.splice(Number(key), 1) : Reflect.deleteProperty(parent, key);
 const repeat: Edit = (parent, key) => Array.isArray(parent) && parent.push(parent[key]);
 
 /** Takes the value of another place of the same name, so that ids repeat and dangle. */
-const borrow = (places: Place[], choice: number): Edit => (parent, key) => {
-  const alike = places.filter((place) => place.key === key);
-  parent[key] = alike[choice % alike.length]?.value;
-};
+const borrow =
+  (places: Place[], choice: number): Edit =>
+  (parent, key) => {
+    const alike = places.filter((place) => place.key === key);
+    parent[key] = alike[choice % alike.length]?.value;
+  };
 
 /** The backup with one fault: cut short, newer, a byte changed, or a value wrong, lost or repeated. */
 export function mutationsOf(text: string): fc.Arbitrary<Uint8Array> {
