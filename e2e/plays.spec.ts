@@ -2,10 +2,11 @@ import AxeBuilder from '@axe-core/playwright';
 import { call } from '../src/baseball/report/testing/call';
 import { carryOn, play } from '../src/baseball/scoring/testing/play';
 import { button, choose, sheet } from './support/controls';
+import { savePlay } from './support/editor';
 import { getPlayerTile, getTab } from './support/lineup';
 import { expectBoard, pitcher } from './support/live';
 import {
-  changeResult,
+  changeListedResult,
   closeAppearance,
   getAppearanceRow,
   getConflictPanels,
@@ -15,7 +16,6 @@ import {
   openPlayEditor,
   openPlays,
   pressEventAction,
-  savePlay,
 } from './support/plays';
 import { openReport } from './support/report';
 import { resumeGame, withItsTeams } from './support/scored-game';
@@ -47,7 +47,7 @@ test('opens at the latest play and jumps to an inning', async ({ page }) => {
 
 test('a changed result is undone by a button that names it', async ({ page }) => {
   await openLivePlays(page, play('1B K'));
-  await changeResult(page, /Abe singles/, 'Double');
+  await changeListedResult(page, /Abe singles/, 'Double');
   await expect(getAppearanceRow(page, /Abe doubles/)).toBeVisible();
 
   await button(page, 'Undo change to double').click();
@@ -81,7 +81,7 @@ test('a missed plate appearance moves the later ones down the order', async ({ p
 
 test('a play that no longer fits shows its reason and is repaired in one tap', async ({ page }) => {
   await openLivePlays(page, play('1B HR'));
-  await changeResult(page, /Abe singles/, 'Fly out');
+  await changeListedResult(page, /Abe singles/, 'Fly out');
   await expect(getConflictPanels(page)).toContainText('A runner in this play is not on base.');
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
@@ -168,7 +168,7 @@ test('overridden RBI, earned run and pitcher of a final game reach the report', 
 
 test('an edit that levels a final game reopens it', async ({ page }) => {
   await openFinalPlays(page, play('HR K*6', ONE_INNING));
-  await changeResult(page, /Abe homers/, 'Double');
+  await changeListedResult(page, /Abe homers/, 'Double');
   await expect(page.getByText('The game is no longer over.')).toBeVisible();
 
   await button(page, 'Resume scoring').click();

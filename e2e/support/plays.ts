@@ -1,4 +1,5 @@
 import { button, sheet } from './controls';
+import { changeResult, savePlay } from './editor';
 import { expect } from './test';
 
 export const getPlayList = (page) => page.getByRole('group', { name: 'Play-by-play' });
@@ -35,17 +36,10 @@ export async function openPlayEditor(page, pattern) {
   await pressEventAction(page, pattern, 'Change');
 }
 
-/** Resolves once the play is committed and the editor has closed. */
-export async function savePlay(page) {
-  await button(page, 'Save play').click();
-  await expect(button(page, 'Save play')).toBeHidden();
-}
-
-/** `changeResult(page, /Abe singles/, 'Double')`. Starts and ends on the list. */
-export async function changeResult(page, pattern, padName) {
+/** `changeListedResult(page, /Abe singles/, 'Double')`. Starts and ends on the list. */
+export async function changeListedResult(page, pattern, padName) {
   await openPlayEditor(page, pattern);
-  await button(sheet(page), 'Change result').click();
-  await button(sheet(page), padName).click();
+  await changeResult(page, padName);
   await savePlay(page);
   await closeAppearance(page);
 }
