@@ -39,6 +39,12 @@ const MISSING_STATICS = [
   'Promise.withResolvers',
 ];
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/Text$|^Figures$/]';
+const WRAPPING_ROW =
+  'JSXElement:has(> JSXOpeningElement:has(> JSXAttribute[name.name="flexWrap"]))';
+const GROWING_AND_SHRINKING =
+  'JSXOpeningElement:has(> JSXAttribute[name.name="flexGrow"]) > JSXAttribute[name.name="flexShrink"]';
+
 const onlyWhatADeviceHas = {
   'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message }))],
   'no-restricted-properties': [
@@ -50,6 +56,7 @@ const onlyWhatADeviceHas = {
     }),
     { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
     { property: 'formatToParts', message },
+    { property: 'localeCompare', message: 'It is slow in Hermes on Android. Use compareText.' },
     { object: 'Alert', message: 'It does nothing in the browser. Ask through src/ui.' },
   ],
   'no-restricted-syntax': [
@@ -59,6 +66,26 @@ const onlyWhatADeviceHas = {
     {
       selector: 'Property[key.name="fontWeight"][value.value=/^(bold|[7-9]00)$/]',
       message: 'Android falls back to the system font. Name the bold family instead.',
+    },
+    {
+      selector: [
+        `${NON_TEXT_ELEMENT} > JSXText[value=/\\S/]`,
+        `${NON_TEXT_ELEMENT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+      ].join(', '),
+      message: 'React Native renders a string only inside Text.',
+    },
+    {
+      selector: `${WRAPPING_ROW} > JSXElement > ${GROWING_AND_SHRINKING}`,
+      message:
+        'Yoga sets the flexBasis of a sole flexible child to 0, so the row does not wrap. Replace flexShrink with maxWidth="100%".',
+    },
+  ],
+  'no-restricted-imports': [
+    'error',
+    {
+      name: 'react-native',
+      importNames: ['Modal'],
+      message: 'Use Sheet or Overlay. Two modals that close together can freeze iOS.',
     },
   ],
 };
@@ -93,6 +120,7 @@ export default defineConfig(
   },
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['index.ts', 'src/**/*.{ts,tsx}'], ignores: TESTS, rules: onlyWhatADeviceHas },
+  { files: ['src/ui/Overlay.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['**/*.{js,cjs}'],
     languageOptions: { sourceType: 'commonjs', globals: globals.node },

@@ -1,3 +1,4 @@
+import { compareText } from './collation';
 import type { Player } from './player';
 
 type Named = Pick<Player, 'name' | 'number'>;
@@ -23,4 +24,4 @@ export function shortName({ name, number }: Named): string {
 /** By number, then those without one by name. */
 export const byNumber = (a: Named, b: Named) =>
   (a.number ?? Number.MAX_SAFE_INTEGER) - (b.number ?? Number.MAX_SAFE_INTEGER) ||
-  a.name.localeCompare(b.name);
+  compareText(a.name, b.name);

@@ -38,9 +38,11 @@ export async function pickFile(): Promise<(PickedFile & RangeReader) | null> {
   const file = picked.result;
   // iOS gives a copy that nothing would erase. Android gives the user's own file, which must stay.
   if (Platform.OS === 'ios') await file.move(temporaryFile(file.name), { overwrite: true });
+  // A content provider reports an unknown size as 0, which would pass every size limit.
+  const size = file.size || (await getSeekableFile(file)).size;
   return {
     name: nameOf(file),
-    size: file.size,
+    size,
     bytes: () => file.bytes(),
     ...createRangeReader(file),
   };

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
+import { compareText } from '../baseball/collation';
 import type { Team } from '../baseball/team';
 import type { TeamId } from '../baseball/vocabulary';
 import { useCatalog } from './context';
 import { useSelection, useSource } from './subscriptions';
 
 const ownFirstByName = (a: Team, b: Team) =>
-  Number(b.isOwn) - Number(a.isOwn) || a.name.localeCompare(b.name);
+  Number(b.isOwn) - Number(a.isOwn) || compareText(a.name, b.name);
 
 export const useTeamLookup = () => useSource(useCatalog().teams);
 

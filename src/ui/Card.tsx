@@ -24,7 +24,7 @@ export function Card({ title, note, action, isFlush, children, ...box }: CardPro
     >
       {!!title && (
         <Row flexWrap="wrap" minHeight={52} paddingHorizontal="l" paddingVertical="s">
-          <Box flexGrow={1} flexShrink={1} flexBasis={140}>
+          <Box flexGrow={1} flexBasis={140} maxWidth="100%">
             <Text role="heading" variant="heading">
               {title}
             </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Box } from './Box';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
     <Text role="alert" variant="smallStrong" color="dangerInk">
       {message}

@@ -25,6 +25,7 @@ export function ListRow({
   return (
     <Tappable
       label={label}
+      accessibilityHint={detail}
       flexDirection="row"
       alignItems="center"
       gap="m"

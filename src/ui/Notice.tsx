@@ -3,6 +3,7 @@ import { Row } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   text: string;
@@ -14,9 +15,10 @@ interface NoticeProps {
 export function Notice({ text, tone = 'neutral', children }: NoticeProps) {
   const { ground, ink } = TONES[tone];
   const isAlarm = tone === 'bad' || tone === 'warning';
+  useAnnouncement(tone === 'bad' ? text : null);
   return (
     <Row flexWrap="wrap" padding="m" borderRadius="m" backgroundColor={ground}>
-      <Row flexGrow={1} flexShrink={1} flexBasis={220} role={isAlarm ? 'alert' : undefined}>
+      <Row flexGrow={1} flexBasis={220} maxWidth="100%" role={isAlarm ? 'alert' : undefined}>
         <Icon name={isAlarm ? 'warning' : 'info'} color={ink} />
         <Text variant="smallStrong" color={ink} flex={1}>
           {text}

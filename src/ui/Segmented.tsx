@@ -12,11 +12,19 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
+  /** Set it in a row: Yoga stretches a container with growing children to the full width. */
+  fitsContent?: boolean;
   onChange: (value: Value) => unknown;
 }
 
 /** One choice of a few, all in view. They wrap when the row is full. */
-export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  fitsContent,
+  onChange,
+}: SegmentedProps<Value>) {
   return (
     <Row
       role="radiogroup"
@@ -37,7 +45,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            flexGrow={1}
+            flexGrow={fitsContent ? 0 : 1}
             flexShrink={1}
             paddingHorizontal="m"
             borderRadius="m"

@@ -24,6 +24,8 @@ export function Stepper({
   format = String,
   onChange,
 }: StepperProps) {
+  // iOS has no live regions, but VoiceOver speaks a change in the value of the focused button.
+  const accessibilityValue = { text: format(value) };
   return (
     <Row role="group" aria-label={label} gap="xs">
       <Box flex={1}>
@@ -32,6 +34,7 @@ export function Stepper({
       </Box>
       <IconButton
         label={`Decrease ${label}`}
+        accessibilityValue={accessibilityValue}
         icon="minus"
         kind="secondary"
         disabled={value <= min}
@@ -42,6 +45,7 @@ export function Stepper({
       </Figures>
       <IconButton
         label={`Increase ${label}`}
+        accessibilityValue={accessibilityValue}
         icon="add"
         kind="secondary"
         disabled={value >= max}

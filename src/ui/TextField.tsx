@@ -29,6 +29,7 @@ export function TextField({ label, hint, error, ...input }: TextFieldProps) {
       <TextInput
         aria-label={label}
         autoCorrect={false}
+        disableFullscreenUI
         placeholderTextColor={colors.outline}
         {...input}
         style={[

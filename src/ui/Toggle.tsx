@@ -16,6 +16,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps) {
     <Tappable
       role="switch"
       label={label}
+      accessibilityHint={hint}
       aria-checked={value}
       onPress={() => onChange(!value)}
       flexDirection="row"

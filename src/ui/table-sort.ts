@@ -1,3 +1,5 @@
+import { compareText } from '../baseball/collation';
+
 export type SortKey = number | string | null;
 
 /** A sorted copy. Rows without a value stay last in either direction. */
@@ -12,6 +14,6 @@ export function sortRows<Item>(
     const b = keyOf(second);
     if (a === null || b === null) return Number(a === null) - Number(b === null);
     const isNumeric = typeof a === 'number' && typeof b === 'number';
-    return direction * (isNumeric ? a - b : String(a).localeCompare(String(b)));
+    return direction * (isNumeric ? a - b : compareText(String(a), String(b)));
   });
 }

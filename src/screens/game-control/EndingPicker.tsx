@@ -23,6 +23,7 @@ export function EndingPicker({ options, value, onChange }: EndingPickerProps) {
             key={reason}
             role="radio"
             label={title}
+            accessibilityHint={detail}
             aria-checked={isSelected}
             onPress={() => onChange(reason)}
             flexGrow={1}

@@ -21,7 +21,7 @@ export function ResumeBoard({ game }: { game: GameHeader }) {
       borderRadius="m"
       backgroundColor="board"
     >
-      <Box flexGrow={4} flexShrink={1} flexBasis={280} gap="xs">
+      <Box flexGrow={4} flexBasis={280} maxWidth="100%" gap="xs">
         <Text variant="label" color="onBoardMuted">
           In progress · {halfInningName(game)}
         </Text>

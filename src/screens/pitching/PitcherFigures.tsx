@@ -4,6 +4,7 @@ import type { History } from '../../state/history';
 import { Box, Row } from '../../ui/Box';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PitchCountBoard } from './PitchCountBoard';
 import { PitcherForm } from './PitcherForm';
 import { PitcherLines } from './PitcherLines';
@@ -20,6 +21,7 @@ const ALARMS = {
 
 function Alarm({ level, text }: PitchWarning) {
   const { ground, ink } = ALARMS[level];
+  useAnnouncement(text);
   return (
     <Row role="alert" paddingHorizontal="m" paddingVertical="s" backgroundColor={ground}>
       <Icon name="warning" color={ink} />

@@ -57,7 +57,7 @@ export function EventRow({ entry, canChange, onInsertBefore, onChange, onRemove 
       <Row
         gap="m"
         flexGrow={1}
-        flexShrink={1}
+        maxWidth="100%"
         flexBasis={isPitch ? MIN_PITCH_WIDTH : MIN_EVENT_WIDTH}
       >
         <EventMark event={entry.event} />

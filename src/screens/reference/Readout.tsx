@@ -11,7 +11,7 @@ import { gameSpotName, type SectionProps } from './situation';
 /** Two values that wrap together, so that the four form one row or a 2×2 grid. */
 function StatPair({ values }: { values: Record<string, string> }) {
   return (
-    <Row flexGrow={1} flexShrink={1} flexBasis={280} alignItems="flex-end">
+    <Row flexGrow={1} flexBasis={280} maxWidth="100%" alignItems="flex-end">
       {Object.entries(values).map(([label, value]) => (
         <Stat key={label} isOnBoard label={label} value={value} flex={1} />
       ))}

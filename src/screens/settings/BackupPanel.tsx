@@ -16,10 +16,10 @@ export function BackupPanel() {
   return (
     <Box gap="s">
       <Row flexWrap="wrap" gap="l" padding="l" borderRadius="m" backgroundColor="board">
-        <Box flexGrow={100} flexShrink={1} flexBasis={320}>
+        <Box flexGrow={100} flexBasis={320} maxWidth="100%">
           <LastBackup />
         </Box>
-        <Row flexGrow={1} flexShrink={1} flexWrap="wrap">
+        <Row flexGrow={1} flexBasis={384} maxWidth="100%" flexWrap="wrap">
           <Button
             label="Export a backup"
             icon="share"

@@ -73,7 +73,7 @@ export function SetupForm({
       footer={
         <>
           {firstProblem && (
-            <Box flexGrow={1} flexShrink={1}>
+            <Box flexGrow={1} maxWidth="100%">
               <FieldError message={firstProblem} />
             </Box>
           )}

@@ -24,8 +24,9 @@ export function useShare() {
   return {
     shareFile: (file: TextFile, press: GestureResponderEvent) =>
       attempt(device.share(file, anchorOf(press))),
+    // Returns no promise: on iOS it never settles if the user picks an app and then cancels.
     shareMessage: (message: string) =>
-      device.shareMessage(message).catch(() => {
+      void device.shareMessage(message).catch(() => {
         device.toast({ kind: 'error', title: 'Could not share the message. Try again.' });
       }),
     sharePdf: (file: Omit<PrintedFile, 'paper'>, press: GestureResponderEvent) =>

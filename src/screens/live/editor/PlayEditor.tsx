@@ -78,7 +78,7 @@ export function PlayEditor({
       footer={
         <>
           {view.problem && (
-            <Box flexGrow={1} flexShrink={1}>
+            <Box flexGrow={1} maxWidth="100%">
               <FieldError message={view.problem} />
             </Box>
           )}

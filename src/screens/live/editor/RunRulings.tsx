@@ -27,7 +27,7 @@ export function RunRulings({ row: { runner, name, run }, pitchers, onEdit }: Run
       borderRadius="m"
       backgroundColor="accentSoft"
     >
-      <Text variant="strong" flexGrow={1} flexShrink={1} paddingLeft="s">
+      <Text variant="strong" flexGrow={1} maxWidth="100%" paddingLeft="s">
         Run by {name}
       </Text>
       <Tick

@@ -63,7 +63,7 @@ export function RunnerCard({ row, onEdit }: RunnerCardProps) {
       borderColor="line"
     >
       <Row flexWrap="wrap" gap="xs">
-        <Box flexGrow={1} flexShrink={1} flexBasis={NAME_WIDTH}>
+        <Box flexGrow={1} flexBasis={NAME_WIDTH} maxWidth="100%">
           <Text variant="label">{origin}</Text>
           <Text variant="heading" numberOfLines={1}>
             {name}

@@ -9,6 +9,7 @@ import { otherSide } from '../../../baseball/vocabulary';
 import { useGameCommands, useGameId, useGameSelector } from '../../../state/game';
 import { Box, Row } from '../../../ui/Box';
 import { TONES, type Tone } from '../../../ui/theme';
+import { useAnnouncement } from '../../../ui/use-announcement';
 import { useStack } from '../../navigation/routes';
 import { FittedText } from '../FittedText';
 import { useSizes } from '../live-layout';
@@ -25,6 +26,7 @@ interface PromptProps {
 function Prompt({ text, tone = 'warning', children }: PromptProps) {
   const { ground, ink } = TONES[tone];
   const { chip } = useSizes();
+  useAnnouncement(text);
   return (
     <Row role="alert" flex={1} gap="xs" alignItems="stretch">
       <Box

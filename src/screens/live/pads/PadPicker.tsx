@@ -44,6 +44,7 @@ export function PadPicker<Offered extends Pad>({
             <Tappable
               key={pad}
               label={PAD_NAMES[pad]}
+              accessibilityHint={reason ?? PAD_HINTS[pad]}
               aria-disabled={reason !== null}
               onPress={() => {
                 if (reason) return;

@@ -4,7 +4,7 @@ import { LEAGUE_LEVELS, type BaseMask, type LeagueLevel } from '../../../basebal
 import { usePlayerLookup } from '../../../state/players';
 import { LEAGUE_LEVEL_NAMES } from '../../../state/scoring-level';
 import { useTeams } from '../../../state/teams';
-import { Box, type BoxProps } from '../../../ui/Box';
+import { Box } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { Select } from '../../../ui/Select';
@@ -17,14 +17,14 @@ const TEAM_ROLES = [
 ] as const;
 const LEVELS = LEAGUE_LEVELS.map((value) => ({ value, label: LEAGUE_LEVEL_NAMES[value] }));
 
-type CastCardProps = BoxProps & {
+interface CastCardProps {
   bases: BaseMask;
   level: LeagueLevel;
   cast: Cast;
   onChange: (cast: Cast) => void;
-};
+}
 
-export function CastCard({ bases, level, cast, onChange, ...box }: CastCardProps) {
+export function CastCard({ bases, level, cast, onChange }: CastCardProps) {
   const [edited, setEdited] = useState<Role | null>(null);
   const players = usePlayerLookup();
   const teams = useTeams();
@@ -47,7 +47,6 @@ export function CastCard({ bases, level, cast, onChange, ...box }: CastCardProps
       title="Players"
       note="Set ratings, or pick a team to use its players and their records."
       isFlush
-      {...box}
     >
       <Box paddingHorizontal="l" paddingBottom="l" gap="m">
         {TEAM_ROLES.map(({ team, label }) => (

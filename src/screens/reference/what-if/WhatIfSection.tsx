@@ -4,7 +4,7 @@ import { useExpectancy } from '../../../state/expectancy';
 import { useNameOf, usePlayerLookup } from '../../../state/players';
 import { useSettings } from '../../../state/settings';
 import { useTeamTotals } from '../../../state/summaries';
-import { Row } from '../../../ui/Box';
+import { Box, Row } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { AdvicePanel } from '../../advice/AdvicePanel';
@@ -43,24 +43,22 @@ export function WhatIfSection({ situation, cast, onChange }: WhatIfSectionProps)
           text="The games could not be read, so only ratings count here. Pick the team again to retry."
         />
       )}
-      <Row flexWrap="wrap" alignItems="flex-start" gap="m">
-        <Card isFlush flexGrow={3} flexShrink={1} flexBasis={390}>
-          <AdvicePanel
-            matchup={matchup}
-            expectancy={expectancy}
-            advice={advise(matchup, expectancy)}
-            scoringLevel={label}
-            nameOf={(id: PlayerId) => (players.has(id) ? rosterName(id) : id)}
-          />
-        </Card>
-        <CastCard
-          bases={situation.bases}
-          level={level}
-          cast={cast}
-          onChange={onChange}
-          flexGrow={2}
-          flexBasis={240}
-        />
+      {/* With any other alignment, Yoga gives the panel the height of both wrapped lines. */}
+      <Row flexWrap="wrap" alignItems="stretch" gap="m">
+        <Box flexGrow={3} flexBasis={390} maxWidth="100%">
+          <Card isFlush>
+            <AdvicePanel
+              matchup={matchup}
+              expectancy={expectancy}
+              advice={advise(matchup, expectancy)}
+              scoringLevel={label}
+              nameOf={(id: PlayerId) => (players.has(id) ? rosterName(id) : id)}
+            />
+          </Card>
+        </Box>
+        <Box flexGrow={2} flexBasis={240}>
+          <CastCard bases={situation.bases} level={level} cast={cast} onChange={onChange} />
+        </Box>
       </Row>
     </>
   );

@@ -28,7 +28,7 @@ export function OwnTeamPlate({ team, season: { games, name } }: { team: Team; se
       backgroundColor="board"
     >
       <Row flex={1} flexWrap="wrap" gap="l">
-        <Row flexGrow={1} flexShrink={1} flexBasis={260} gap="l">
+        <Row flexGrow={1} flexBasis={260} maxWidth="100%" gap="l">
           <Crest team={team} />
           <Box flex={1}>
             <Text variant="title" color="onBoard">

@@ -82,6 +82,7 @@ export function TrendCard({ discipline, log }: TrendCardProps) {
       action={
         <Segmented
           label="Trend of"
+          fitsContent
           options={statistics.map(({ title }) => ({ value: title, label: title }))}
           value={statistic.title}
           onChange={setSelectedTitle}

@@ -81,10 +81,11 @@ function RangeFields({
 /** A screen's view switch, with the choice of season or dates beside it once there are games. */
 export function PeriodBar({ choice, children }: { choice: PeriodChoice; children: ReactNode }) {
   const { period, seasons, choose } = choice;
+  const { isNarrow } = useLayout();
   return (
     <Box gap="s">
       <Row flexWrap="wrap" justifyContent="space-between">
-        <Box flexGrow={1} flexShrink={1} maxWidth={560}>
+        <Box flexGrow={1} flexBasis={340} maxWidth={isNarrow ? '100%' : 560}>
           {children}
         </Box>
         {seasons.length > 0 && <PeriodButton choice={choice} />}
