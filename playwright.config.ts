@@ -19,8 +19,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testDir: 'e2e', testIgnore: '**/e2e/mlb/**', timeout: 90_000 },
+    { name: 'app', testDir: 'e2e', testIgnore: '**/e2e/{mlb,docs}/**', timeout: 90_000 },
     { name: 'mlb', testDir: 'e2e/mlb', timeout: 900_000 },
+    { name: 'docs', testDir: 'e2e/docs', timeout: 180_000 },
     { name: 'kill', testDir: 'e2e', testMatch: 'kill.spec.ts', timeout: 1_800_000 },
   ],
   webServer: {
