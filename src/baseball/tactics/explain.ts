@@ -63,7 +63,9 @@ export function explain(
     neededChance: tactic === 'swingAway' ? null : getNeededChance(evaluation, swingAwayGain),
     record: plan.battingRecord?.record ?? calls,
     recordWeight: plan.battingRecord?.weight ?? recordWeight(calls.attempts, HALF_WEIGHT.calls),
-    priorChance: plan.battingRecord ? chanceByRatingsAlone() : evaluation.prior.success.chance,
+    priorChance: plan.battingRecord
+      ? chanceByRatingsAlone()
+      : (plan.getPriorChance?.() ?? evaluation.prior.success.chance),
     ...getTacticWords(tactic, matchup),
   };
 }

@@ -1,6 +1,7 @@
-import { FRESH_COUNT, HALF_OVER, rowOf, type Count, type State } from '../expectancy/states';
+import { COUNTS, HALF_OVER, type Count, type State } from '../expectancy/states';
 
-const ROW_COUNT = rowOf(HALF_OVER + 1, FRESH_COUNT);
+const STATE_STRIDE = COUNTS.length;
+const RUNS_STRIDE = (HALF_OVER + 1) * STATE_STRIDE;
 
 type PositionFunction<Value> = (state: State, count: Count, runs: number) => Value;
 
@@ -10,7 +11,7 @@ export function memoizeByPosition<Value>(
 ): PositionFunction<Value> {
   const cache = new Map<number, Value>();
   return (state, count, runs) => {
-    const key = runs * ROW_COUNT + rowOf(state, count);
+    const key = runs * RUNS_STRIDE + state * STATE_STRIDE + count;
     let value = cache.get(key);
     if (value === undefined) {
       value = compute(state, count, runs);
@@ -18,4 +19,10 @@ export function memoizeByPosition<Value>(
     }
     return value;
   };
+}
+
+/** Caches `compute` by `count`. */
+export function memoizeByCount<Value>(compute: (count: Count) => Value): (count: Count) => Value {
+  const cache: Value[] = [];
+  return (count) => (cache[count] ??= compute(count));
 }

@@ -1,4 +1,5 @@
 import type { Attempts } from '../stats/record';
+import { HALF_WEIGHT } from './priors';
 
 export const oddsOf = (chance: number) => chance / (1 - chance);
 
@@ -15,3 +16,14 @@ export const recordWeight = (attempts: number, halfWeight: number) =>
 /** The recorded rate and the prior, mixed by `recordWeight`. */
 export const blend = (prior: number, { successes, attempts }: Attempts, halfWeight: number) =>
   (successes + prior * halfWeight) / (attempts + halfWeight);
+
+/**
+ * Blends `calls` into `prior` at n/(n+10). The calls were made on attempts whose prior is `usual`,
+ * so the result is scaled for a harder or easier attempt, such as a steal of home.
+ */
+export function blendCalls(prior: number, usual: number, calls: Attempts): number {
+  const blended = blend(usual, calls, HALF_WEIGHT.calls);
+  return prior <= usual
+    ? (blended * prior) / usual
+    : 1 - ((1 - blended) * (1 - prior)) / (1 - usual);
+}

@@ -23,13 +23,27 @@ describe.each(LEVELS)('at level %s', (level) => {
     ['steal', { bases: FIRST, runner: SLOW }],
     ['steal', { bases: FIRST, runner: SLOW, outs: 1 }],
     ['steal', { bases: FIRST, runner: SLOW, outs: 2 }],
+    ['steal', { bases: FIRST, runner: SLOW, outs: 2, strikes: 2 }],
+    ['steal', { bases: FIRST, runner: SLOW, ...BOTTOM_OF_NINTH }],
+    ['delayedSteal', { bases: FIRST, runner: SLOW, outs: 2, strikes: 1 }],
+    ['delayedSteal', { bases: FIRST, runner: SLOW, ...BOTTOM_OF_NINTH }],
+    ['steal', { bases: SECOND, runner: FAST, balls: 3 }],
+    ['steal', { bases: SECOND, outs: 1, ...BOTTOM_OF_NINTH }],
     ['steal', { bases: SECOND, outs: 2 }],
     ['steal', { bases: THIRD }],
     ['steal', { bases: THIRD, outs: 1 }],
     ['steal', { bases: THIRD, outs: 2 }],
     ['doubleSteal', { bases: LOADED, runner: FAST, outs: 2 }],
     ['squeeze', { bases: LOADED, batter: WEAK_HITTER }],
+    ['doubleSteal', { bases: FIRST + THIRD, outs: 2, ...BOTTOM_OF_NINTH, batter: WEAK_HITTER }],
+    ['doubleSteal', { bases: FIRST + THIRD, outs: 2, runner: SLOW, runsPerNine: 3 }],
+    ['runAndHit', { bases: SECOND, outs: 2, balls: 3, strikes: 2 }],
+    ['hitAndRun', { bases: SECOND, outs: 2, balls: 3, ...BOTTOM_OF_NINTH, batter: STRONG_HITTER }],
+    ['hitAndRun', { bases: FIRST + THIRD, outs: 1, balls: 3, ...BOTTOM_OF_NINTH, lead: -1 }],
+    ['safetyBunt', { bases: FIRST, balls: 3, strikes: 1, batter: WEAK_HITTER }],
     ['productiveOut', { bases: SECOND }],
+    ['productiveOut', { bases: THIRD, outs: 1, strikes: 2 }],
+    ['productiveOut', { bases: LOADED, strikes: 1, ...BOTTOM_OF_NINTH }],
     ['sacrificeFly', { bases: THIRD }],
     ['sacrificeFly', { bases: THIRD, outs: 1 }],
     ['pinchHitter', { batter: STRONG_HITTER, bench: [WEAK_HITTER] }],
@@ -53,12 +67,15 @@ describe.each(LEVELS)('at level %s', (level) => {
     ['sacrificeBunt', FIRST, { batter: WEAK_HITTER }, { batter: STRONG_HITTER }],
     ['sacrificeBunt', SECOND, BOTTOM_OF_NINTH, { inning: 1 }],
     ['sacrificeBunt', FIRST, { strikes: 0 }, { strikes: 2 }],
+    ['sacrificeBunt', FIRST, { balls: 0 }, { balls: 3, strikes: 1 }],
     ['sacrificeBunt', SECOND, { outs: 0 }, { outs: 1 }],
     ['sacrificeBunt', FIRST, { runsPerNine: 3 }, { runsPerNine: 9 }],
     ['safetyBunt', FIRST, { batter: FAST }, { batter: SLOW }],
     ['squeeze', THIRD, { outs: 1 }, { outs: 1, bases: LOADED }],
     ['squeeze', THIRD, { strikes: 0 }, { strikes: 2 }],
     ['slash', FIRST, { batter: { power: 1 } }, { batter: { power: 5 } }],
+    ['slash', FIRST, { batter: { contact: 5 } }, { batter: { contact: 1 } }],
+    ['slash', FIRST, { strikes: 0 }, { strikes: 2 }],
     ['hitAndRun', FIRST, { batter: { contact: 5 } }, { batter: { contact: 1 } }],
     ['hitAndRun', FIRST, { balls: 2, strikes: 1 }, { strikes: 2 }],
     ['hitAndRun', FIRST, { balls: 2, strikes: 1 }, { balls: 3 }],
@@ -88,6 +105,20 @@ describe.each(LEVELS)('at level %s', (level) => {
   ])('no bunt is the best call in any base-out state in %j', (scenario) => {
     expect(listBestCalls(scenario).filter((tactic) => BUNTS.includes(tactic))).toEqual([]);
   });
+
+  test.each([
+    { ...BOTTOM_OF_NINTH, runner: SLOW },
+    { ...BOTTOM_OF_NINTH, batter: STRONG_HITTER },
+    { strikes: 2, batter: WEAK_HITTER },
+  ])(
+    'no slash, delayed steal or productive out is the best call in any state in %j',
+    (scenario) => {
+      const assumedTactics = ['slash', 'delayedSteal', 'productiveOut'];
+      expect(listBestCalls(scenario).filter((tactic) => assumedTactics.includes(tactic))).toEqual(
+        [],
+      );
+    },
+  );
 
   test.each([{ balls: 3 }, { runner: SLOW }, { ...BOTTOM_OF_NINTH, lead: -6 }])(
     'swinging away is the best call in every base-out state in %j',

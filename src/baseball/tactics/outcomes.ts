@@ -1,3 +1,5 @@
+import { ON_BASE_ENDINGS } from '../expectancy/endings';
+
 export const OUTCOME_LABELS = {
   walk: 'Walk or hit by pitch',
   single: 'Single',
@@ -16,7 +18,12 @@ export const OUTCOME_LABELS = {
   caught: 'Runner thrown out',
   strikeoutStolen: 'Strikeout, but the runner takes the base',
   strikeoutCaught: 'Strikeout, and the runner is thrown out',
-  signOff: 'Two strikes: the sign comes off',
+  walkStolen: 'Ball four, and the runner takes the base',
+  walkCaught: 'Ball four, but the runner is thrown out',
+  signOffOnBase: 'Sign off at two strikes: batter reaches base',
+  signOffScoresRun: 'Sign off at two strikes: an out, a run scores',
+  signOffMovesRunner: 'Sign off at two strikes: an out, a runner moves up',
+  signOffOut: 'Sign off at two strikes: batter out',
   wildThrow: 'Bunt thrown away, extra bases',
   buntHit: 'Bunt down, everyone safe',
   sacrifice: 'Batter out, runner moves up',
@@ -26,6 +33,21 @@ export const OUTCOME_LABELS = {
   hungUp: 'Bunt missed, runner tagged out',
 };
 export type OutcomeKind = keyof typeof OUTCOME_LABELS;
+
+export const ON_BASE_KINDS: readonly OutcomeKind[] = [...ON_BASE_ENDINGS, 'signOffOnBase'];
+export const RUN_SCORING_OUTS: readonly OutcomeKind[] = ['outScoresRun', 'signOffScoresRun'];
+export const PRODUCTIVE_OUTS: readonly OutcomeKind[] = [
+  ...RUN_SCORING_OUTS,
+  'outMovesRunner',
+  'signOffMovesRunner',
+];
+
+/** Maps an outcome of swinging away to its kind when a sign came off at two strikes before it. */
+export function getSignOffKind(kind: OutcomeKind): OutcomeKind {
+  if (kind === 'outScoresRun') return 'signOffScoresRun';
+  if (kind === 'outMovesRunner') return 'signOffMovesRunner';
+  return ON_BASE_KINDS.includes(kind) ? 'signOffOnBase' : 'signOffOut';
+}
 
 /** One way that a call can turn out, valued at the end of the batter's appearance. */
 export interface Outcome {
@@ -46,16 +68,16 @@ export const branch = (chance: number, outcomes: readonly Outcome[]): Outcome[] 
 
 /** One outcome for each kind that can happen, at its average value. */
 export function mergeOutcomes(outcomes: readonly Outcome[]): Outcome[] {
-  const sums: Outcome[] = [];
+  const merged = new Map<OutcomeKind, Outcome>();
   for (const { kind, chance, value } of outcomes) {
     if (chance <= 0) continue;
-    const sum = sums.find((earlier) => earlier.kind === kind);
+    const sum = merged.get(kind);
     if (sum) {
       sum.chance += chance;
       sum.value += ((value - sum.value) * chance) / sum.chance;
     } else {
-      sums.push({ kind, chance, value });
+      merged.set(kind, { kind, chance, value });
     }
   }
-  return sums;
+  return [...merged.values()];
 }

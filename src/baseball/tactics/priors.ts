@@ -48,38 +48,49 @@ export const RATING_STEPS = {
   control: { walk: 0.78 },
 } satisfies Record<string, Partial<Weights>>;
 
-/** How a change of swing weighs the endings, and then the outs that it aims at. Assumed. */
+/**
+ * How a change of swing weighs the endings, and then the outs that it aims at. `withTwoStrikes`
+ * also applies at two strikes, where the measured swing already protects the plate. Assumed.
+ */
 export const APPROACHES = {
   slash: {
-    endings: { walk: 0.8, double: 0.6, homeRun: 0.25, groundOut: 1.3, airOut: 0.8 },
+    endings: { walk: 0.8, double: 0.6, homeRun: 0.25, strikeout: 1.2, groundOut: 1.3, airOut: 0.8 },
+    withTwoStrikes: { strikeout: 1.7 },
     outs: { outMovesRunner: 1.2 },
   },
   productiveOut: {
-    endings: { walk: 0.85, double: 0.8, homeRun: 0.55, strikeout: 0.9, groundOut: 1.15 },
+    endings: { walk: 0.85, double: 0.8, homeRun: 0.55, groundOut: 1.15 },
+    withTwoStrikes: { strikeout: 1.25 },
     outs: { outMovesRunner: 1.3 },
   },
   sacrificeFly: {
     endings: { walk: 0.85, single: 0.9, double: 0.95, groundOut: 0.85, airOut: 1.15 },
+    withTwoStrikes: { strikeout: 1.25 },
     outs: { outScoresRun: 1.15 },
   },
 };
 
+/** The factor on a slash's strikeouts for each point of contact. Assumed. */
+export const SLASH_CONTACT_STEP = 0.92;
+
 /** Assumed. */
 export const RUNNING = {
-  speedStep: 1.45,
+  /** The step is larger below average, since the slowest runners are not in the recorded steals. */
+  speedStep: { aboveAverage: 1.45, belowAverage: 1.65 },
   /** For a point of speed, the share gained of what the better runner outcomes are worth. */
   extraBaseStep: 0.1,
   /** Other than of second, the steals on record were tried only when the defence offered them. */
   onTheSign: 0.45,
-  thirdLateAndClose: 0.75,
+  thirdLateAndClose: 0.6,
   firstAndThirdOnTheSign: 0.85,
-  delayed: 0.7,
+  delayed: 0.6,
   /** The share of a runner's speed that counts in a delayed steal. */
   delayedSpeed: 0.5,
-  runAndHit: 0.7,
+  /** The runner must go on the next pitch. MLB runners sent at a full count are safe 58% of the time. */
+  setPitch: 0.54,
   /** A chance: the average runner's at a straight steal of home. */
   home: 0.25,
-  homeSpeedStep: 1.1,
+  homeSpeedStep: { straight: 1.1, onThrowToSecond: 1.25 },
   /** The exponent on the opponent's and the level's steal odds in a play at home. */
   homeDefenceExponent: 0.3,
   homeLateAndClose: 0.6,
@@ -91,10 +102,10 @@ export const FORCED_SWING = {
   /** The share of balls within reach. */
   reachableShare: 0.6,
   /** Two-strike balls are thrown further outside the zone. */
-  chaseMiss: { beforeTwoStrikes: 1.5, withTwoStrikes: 9 },
+  chaseMiss: { beforeTwoStrikes: 1.5, withTwoStrikes: 12 },
   /** The exponent on the batter's strikeout odds in his odds of a miss. */
   missExponent: 1.7,
-  endings: { double: 0.7, triple: 0.7, homeRun: 0.35, groundOut: 1.2, airOut: 0.85 },
+  endings: { single: 0.9, double: 0.7, triple: 0.7, homeRun: 0.35, groundOut: 1.2, airOut: 0.85 },
 };
 
 /** Assumed. */
@@ -115,6 +126,8 @@ export const BUNTING = {
   squeezeHitsLost: { onTheSign: 0.25, runConceded: 0.6 },
   /** The recorded two-strike bunts are by batters selected for their skill. */
   twoStrikesOnTheSign: 0.6,
+  /** The odds of ball four to a bunter: the pitcher throws a strike to take the out. */
+  ballFour: 0.7,
   /** A chance: that the runner is out when a squeeze is missed. */
   hungUp: 0.7,
 };

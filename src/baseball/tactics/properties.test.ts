@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { TACTICS } from '../vocabulary';
-import { getAdvice, getExplanation, LEVELS, listAvailableTactics } from './testing/scenario';
+import {
+  getAdvice,
+  getExplanation,
+  getSuccessChance,
+  LEVELS,
+  listAvailableTactics,
+} from './testing/scenario';
+
+const TOLERANCE = 1e-12;
 
 const rating = fc.integer({ min: 1, max: 5 });
 const attempts = fc
@@ -123,5 +131,31 @@ test('one more recorded success never lowers a success chance', () => {
     for (const { tactic, successChance } of listAvailableTactics(scenario)) {
       expect(after.tactics[tactic].successChance, tactic).toBeGreaterThanOrEqual(successChance);
     }
+  });
+});
+
+test('one more recorded success never lowers a gain', () => {
+  assertForAllScenarios((scenario) => {
+    const after = getAdvice({
+      ...scenario,
+      batter: addSuccessToEveryTactic(scenario.batter),
+      runner: addSuccessToEveryTactic(scenario.runner),
+    });
+    for (const { tactic, gain } of listAvailableTactics(scenario)) {
+      expect(after.tactics[tactic].gain, tactic).toBeGreaterThanOrEqual(gain - TOLERANCE);
+    }
+  });
+});
+
+test('one more single raises the chance of reaching base', () => {
+  assertForAllScenarios((scenario) => {
+    const { batting = { atBats: 0, hits: 0 } } = scenario.batter;
+    const batter = {
+      ...scenario.batter,
+      batting: { ...batting, atBats: batting.atBats + 1, hits: batting.hits + 1 },
+    };
+    expect(getSuccessChance('swingAway', { ...scenario, batter })).toBeGreaterThan(
+      getSuccessChance('swingAway', scenario),
+    );
   });
 });

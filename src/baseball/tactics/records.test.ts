@@ -33,6 +33,22 @@ describe('a record of calls', () => {
     expect(actual).toBeCloseTo((5 / 15) * (4 / 5) + (10 / 15) * prior, 9);
   });
 
+  test('a recorded sacrifice raises its gain with runners on first and third', () => {
+    const scenario = { bases: FIRST + THIRD, outs: 1, balls: 2, strikes: 1 };
+    const batter = createCallRecord('sacrificeBunt', 1, 1);
+    expect(getGain('sacrificeBunt', { ...scenario, batter })).toBeGreaterThan(
+      getGain('sacrificeBunt', scenario),
+    );
+  });
+
+  test("a steal record does not change the batter's chance of a single at a full count", () => {
+    const getSingleChance = (runner) =>
+      getExplanation('steal', { bases: FIRST, balls: 3, strikes: 2, runner }).outcomes.find(
+        ({ label }) => label === 'Single',
+      ).chance;
+    expect(getSingleChance(createCallRecord('steal', 20, 20))).toBeCloseTo(getSingleChance({}), 9);
+  });
+
   test('swinging away ignores its own calls', () => {
     const batter = createCallRecord('swingAway', 5, 5);
     expect(getGain('swingAway', { batter })).toBe(getGain('swingAway', {}));
@@ -67,6 +83,15 @@ describe('ratings give way to the record', () => {
     const batter = { batting: { atBats: 1, hits: 1 } };
     expect(getSuccessChance('swingAway', { level, batter })).toBeGreaterThan(
       getSuccessChance('swingAway', { level }),
+    );
+  });
+
+  test.each([
+    [{ atBats: 1, hits: 1 }, { balls: 3 }],
+    [{ walks: 1 }, { strikes: 2 }],
+  ])('the batting line %j raises the chance of reaching base at %j', (batting, count) => {
+    expect(getSuccessChance('swingAway', { ...count, batter: { batting } })).toBeGreaterThan(
+      getSuccessChance('swingAway', count),
     );
   });
 

@@ -1,5 +1,6 @@
 import {
   byEnding,
+  REACHES_BASE,
   sumAllEndings,
   totalOf,
   applyWeights,
@@ -39,7 +40,8 @@ export function splitOf(counts: ByEnding, { yes, no }: Split): Attempts {
 /** A box score does not tell one out in play from another, so all stand under `groundOut`. */
 export function withOutsInPlay(known: Partial<ByEnding>, appearances: number): ByEnding {
   const counts = byEnding((ending) => Math.max(known[ending] ?? 0, 0));
-  return { ...counts, groundOut: Math.max(appearances - sumAllEndings(counts), 0) };
+  counts.groundOut = Math.max(appearances - sumAllEndings(counts), 0);
+  return counts;
 }
 
 /** Leaves out sacrifice bunts and intentional walks, in which the batter was not hitting. */
@@ -64,24 +66,31 @@ export const pitchingEndings = (line: PitchingLine) =>
     line.battersFaced,
   );
 
-/** Moves a player's weights from `prior` towards his record, both taken against `league`. */
-export function learn(
+/**
+ * Moves a player's weights from `prior` towards `record`, both relative to `league`.
+ *
+ * A split of the on-base endings has a prior worth at least as many appearances as `ON_BASE` has.
+ * Otherwise a single would lower the weight of a walk, and with it the on-base chance at 3–0.
+ */
+export function blendWeights(
   prior: Weights,
   record: ByEnding,
   league: ByEnding,
   halfWeights: HalfWeights,
 ): Weights {
   const expected = applyWeights(league, prior);
+  const minPriorScale = (halfWeights.onBase ?? 0) / sumAllEndings(expected);
   const weights = { ...prior };
   for (const split of SPLITS) {
     const halfWeight = halfWeights[split.name];
-    const seen = splitOf(record, split);
-    if (halfWeight === undefined || seen.attempts === 0) continue;
+    const observed = splitOf(record, split);
+    if (halfWeight === undefined || observed.attempts === 0) continue;
     const { successes, attempts } = splitOf(expected, split);
-    const before = successes / attempts;
-    const after = blend(before, seen, halfWeight);
-    for (const ending of split.yes) weights[ending] *= after / before;
-    for (const ending of split.no) weights[ending] *= (1 - after) / (1 - before);
+    const minHalfWeight = REACHES_BASE[split.no[0]] ? minPriorScale * attempts : 0;
+    const priorRate = successes / attempts;
+    const rate = blend(priorRate, observed, Math.max(halfWeight, minHalfWeight));
+    for (const ending of split.yes) weights[ending] *= rate / priorRate;
+    for (const ending of split.no) weights[ending] *= (1 - rate) / (1 - priorRate);
   }
   return weights;
 }

@@ -1,6 +1,6 @@
 import { occupiedBases } from '../bases/bases';
 import { applyWeights, type Weights } from '../expectancy/endings';
-import type { PlateModel } from '../expectancy/plate-model';
+import type { PitchChances, PlateModel } from '../expectancy/plate-model';
 import { countOf, stateOf, type Count, type State } from '../expectancy/states';
 import type { Expectancy } from '../expectancy/types';
 import type { Base, Basis } from '../vocabulary';
@@ -8,7 +8,8 @@ import { pitcherWeights, speedOf, weightsAgainst } from './ability';
 import { basisOf } from './basis';
 import { getLeague, type League } from './league';
 import { averageRunner } from './matchup';
-import { memoizeByPosition } from './memoize';
+import { memoizeByCount, memoizeByPosition } from './memoize';
+import { getNextPitch } from './plays/next-pitch';
 import { RUNNING } from './priors';
 import type { Matchup, Profile } from './types';
 import { createValuer, type Valuer } from './valuer';
@@ -22,6 +23,8 @@ export interface Spot extends Matchup {
   count: Count;
   /** This pitcher against an average batter, and against this one. */
   weights: { pitcher: Weights; both: Weights };
+  getPitchToBatter: (count: Count) => PitchChances;
+  getPitchToAverageBatter: (count: Count) => PitchChances;
   valuer: Valuer;
   /** What the valuer makes of average players swinging away: the zero of every gain. */
   baseline: number;
@@ -71,6 +74,10 @@ export function createSpot(matchup: Matchup, expectancy: Expectancy): Spot {
     state,
     count,
     weights: { pitcher, both: batter },
+    getPitchToBatter: memoizeByCount((atCount) => getNextPitch(model, state, atCount, batter)),
+    getPitchToAverageBatter: memoizeByCount((atCount) =>
+      getNextPitch(model, state, atCount, pitcher),
+    ),
     valuer: createValuer(model, getTableValue, lineup),
     baseline: createValuer(model, getTableValue, averageLineup).getValueWithBatter(state, count, 0),
     runValue: getTableValue(state, count, 1),

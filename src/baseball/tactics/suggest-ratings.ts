@@ -13,7 +13,7 @@ import { withinRatings } from './ability';
 import { getLeague } from './league';
 import { blend } from './odds';
 import { HALF_WEIGHT, MIN_SAMPLE_SIZE, RATING_STEPS } from './priors';
-import { battingEndings, learn } from './splits';
+import { battingEndings, blendWeights } from './splits';
 
 /** What each rating shows up in. */
 const SIGNS = {
@@ -29,7 +29,7 @@ export function suggestRatings(
 ): Pick<Ratings, 'contact' | 'power' | 'speed'> {
   const league = getLeague(level);
   const record = battingEndings(line);
-  const learned = learn(AVERAGE_WEIGHTS, record, league.endings, league.halfWeights.batter);
+  const learned = blendWeights(AVERAGE_WEIGHTS, record, league.endings, league.halfWeights.batter);
 
   function stepsShown(rating: keyof typeof SIGNS) {
     const sign = (weights: Partial<ByEnding>) =>

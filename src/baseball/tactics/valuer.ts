@@ -1,4 +1,12 @@
-import { byEnding, ENDINGS, type ByEnding, type Ending, type Weights } from '../expectancy/endings';
+import {
+  applyWeights,
+  byEnding,
+  ENDINGS,
+  sumAllEndings,
+  type ByEnding,
+  type Ending,
+  type Weights,
+} from '../expectancy/endings';
 import {
   endingChances,
   totalChance,
@@ -17,7 +25,13 @@ import {
 import type { ValueInHalf } from '../expectancy/types';
 import runnerGoing from './data/runner-going.json';
 import { memoizeByPosition } from './memoize';
-import { expectedValue, mergeOutcomes, type Outcome, type OutcomeKind } from './outcomes';
+import {
+  expectedValue,
+  getSignOffKind,
+  mergeOutcomes,
+  type Outcome,
+  type OutcomeKind,
+} from './outcomes';
 
 /** By state: the transitions of balls in play when the runners start with the pitch. */
 const HEAD_START_TRANSITIONS: readonly Partial<ByEnding<readonly Transition[]>>[] = runnerGoing;
@@ -39,16 +53,18 @@ function getOutcomeKind(ending: Ending, from: State, { to, runs }: Transition): 
   return basesOf(to) > basesOf(from) ? 'outMovesRunner' : 'out';
 }
 
-/** Shifts probability to the outcomes above the mean value, or from them if `bias` is negative. */
-function applyBias(outcomes: readonly Outcome[], bias: number): readonly Outcome[] {
-  if (bias === 0) return outcomes;
-  const mean = expectedValue(outcomes);
-  const chanceAboveMean = totalChance(outcomes.filter(({ value }) => value > mean));
-  return outcomes.map(({ kind, chance, value }) => ({
-    kind,
-    chance: chance * (1 + bias * (Number(value > mean) - chanceAboveMean)),
-    value,
-  }));
+interface ValuedTransition {
+  transition: Transition;
+  chance: number;
+  value: number;
+}
+
+/** Moves probability, in place, to the items above the mean value, or from them if `bias` < 0. */
+function shiftChances(items: readonly ValuedTransition[], bias: number): void {
+  const mean = expectedValue(items);
+  let chanceAboveMean = 0;
+  for (const { chance, value } of items) if (value > mean) chanceAboveMean += chance;
+  for (const item of items) item.chance *= 1 + bias * (Number(item.value > mean) - chanceAboveMean);
 }
 
 /**
@@ -80,36 +96,54 @@ export function createValuer(model: PlateModel, getTableValue: ValueInHalf, line
   const getValueAfterBatter = (state: State, runs: number) =>
     getValueWithOnDeck(state, FRESH_COUNT, runs);
 
-  /** Converts the transitions of one `ending` into valued outcomes. */
-  function valueTransitions(
+  /** Values the `transitions` of one ending, and adjusts their chances to runner speed. */
+  function valueTransitions(transitions: readonly Transition[], runs: number): ValuedTransition[] {
+    const valued = transitions.map((transition) => ({
+      transition,
+      chance: transition.chance,
+      value: getValueWithOnDeck(transition.to, FRESH_COUNT, runs + transition.runs),
+    }));
+    if (valued.length > 1) shiftChances(valued, lineup.advanceBias);
+    return valued;
+  }
+
+  /** Converts the `transitions` of one `ending` into one outcome for each kind. */
+  const createOutcomes = (
     state: State,
     runs: number,
     ending: Ending,
     transitions: readonly Transition[],
-  ): Outcome[] {
-    const outcomes = transitions.map((play) => ({
-      kind: getOutcomeKind(ending, state, play),
-      chance: play.chance,
-      value: getValueAfterBatter(play.to, runs + play.runs),
-    }));
-    return outcomes.length === 1
-      ? outcomes
-      : mergeOutcomes(applyBias(outcomes, lineup.advanceBias));
-  }
+  ) =>
+    mergeOutcomes(
+      valueTransitions(transitions, runs).map(({ transition, chance, value }) => ({
+        kind: getOutcomeKind(ending, state, transition),
+        chance,
+        value,
+      })),
+    );
 
   const valueEndings = memoizeByPosition((state, _count, runs): ByEnding<Outcome[]> => {
     const { transitions } = entry(model.states, state);
-    return byEnding((ending) => valueTransitions(state, runs, ending, transitions[ending]));
+    return byEnding((ending) => createOutcomes(state, runs, ending, transitions[ending]));
   });
 
   /** The outcomes of each ending when no runner starts with the pitch. */
   const getEndingOutcomes = (state: State, runs: number) => valueEndings(state, FRESH_COUNT, runs);
 
+  const computeEndingValues = memoizeByPosition((state, _count, runs) => {
+    const { transitions } = entry(model.states, state);
+    return byEnding((ending) => expectedValue(valueTransitions(transitions[ending], runs)));
+  });
+
+  /** The expected value of each ending when no runner starts with the pitch. */
+  const getEndingValues = (state: State, runs: number) =>
+    computeEndingValues(state, FRESH_COUNT, runs);
+
   const valueHeadStartEndings = memoizeByPosition((state): ByEnding<Outcome[]> => {
     const heldOutcomes = getEndingOutcomes(state, 0);
     return byEnding((ending) => {
       const transitions = entry(HEAD_START_TRANSITIONS, state)[ending];
-      return transitions ? valueTransitions(state, 0, ending, transitions) : heldOutcomes[ending];
+      return transitions ? createOutcomes(state, 0, ending, transitions) : heldOutcomes[ending];
     });
   });
 
@@ -132,10 +166,26 @@ export function createValuer(model: PlateModel, getTableValue: ValueInHalf, line
   const getValueWithBatter = memoizeByPosition((state, count, runs) => {
     if (state === HALF_OVER) return getValueAfterBatter(state, runs);
     const chances = endingChances(model, state, count, lineup.batter);
-    const outcomes = getEndingOutcomes(state, runs);
-    let value = getRunnerPlayGain(state, count, runs);
-    for (const ending of ENDINGS) value += chances[ending] * expectedValue(outcomes[ending]);
-    return value;
+    const swingValue = sumAllEndings(applyWeights(chances, getEndingValues(state, runs)));
+    return swingValue + getRunnerPlayGain(state, count, runs);
+  });
+
+  /** The outcomes of swinging away from the two-strike `count` at which a sign came off. */
+  const getSignOffOutcomes = memoizeByPosition((state, count, runs) => {
+    const chances = endingChances(model, state, count, lineup.batter);
+    const endingOutcomes = getEndingOutcomes(state, runs);
+    const runnerPlayGain = getRunnerPlayGain(state, count, runs);
+    const outcomes: Outcome[] = [];
+    for (const ending of ENDINGS) {
+      for (const { kind, chance, value } of endingOutcomes[ending]) {
+        outcomes.push({
+          kind: getSignOffKind(kind),
+          chance: chances[ending] * chance,
+          value: value + runnerPlayGain,
+        });
+      }
+    }
+    return mergeOutcomes(outcomes);
   });
 
   return {
@@ -143,7 +193,9 @@ export function createValuer(model: PlateModel, getTableValue: ValueInHalf, line
     getValueWithBatter,
     getRunnerPlayGain,
     getEndingOutcomes,
+    getEndingValues,
     getHeadStartOutcomes,
+    getSignOffOutcomes,
   };
 }
 export type Valuer = ReturnType<typeof createValuer>;

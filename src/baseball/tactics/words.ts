@@ -36,7 +36,7 @@ const WORDS: Record<Tactic, Words> = {
   },
   squeeze: {
     description: 'The runner breaks from third with the pitch, and the batter must bunt it fair.',
-    successMeans: 'The run scores, or the batter walks.',
+    successMeans: 'The run scores, or the batter reaches base.',
     evidence: 'measured',
     evidenceNote:
       'Measured on a few hundred MLB bunts with a runner on third: a thin sample. How often a miss costs the runner is assumed.',
@@ -63,7 +63,8 @@ const WORDS: Record<Tactic, Words> = {
       'Estimated from MLB pitches with a runner going, and marked down because those runners picked their own jumps.',
   },
   steal: {
-    description: 'The runner goes when he gets his jump, and the batter then hits as usual.',
+    description:
+      'The runner goes when he gets his jump, and the batter then hits as usual. With three balls the runner cannot wait for one.',
     successMeans: 'The runner is safe.',
     evidence: 'measured',
     evidenceNote:

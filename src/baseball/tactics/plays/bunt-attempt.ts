@@ -16,7 +16,7 @@ import { withOdds } from '../odds';
 import { branch, type Outcome } from '../outcomes';
 import { BUNTING } from '../priors';
 import type { Spot } from '../spot';
-import { hasTwoStrikes, nextPitch } from './next-pitch';
+import { hasThreeBalls, hasTwoStrikes } from './next-pitch';
 
 interface BuntAttempt {
   /** The share of an average MLB batter's offers that go fair. */
@@ -32,18 +32,40 @@ const getBuntSkillOdds = ({ league, batter, pitcher, count }: Spot) =>
   BUNTING.contactStep ** stepsOf(batter, 'contact') *
   BUNTING.stuffStep ** stepsOf(pitcher, 'stuff');
 
-/** A pitcher ahead in the count throws a bunter as many strikes as he would with none. */
+/** The chances of a ball and a hit batter. A pitcher who is ahead wastes no pitch on a bunter. */
 function getPitchToBunter(spot: Spot, count: Count) {
   const isPitcherAhead = strikesOf(count) > ballsOf(count);
-  return nextPitch(spot, isPitcherAhead ? countOf(ballsOf(count), 0) : count, spot.weights.pitcher);
+  const { ball, ends } = spot.getPitchToAverageBatter(
+    isPitcherAhead ? countOf(ballsOf(count), 0) : count,
+  );
+  return {
+    ball: hasThreeBalls(count) ? withOdds(ball, BUNTING.ballFour) : ball,
+    hitBatter: ends.walk,
+  };
 }
 
-/** The value once a missed squeeze has cost the runner, and made it this count. */
-function afterHungUp({ situation: { outs, bases }, valuer }: Spot, count: Count | null): number {
-  const left = afterSteal(bases, occupiedBases(bases)).caught.bases;
-  return count === null
-    ? valuer.getValueAfterBatter(stateOf(outs + 2, left), 0)
-    : valuer.getValueWithBatter(stateOf(outs + 1, left), count, 0);
+/** The chance of an offer that is not bunted fair, and the count after it. Null is strike three. */
+interface FailedOffer {
+  chance: number;
+  count: Count | null;
+}
+
+/** The outcomes in which a missed squeeze leaves the runner from third to be tagged out. */
+function getMissedSqueezeOutcomes(
+  { situation, valuer }: Spot,
+  misses: readonly FailedOffer[],
+): Outcome[] {
+  if (misses.length === 0) return [];
+  const { outs, bases } = situation;
+  const remainingBases = afterSteal(bases, occupiedBases(bases)).caught.bases;
+  return misses.map(({ chance, count }) => ({
+    kind: 'hungUp',
+    chance,
+    value:
+      count === null
+        ? valuer.getValueAfterBatter(stateOf(outs + 2, remainingBases), 0)
+        : valuer.getValueWithBatter(stateOf(outs + 1, remainingBases), count, 0),
+  }));
 }
 
 /**
@@ -52,43 +74,44 @@ function afterHungUp({ situation: { outs, bases }, valuer }: Spot, count: Count 
  */
 export function attemptBunt(spot: Spot, attempt: BuntAttempt): Outcome[] {
   const { state, valuer } = spot;
-  const fair = withOdds(attempt.fair, getBuntSkillOdds(spot));
-  const reached = new Map([[spot.count, 1]]);
-  const reach = (count: Count, chance: number) =>
-    reached.set(count, (reached.get(count) ?? 0) + chance);
-  const ended = { walk: 0, strikeout: 0, fair: 0 };
-  const unfinished: Outcome[] = [];
+  const fairRate = withOdds(attempt.fair, getBuntSkillOdds(spot));
+  const reachChances = new Map([[spot.count, 1]]);
+  const addReachChance = (count: Count, chance: number) =>
+    reachChances.set(count, (reachChances.get(count) ?? 0) + chance);
+  const endChances = { walk: 0, strikeout: 0, fair: 0 };
+  const missedSqueezes: FailedOffer[] = [];
+  const signOffOutcomes: Outcome[] = [];
 
   for (const count of COUNTS) {
-    const here = reached.get(count);
-    if (here === undefined) continue;
+    const reachChance = reachChances.get(count);
+    if (reachChance === undefined) continue;
     const pitch = getPitchToBunter(spot, count);
-    const [ball, strike] = [afterBall(count), afterStrike(count)];
-    const offered = here * (1 - pitch.ball - pitch.ends.walk);
-    const hungUp = offered * (1 - fair) * attempt.hungUp;
-    const chance = offered * (1 - fair) - hungUp;
+    const ballCount = afterBall(count);
+    const strikeCount = afterStrike(count);
+    const offerChance = reachChance * (1 - pitch.ball - pitch.hitBatter);
+    const runnerOutChance = offerChance * (1 - fairRate) * attempt.hungUp;
+    const strikeChance = offerChance * (1 - fairRate) - runnerOutChance;
 
-    ended.fair += offered * fair;
-    ended.walk += here * (pitch.ends.walk + (ball === null ? pitch.ball : 0));
-    if (ball !== null) reach(ball, here * pitch.ball);
-    if (hungUp > 0) {
-      unfinished.push({ kind: 'hungUp', chance: hungUp, value: afterHungUp(spot, strike) });
-    }
-    if (strike === null) ended.strikeout += chance;
-    else if (!hasTwoStrikes(strike)) reach(strike, chance);
+    endChances.fair += offerChance * fairRate;
+    endChances.walk += reachChance * pitch.hitBatter;
+    if (ballCount === null) endChances.walk += reachChance * pitch.ball;
+    else addReachChance(ballCount, reachChance * pitch.ball);
+
+    if (runnerOutChance > 0) missedSqueezes.push({ chance: runnerOutChance, count: strikeCount });
+    if (strikeCount === null) endChances.strikeout += strikeChance;
+    else if (!hasTwoStrikes(strikeCount)) addReachChance(strikeCount, strikeChance);
     else
-      unfinished.push({
-        kind: 'signOff',
-        chance,
-        value: valuer.getValueWithBatter(state, strike, 0),
-      });
+      signOffOutcomes.push(
+        ...branch(strikeChance, valuer.getSignOffOutcomes(state, strikeCount, 0)),
+      );
   }
 
   const { walk, strikeout } = valuer.getEndingOutcomes(state, 0);
   return [
-    ...branch(ended.fair, attempt.whenFair),
-    ...branch(ended.walk, walk),
-    ...branch(ended.strikeout, strikeout),
-    ...unfinished,
+    ...branch(endChances.fair, attempt.whenFair),
+    ...branch(endChances.walk, walk),
+    ...branch(endChances.strikeout, strikeout),
+    ...getMissedSqueezeOutcomes(spot, missedSqueezes),
+    ...signOffOutcomes,
   ];
 }

@@ -4,7 +4,13 @@ import type { Base } from '../../vocabulary';
 import { speedOf } from '../ability';
 import measured from '../data/measured.json';
 import { oddsOf } from '../odds';
-import type { Outcome, OutcomeKind } from '../outcomes';
+import {
+  ON_BASE_KINDS,
+  PRODUCTIVE_OUTS,
+  RUN_SCORING_OUTS,
+  type Outcome,
+  type OutcomeKind,
+} from '../outcomes';
 import { BUNTING } from '../priors';
 import { canDefenceConcedeRun, runnerOn, type Spot } from '../spot';
 import { attemptBunt } from './bunt-attempt';
@@ -13,8 +19,18 @@ import type { Plan } from './plan';
 
 const { bunts } = measured;
 const FIRST_AND_THIRD = maskOf([1, 3]);
-const BATTER_SAFE: readonly OutcomeKind[] = ['walk', 'wildThrow', 'buntHit'];
-const RUNNER_MOVED: readonly OutcomeKind[] = [...BATTER_SAFE, 'sacrifice', 'squeezedHome'];
+const BATTER_SAFE: readonly OutcomeKind[] = [...ON_BASE_KINDS, 'wildThrow', 'buntHit'];
+const SQUEEZE_SUCCESSES: readonly OutcomeKind[] = [
+  ...BATTER_SAFE,
+  ...RUN_SCORING_OUTS,
+  'squeezedHome',
+];
+const RUNNER_MOVED: readonly OutcomeKind[] = [
+  ...BATTER_SAFE,
+  ...PRODUCTIVE_OUTS,
+  'sacrifice',
+  'squeezedHome',
+];
 
 const sumOf = (rates: ByBuntResult) => BUNT_RESULTS.reduce((sum, kind) => sum + rates[kind], 0);
 
@@ -97,6 +113,6 @@ export function planSqueeze(spot: Spot): Plan {
   return {
     player: spot.batter,
     outcomes: attemptBunt(spot, { fair: bunts.fair, hungUp, whenFair }),
-    successes: RUNNER_MOVED,
+    successes: SQUEEZE_SUCCESSES,
   };
 }

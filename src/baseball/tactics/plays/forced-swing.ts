@@ -1,23 +1,24 @@
 import { byEnding, sumAllEndings, applyWeights } from '../../expectancy/endings';
 import { getMissRate, type PitchChances } from '../../expectancy/plate-model';
-import { entry, type Count } from '../../expectancy/states';
+import { entry, FRESH_COUNT, type Count } from '../../expectancy/states';
 import measured from '../data/measured.json';
 import { withOdds } from '../odds';
 import { FORCED_SWING } from '../priors';
 import type { Spot } from '../spot';
-import { hasTwoStrikes, nextPitch } from './next-pitch';
+import { hasTwoStrikes } from './next-pitch';
 
 /**
  * The next pitch on a hit-and-run. The batter keeps the swings that he would have chosen, and also
- * swings at every called strike and reachable ball, with more misses and weaker contact.
+ * swings at every called strike and reachable ball, with more misses and weaker contact. Those
+ * swings start from first-pitch rates, since the rates of a hitter's count are of selected pitches.
  */
 export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
   const weights = spot.weights.both;
-  const free = nextPitch(spot, count, weights);
+  const free = spot.getPitchToBatter(count);
   const strikeoutOdds = weights.strikeout / weights.groundOut;
 
   const missRate = withOdds(
-    getMissRate(entry(spot.model.counts, count).pitch),
+    getMissRate(entry(spot.model.counts, FRESH_COUNT).pitch),
     measured.hitAndRun.missOdds * strikeoutOdds ** FORCED_SWING.missExponent,
   );
   const { beforeTwoStrikes, withTwoStrikes } = FORCED_SWING.chaseMiss;
@@ -30,7 +31,8 @@ export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
   const contact = free.calledStrike + chase - miss;
   const fair = contact * withOdds(measured.hitAndRun.fairOnContact, 1 / strikeoutOdds);
 
-  const weakEndings = { ...applyWeights(free.ends, FORCED_SWING.endings), walk: 0 };
+  const firstPitchEndings = spot.getPitchToBatter(FRESH_COUNT).ends;
+  const weakEndings = { ...applyWeights(firstPitchEndings, FORCED_SWING.endings), walk: 0 };
   const scale = fair / sumAllEndings(weakEndings);
   return {
     ball: free.ball - chase,

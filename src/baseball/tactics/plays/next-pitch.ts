@@ -1,13 +1,17 @@
 import { byEnding, sumAllEndings, applyWeights, type Weights } from '../../expectancy/endings';
-import type { PitchChances } from '../../expectancy/plate-model';
-import { afterBall, afterStrike, entry, type Count } from '../../expectancy/states';
-import type { Spot } from '../spot';
+import type { PitchChances, PlateModel } from '../../expectancy/plate-model';
+import { afterBall, afterStrike, entry, type Count, type State } from '../../expectancy/states';
 
 /**
  * The next pitch for players with these weights. Each kind is weighted by the endings that it leads
  * to, so playing the appearance out pitch by pitch gives just what swinging away does.
  */
-export function nextPitch({ model, state }: Spot, count: Count, weights: Weights): PitchChances {
+export function getNextPitch(
+  model: PlateModel,
+  state: State,
+  count: Count,
+  weights: Weights,
+): PitchChances {
   const here = applyWeights(entry(model.states, state).weights, weights);
   const weightOf = (next: Count | null, otherwise: number) =>
     next === null
@@ -33,3 +37,4 @@ export function nextPitch({ model, state }: Spot, count: Count, weights: Weights
 }
 
 export const hasTwoStrikes = (count: Count) => afterStrike(count) === null;
+export const hasThreeBalls = (count: Count) => afterBall(count) === null;

@@ -2,13 +2,13 @@ import type { Attempts } from '../../stats/record';
 import type { Outcome, OutcomeKind } from '../outcomes';
 import type { Profile } from '../types';
 
-/** How a call is expected to go, before its player's record of such calls has a say. */
+/** The outcome distribution of a call. By default it excludes the player's record of calls. */
 export interface Plan {
   player: Profile;
   outcomes: readonly Outcome[];
   successes: readonly OutcomeKind[];
-  /** The success chance of an ordinary try of this kind, where that is not this call at 0–0. */
-  usualChance?: number;
+  /** Set where the calls are already in the outcomes. Returns the success chance without them. */
+  getPriorChance?: () => number;
   /** Set where the batting record is already in the outcomes, and calls are not blended in. */
   battingRecord?: { record: Attempts; weight: number };
 }

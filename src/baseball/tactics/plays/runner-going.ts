@@ -1,64 +1,35 @@
-import { afterSteal } from '../../expectancy/break-even';
-import { byEnding, ENDINGS, ON_BASE_ENDINGS } from '../../expectancy/endings';
+import { byEnding, ENDINGS } from '../../expectancy/endings';
 import type { PitchChances } from '../../expectancy/plate-model';
-import { afterBall, afterStrike, HALF_OVER, stateOf, type Count } from '../../expectancy/states';
-import type { Base } from '../../vocabulary';
-import { branch, type Outcome, type OutcomeKind } from '../outcomes';
+import { afterBall, afterStrike, type Count } from '../../expectancy/states';
+import {
+  branch,
+  ON_BASE_KINDS,
+  PRODUCTIVE_OUTS,
+  type Outcome,
+  type OutcomeKind,
+} from '../outcomes';
 import type { Spot } from '../spot';
 import { hasTwoStrikes } from './next-pitch';
-import { PRODUCTIVE_OUTS } from './swings';
+import {
+  getBallFourOutcomes,
+  getStrikeThreeOutcomes,
+  getThrowOutcomes,
+  type Throw,
+} from './throws';
 
-const STOLEN: readonly OutcomeKind[] = ['stolen', 'allStolen', 'stolenRun'];
 export const RUNNER_ADVANCES: readonly OutcomeKind[] = [
-  ...STOLEN,
+  'stolen',
+  'allStolen',
+  'stolenRun',
   'strikeoutStolen',
-  ...ON_BASE_ENDINGS,
+  'walkStolen',
+  ...ON_BASE_KINDS,
   ...PRODUCTIVE_OUTS,
 ];
 
-export interface Attempt {
-  /** Lead runner first. */
-  going: readonly Base[];
-  /** That he beats the throw, if there is one. */
-  chance: number;
-}
-
-/** The catcher throws, and the batter stays up with this count. */
-export function throwDown(spot: Spot, { going, chance }: Attempt, count: Count): Outcome[] {
-  const { outs, bases } = spot.situation;
-  const { safe, caught } = afterSteal(bases, going);
-  const { getValueWithBatter } = spot.valuer;
-  return [
-    {
-      kind: safe.runs > 0 ? 'stolenRun' : going.length > 1 ? 'allStolen' : 'stolen',
-      chance,
-      value: getValueWithBatter(stateOf(outs, safe.bases), count, safe.runs),
-    },
-    {
-      kind: 'caught',
-      chance: 1 - chance,
-      value: getValueWithBatter(stateOf(outs + 1, caught.bases), count, 0),
-    },
-  ];
-}
-
-function throwOnStrikeThree({ situation, valuer }: Spot, { going, chance }: Attempt): Outcome[] {
-  const { safe, caught } = afterSteal(situation.bases, going);
-  const whenSafe = stateOf(situation.outs + 1, safe.bases);
-  const whenCaught = stateOf(situation.outs + 2, caught.bases);
-  const value = valuer.getValueAfterBatter(whenSafe, 0);
-  if (whenSafe === HALF_OVER) return [{ kind: 'strikeout', chance: 1, value }];
-  return [
-    { kind: 'strikeoutStolen', chance, value },
-    {
-      kind: 'strikeoutCaught',
-      chance: 1 - chance,
-      value: valuer.getValueAfterBatter(whenCaught, 0),
-    },
-  ];
-}
-
-interface RunPlay extends Attempt {
+interface RunPlay {
+  /** The throw that follows a pitch which is neither fouled nor put in play. */
+  catcherThrow: Throw;
   pitchAt(count: Count): PitchChances;
   hasHeadStart: boolean;
   /** Whether the sign stays on when a foul makes it two strikes. */
@@ -68,6 +39,7 @@ interface RunPlay extends Attempt {
 /** The outcomes when the runners start with the pitch, and start again after a foul. */
 export function getRunnerGoingOutcomes(spot: Spot, play: RunPlay): Outcome[] {
   const { state, valuer } = spot;
+  const { catcherThrow } = play;
   const endingOutcomes = play.hasHeadStart
     ? valuer.getHeadStartOutcomes(state)
     : valuer.getEndingOutcomes(state, 0);
@@ -82,9 +54,14 @@ export function getRunnerGoingOutcomes(spot: Spot, play: RunPlay): Outcome[] {
     // A two-strike foul repeats the pitch, so the other results share its probability.
     const weight = strikeCount === null ? reachChance / (1 - pitch.foul) : reachChance;
 
-    const onBall = ballCount === null ? endingOutcomes.walk : throwDown(spot, play, ballCount);
+    const onBall =
+      ballCount === null
+        ? getBallFourOutcomes(spot, catcherThrow)
+        : getThrowOutcomes(spot, catcherThrow, ballCount);
     const onStrike =
-      strikeCount === null ? throwOnStrikeThree(spot, play) : throwDown(spot, play, strikeCount);
+      strikeCount === null
+        ? getStrikeThreeOutcomes(spot, catcherThrow)
+        : getThrowOutcomes(spot, catcherThrow, strikeCount);
     outcomes.push(
       ...branch(weight * pitch.ball, onBall),
       ...branch(weight * (pitch.calledStrike + pitch.miss), onStrike),
@@ -95,8 +72,9 @@ export function getRunnerGoingOutcomes(spot: Spot, play: RunPlay): Outcome[] {
     if (play.staysOn || !hasTwoStrikes(strikeCount)) {
       addPitch(strikeCount, weight * pitch.foul);
     } else {
-      const value = valuer.getValueWithBatter(state, strikeCount, 0);
-      outcomes.push({ kind: 'signOff', chance: weight * pitch.foul, value });
+      outcomes.push(
+        ...branch(weight * pitch.foul, valuer.getSignOffOutcomes(state, strikeCount, 0)),
+      );
     }
   }
 

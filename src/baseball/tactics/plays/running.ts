@@ -1,31 +1,32 @@
 import { occupiedBases } from '../../bases/bases';
 import { stealers, stealsFrom } from '../../expectancy/break-even';
-import { afterBall, entry } from '../../expectancy/states';
+import { entry } from '../../expectancy/states';
 import type { Base, Tactic } from '../../vocabulary';
 import measured from '../data/measured.json';
+import { blendCalls } from '../odds';
 import { RUNNING } from '../priors';
 import { runnerOn, type Spot } from '../spot';
 import type { Profile } from '../types';
 import { getForcedSwingPitch } from './forced-swing';
-import { hasTwoStrikes, nextPitch } from './next-pitch';
-import type { Plan } from './plan';
-import { RUNNER_ADVANCES, throwDown, getRunnerGoingOutcomes } from './runner-going';
+import { hasThreeBalls, hasTwoStrikes } from './next-pitch';
+import { summarizePlan, type Plan } from './plan';
+import { RUNNER_ADVANCES, getRunnerGoingOutcomes } from './runner-going';
 import { getStealChance, type Jump } from './steal-chance';
+import { createThrow, getThrowOutcomes, type Throw } from './throws';
 
 const STRAIGHT: Jump = { odds: 1, speed: 1 };
+const SET_PITCH: Jump = { odds: RUNNING.setPitch, speed: 1 };
 const DELAYED: Jump = { odds: RUNNING.delayed, speed: RUNNING.delayedSpeed };
 const LOOKING_IN: Jump = { odds: measured.hitAndRun.jumpOdds, speed: 1 };
 
 /** The runners go on a set pitch, and the batter swings only if he likes it. */
-function onThePitch(spot: Spot, going: readonly Base[], jump: Jump) {
-  return getRunnerGoingOutcomes(spot, {
-    going,
-    chance: getStealChance(spot, going, { ...jump, odds: jump.odds * RUNNING.runAndHit }).chance,
-    pitchAt: (count) => nextPitch(spot, count, spot.weights.both),
+const getFreeSwingOutcomes = (spot: Spot, catcherThrow: Throw, jump: Jump) =>
+  getRunnerGoingOutcomes(spot, {
+    catcherThrow,
+    pitchAt: spot.getPitchToBatter,
     hasHeadStart: jump !== DELAYED,
     staysOn: true,
   });
-}
 
 type StealTactic = Extract<Tactic, 'steal' | 'delayedSteal' | 'doubleSteal'>;
 
@@ -53,16 +54,26 @@ function planStealAttempt(
   const runners = { ...spot.runners, [from]: excludeCalledSteals(runner, tactic) };
   const priorSpot = { ...spot, runners };
   const { chance, usualChance } = getStealChance(priorSpot, going, jump);
-  // At a full count the runner can only start on a pitch that ends the appearance.
-  const isFullCount = afterBall(spot.count) === null && hasTwoStrikes(spot.count);
+  // With three balls any pitch can end the appearance, so the runner cannot wait for a good jump.
+  const isOnSetPitch = hasThreeBalls(spot.count);
+  const priorSafeChance = isOnSetPitch
+    ? getStealChance(priorSpot, going, { ...jump, odds: jump.odds * SET_PITCH.odds }).chance
+    : chance;
+  const calls = runner.record.tactics[tactic];
+
+  function createPlan(safeChance: number): Plan {
+    const catcherThrow = createThrow(spot, going, safeChance);
+    const outcomes =
+      isOnSetPitch && hasTwoStrikes(spot.count) && from !== 3
+        ? getFreeSwingOutcomes(spot, catcherThrow, jump)
+        : getThrowOutcomes(spot, catcherThrow, spot.count);
+    return { player: runner, outcomes, successes: RUNNER_ADVANCES };
+  }
+
+  // The runner's calls change only the throw, not the batter's results at a full count.
   return {
-    player: runner,
-    outcomes:
-      isFullCount && from !== 3
-        ? onThePitch(priorSpot, going, jump)
-        : throwDown(priorSpot, { going, chance }, spot.count),
-    successes: RUNNER_ADVANCES,
-    usualChance,
+    ...createPlan(calls ? blendCalls(priorSafeChance, usualChance, calls) : priorSafeChance),
+    getPriorChance: () => summarizePlan(createPlan(priorSafeChance)).success.chance,
   };
 }
 
@@ -82,9 +93,10 @@ const sentRunners = (spot: Spot) =>
 
 export function planRunAndHit(spot: Spot): Plan {
   const going = sentRunners(spot);
+  const catcherThrow = createThrow(spot, going, getStealChance(spot, going, SET_PITCH).chance);
   return {
     player: runnerOn(spot, entry(going, 0)),
-    outcomes: onThePitch(spot, going, STRAIGHT),
+    outcomes: getFreeSwingOutcomes(spot, catcherThrow, SET_PITCH),
     successes: RUNNER_ADVANCES,
   };
 }
@@ -94,8 +106,7 @@ export function planHitAndRun(spot: Spot): Plan {
   return {
     player: spot.batter,
     outcomes: getRunnerGoingOutcomes(spot, {
-      going,
-      chance: getStealChance(spot, going, LOOKING_IN).chance,
+      catcherThrow: createThrow(spot, going, getStealChance(spot, going, LOOKING_IN).chance),
       pitchAt: (count) => getForcedSwingPitch(spot, count),
       hasHeadStart: true,
       staysOn: false,

@@ -1,7 +1,7 @@
 import { isOccupied } from '../../bases/bases';
 import { entry } from '../../expectancy/states';
-import type { Base } from '../../vocabulary';
-import { averageStealChance, speedOf } from '../ability';
+import type { Base, Situation } from '../../vocabulary';
+import { averageStealChance, getSpeedOdds, speedOf } from '../ability';
 import { isLateAndClose } from '../basis';
 import measured from '../data/measured.json';
 import { blend, oddsRatio, withOdds } from '../odds';
@@ -39,16 +39,27 @@ function getThirdBaseRate({ situation }: Spot, isDoubleSteal: boolean): number {
   return withOdds(isDoubleSteal ? steals.double : steals.third, RUNNING.onTheSign * lateOdds);
 }
 
-/** The first-and-third double steal needs two accurate throws, so it depends on the level. */
-function getHomeRate({ count, situation, league }: Spot, going: readonly Base[]): number {
-  const isFirstAndThird = going[1] === 1;
-  const levelOdds = league.odds.steal ** RUNNING.homeDefenceExponent;
-  const rate = isFirstAndThird
-    ? withOdds(steals.firstAndThird, AVERAGE_RUNNER * RUNNING.firstAndThirdOnTheSign * levelOdds)
-    : RUNNING.home;
+const isWalkOffRun = ({ innings, inning, half, lead }: Situation) =>
+  inning >= innings && half === 'bottom' && lead === 0;
+
+/**
+ * The chance of stealing home at `speed` steps from average. On a first-and-third double steal the
+ * runner breaks on the throw to second, which the catcher withholds if the run would end the game.
+ */
+function getHomeRate(
+  { count, situation, league }: Spot,
+  going: readonly Base[],
+  speed: number,
+): number {
   const countOdds = hasTwoStrikes(count) ? RUNNING.homeWithTwoStrikes : 1;
   const lateOdds = isLateAndClose(situation) ? RUNNING.homeLateAndClose : 1;
-  return withOdds(rate, countOdds * lateOdds);
+  const { straight, onThrowToSecond } = RUNNING.homeSpeedStep;
+  const hasThrowToSecond = going[1] === 1 && !isWalkOffRun(situation);
+  if (!hasThrowToSecond) return withOdds(RUNNING.home, countOdds * lateOdds * straight ** speed);
+
+  const runnerOdds = AVERAGE_RUNNER * RUNNING.firstAndThirdOnTheSign * onThrowToSecond ** speed;
+  const levelOdds = league.odds.steal ** RUNNING.homeDefenceExponent;
+  return withOdds(steals.firstAndThird, countOdds * lateOdds * runnerOdds * levelOdds);
 }
 
 /**
@@ -63,11 +74,10 @@ export function getStealChance(spot: Spot, going: readonly Base[], jump: Jump) {
 
   const usualRate =
     from === 2 || isDoubleSteal ? getThirdBaseRate(spot, isDoubleSteal) : getSecondBaseRate(spot);
-  const runnerOdds = AVERAGE_RUNNER * jump.odds * RUNNING.speedStep ** speed;
+  const runnerOdds = AVERAGE_RUNNER * jump.odds * getSpeedOdds(speed);
   const usualChance = withOdds(usualRate, runnerOdds * spot.league.odds.steal * batteryOdds);
   if (from !== 3) return { chance: usualChance, usualChance };
 
-  const homeOdds =
-    jump.odds * RUNNING.homeSpeedStep ** speed * batteryOdds ** RUNNING.homeDefenceExponent;
-  return { chance: withOdds(getHomeRate(spot, going), homeOdds), usualChance };
+  const homeOdds = jump.odds * batteryOdds ** RUNNING.homeDefenceExponent;
+  return { chance: withOdds(getHomeRate(spot, going, speed), homeOdds), usualChance };
 }

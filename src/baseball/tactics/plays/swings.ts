@@ -1,5 +1,4 @@
 import {
-  byEnding,
   ENDINGS,
   ON_BASE_ENDINGS,
   onBaseWeights,
@@ -10,17 +9,16 @@ import {
   type Weights,
 } from '../../expectancy/endings';
 import { endingChances, totalChance } from '../../expectancy/plate-model';
-import { weightsAgainst } from '../ability';
+import { stepsOf, weightsAgainst } from '../ability';
 import measured from '../data/measured.json';
 import { recordWeight } from '../odds';
-import { branch, expectedValue, type Outcome, type OutcomeKind } from '../outcomes';
-import { APPROACHES } from '../priors';
+import { PRODUCTIVE_OUTS, RUN_SCORING_OUTS, type Outcome, type OutcomeKind } from '../outcomes';
+import { APPROACHES, SLASH_CONTACT_STEP } from '../priors';
 import { battingEndings, ON_BASE, splitOf } from '../splits';
 import type { Spot } from '../spot';
 import type { Profile } from '../types';
+import { hasTwoStrikes } from './next-pitch';
 import type { Plan } from './plan';
-
-export const PRODUCTIVE_OUTS: readonly OutcomeKind[] = ['outMovesRunner', 'outScoresRun'];
 
 /** The outcomes of a whole appearance under `weights`, reweighted by kind with `kindFactors`. */
 function getSwingOutcomes(
@@ -44,7 +42,9 @@ function getSwingOutcomes(
       });
     }
   }
-  return branch(1 / totalChance(outcomes), outcomes);
+  const total = totalChance(outcomes);
+  for (const outcome of outcomes) outcome.chance /= total;
+  return outcomes;
 }
 
 function planAppearance(spot: Spot, player: Profile, weights: Weights): Plan {
@@ -63,8 +63,7 @@ export const planSwingAway = (spot: Spot) => planAppearance(spot, spot.batter, s
 /** Selects the bench player with the highest expected value, after the pinch-hit penalty. */
 export function planPinchHitter(spot: Spot): Plan {
   const { model, state, count, valuer } = spot;
-  const endingOutcomes = valuer.getEndingOutcomes(state, 0);
-  const endingValues = byEnding((ending) => expectedValue(endingOutcomes[ending]));
+  const endingValues = valuer.getEndingValues(state, 0);
   const penalized = applyWeights(spot.weights.pitcher, onBaseWeights(measured.pinchHitOdds));
   const candidates = spot.bench.map((player) => {
     const weights = applyWeights(penalized, weightsAgainst(player, spot.pitcher, spot.league));
@@ -81,17 +80,29 @@ function planApproach(
   spot: Spot,
   approach: keyof typeof APPROACHES,
   successfulOuts: readonly OutcomeKind[],
+  batterWeights = spot.weights.both,
 ): Plan {
-  const { endings, outs } = APPROACHES[approach];
+  const { endings, withTwoStrikes, outs } = APPROACHES[approach];
+  const countWeights = hasTwoStrikes(spot.count) ? withTwoStrikes : {};
+  const weights = applyWeights(applyWeights(batterWeights, endings), countWeights);
   return {
     player: spot.batter,
-    outcomes: getSwingOutcomes(spot, applyWeights(spot.weights.both, endings), outs),
+    outcomes: getSwingOutcomes(spot, weights, outs),
     successes: [...ON_BASE_ENDINGS, ...successfulOuts],
   };
 }
 
-export const planSlash = (spot: Spot) => planApproach(spot, 'slash', PRODUCTIVE_OUTS);
+export function planSlash(spot: Spot): Plan {
+  const strikeout = SLASH_CONTACT_STEP ** stepsOf(spot.batter, 'contact');
+  return planApproach(
+    spot,
+    'slash',
+    PRODUCTIVE_OUTS,
+    applyWeights(spot.weights.both, { strikeout }),
+  );
+}
+
 export const planProductiveOut = (spot: Spot) =>
   planApproach(spot, 'productiveOut', PRODUCTIVE_OUTS);
 export const planSacrificeFly = (spot: Spot) =>
-  planApproach(spot, 'sacrificeFly', ['outScoresRun']);
+  planApproach(spot, 'sacrificeFly', RUN_SCORING_OUTS);
