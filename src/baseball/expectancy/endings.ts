@@ -54,10 +54,20 @@ export const sumAllEndings = (amounts: ByEnding) =>
   amounts.groundOut +
   amounts.airOut;
 
+/** The dot product of `a` and `b`. Unrolled, like `applyWeights`. */
+export const sumProducts = (a: ByEnding, b: ByEnding) =>
+  a.walk * b.walk +
+  a.single * b.single +
+  a.double * b.double +
+  a.triple * b.triple +
+  a.homeRun * b.homeRun +
+  a.error * b.error +
+  a.strikeout * b.strikeout +
+  a.groundOut * b.groundOut +
+  a.airOut * b.airOut;
+
 export function totalOf(amounts: ByEnding, endings: readonly Ending[]): number {
-  let total = 0;
-  for (const ending of endings) total += amounts[ending];
-  return total;
+  return endings.reduce((total, ending) => total + amounts[ending], 0);
 }
 
 export function asChances(amounts: ByEnding): ByEnding {

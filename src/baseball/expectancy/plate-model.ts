@@ -59,7 +59,5 @@ export const getMissRate = ({ miss, foul, ends }: PitchChances) =>
   miss / (miss + foul + sumAllEndings(ends) - ends.walk);
 
 export function totalChance(items: readonly { chance: number }[]): number {
-  let total = 0;
-  for (const { chance } of items) total += chance;
-  return total;
+  return items.reduce((total, { chance }) => total + chance, 0);
 }

@@ -20,10 +20,10 @@ export const OUTCOME_LABELS = {
   strikeoutCaught: 'Strikeout, and the runner is thrown out',
   walkStolen: 'Ball four, and the runner takes the base',
   walkCaught: 'Ball four, but the runner is thrown out',
-  signOffOnBase: 'Sign off at two strikes: batter reaches base',
-  signOffScoresRun: 'Sign off at two strikes: an out, a run scores',
-  signOffMovesRunner: 'Sign off at two strikes: an out, a runner moves up',
-  signOffOut: 'Sign off at two strikes: batter out',
+  signOffOnBase: 'Two-strike swing: batter reaches base',
+  signOffScoresRun: 'Two-strike swing: out, run scores',
+  signOffMovesRunner: 'Two-strike swing: out, runner moves up',
+  signOffOut: 'Two-strike swing: batter out',
   wildThrow: 'Bunt thrown away, extra bases',
   buntHit: 'Bunt down, everyone safe',
   sacrifice: 'Batter out, runner moves up',
@@ -57,9 +57,7 @@ export interface Outcome {
 }
 
 export function expectedValue(outcomes: readonly Pick<Outcome, 'chance' | 'value'>[]): number {
-  let total = 0;
-  for (const { chance, value } of outcomes) total += chance * value;
-  return total;
+  return outcomes.reduce((total, { chance, value }) => total + chance * value, 0);
 }
 
 /** The same outcomes, as one branch that is taken with this chance. */

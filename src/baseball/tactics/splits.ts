@@ -81,6 +81,9 @@ export function blendWeights(
   const expected = applyWeights(league, prior);
   const minPriorScale = (halfWeights.onBase ?? 0) / sumAllEndings(expected);
   const weights = { ...prior };
+  const scaleWeights = (endings: readonly Ending[], factor: number) =>
+    endings.forEach((ending) => (weights[ending] *= factor));
+
   for (const split of SPLITS) {
     const halfWeight = halfWeights[split.name];
     const observed = splitOf(record, split);
@@ -89,8 +92,8 @@ export function blendWeights(
     const minHalfWeight = REACHES_BASE[split.no[0]] ? minPriorScale * attempts : 0;
     const priorRate = successes / attempts;
     const rate = blend(priorRate, observed, Math.max(halfWeight, minHalfWeight));
-    for (const ending of split.yes) weights[ending] *= rate / priorRate;
-    for (const ending of split.no) weights[ending] *= (1 - rate) / (1 - priorRate);
+    scaleWeights(split.yes, rate / priorRate);
+    scaleWeights(split.no, (1 - rate) / (1 - priorRate));
   }
   return weights;
 }

@@ -1,8 +1,7 @@
 import {
-  applyWeights,
   byEnding,
   ENDINGS,
-  sumAllEndings,
+  sumProducts,
   type ByEnding,
   type Ending,
   type Weights,
@@ -25,6 +24,7 @@ import {
 import type { ValueInHalf } from '../expectancy/types';
 import runnerGoing from './data/runner-going.json';
 import { memoizeByPosition } from './memoize';
+import { createOnDeckValuer } from './on-deck';
 import {
   expectedValue,
   getSignOffKind,
@@ -62,9 +62,13 @@ interface ValuedTransition {
 /** Moves probability, in place, to the items above the mean value, or from them if `bias` < 0. */
 function shiftChances(items: readonly ValuedTransition[], bias: number): void {
   const mean = expectedValue(items);
-  let chanceAboveMean = 0;
-  for (const { chance, value } of items) if (value > mean) chanceAboveMean += chance;
-  for (const item of items) item.chance *= 1 + bias * (Number(item.value > mean) - chanceAboveMean);
+  const chanceAboveMean = items.reduce(
+    (total, { chance, value }) => (value > mean ? total + chance : total),
+    0,
+  );
+  items.forEach((item) => {
+    item.chance *= 1 + bias * ((item.value > mean ? 1 : 0) - chanceAboveMean);
+  });
 }
 
 /**
@@ -73,24 +77,7 @@ function shiftChances(items: readonly ValuedTransition[], bias: number): void {
  * counts from the current pitch.
  */
 export function createValuer(model: PlateModel, getTableValue: ValueInHalf, lineup: Lineup) {
-  const getOnDeckChanceDeltas = memoizeByPosition((state) => {
-    const onDeck = endingChances(model, state, FRESH_COUNT, lineup.onDeck);
-    const average = endingChances(model, state, FRESH_COUNT, lineup.average);
-    return byEnding((ending) => onDeck[ending] - average[ending]);
-  });
-
-  const getValueWithOnDeck = memoizeByPosition((state, count, runs) => {
-    let value = getTableValue(state, count, runs);
-    if (state === HALF_OVER || lineup.onDeck === lineup.average) return value;
-    const deltas = getOnDeckChanceDeltas(state, count, 0);
-    const { transitions } = entry(model.states, state);
-    for (const ending of ENDINGS) {
-      for (const play of transitions[ending]) {
-        value += deltas[ending] * play.chance * getTableValue(play.to, count, runs + play.runs);
-      }
-    }
-    return value;
-  });
+  const getValueWithOnDeck = createOnDeckValuer(model, getTableValue, lineup);
 
   /** The value of `state` once the batter's appearance has ended. */
   const getValueAfterBatter = (state: State, runs: number) =>
@@ -166,7 +153,7 @@ export function createValuer(model: PlateModel, getTableValue: ValueInHalf, line
   const getValueWithBatter = memoizeByPosition((state, count, runs) => {
     if (state === HALF_OVER) return getValueAfterBatter(state, runs);
     const chances = endingChances(model, state, count, lineup.batter);
-    const swingValue = sumAllEndings(applyWeights(chances, getEndingValues(state, runs)));
+    const swingValue = sumProducts(chances, getEndingValues(state, runs));
     return swingValue + getRunnerPlayGain(state, count, runs);
   });
 

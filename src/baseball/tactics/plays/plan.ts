@@ -15,15 +15,21 @@ export interface Plan {
 
 /** The total chance and the conditional mean value of the plan's successes and of its failures. */
 export function summarizePlan({ outcomes, successes }: Plan) {
-  const success = { chance: 0, weightedValue: 0 };
-  const failure = { chance: 0, weightedValue: 0 };
-  for (const { kind, chance, value } of outcomes) {
-    const group = successes.includes(kind) ? success : failure;
-    group.chance += chance;
-    group.weightedValue += chance * value;
-  }
+  let successChance = 0;
+  let successTotal = 0;
+  let failureChance = 0;
+  let failureTotal = 0;
+  outcomes.forEach(({ kind, chance, value }) => {
+    if (successes.includes(kind)) {
+      successChance += chance;
+      successTotal += chance * value;
+    } else {
+      failureChance += chance;
+      failureTotal += chance * value;
+    }
+  });
   return {
-    success: { chance: success.chance, value: success.weightedValue / success.chance },
-    failure: { chance: failure.chance, value: failure.weightedValue / failure.chance },
+    success: { chance: successChance, value: successTotal / successChance },
+    failure: { chance: failureChance, value: failureTotal / failureChance },
   };
 }

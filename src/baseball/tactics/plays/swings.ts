@@ -3,7 +3,7 @@ import {
   ON_BASE_ENDINGS,
   onBaseWeights,
   REACHES_BASE,
-  sumAllEndings,
+  sumProducts,
   totalOf,
   applyWeights,
   type Weights,
@@ -65,15 +65,15 @@ export function planPinchHitter(spot: Spot): Plan {
   const { model, state, count, valuer } = spot;
   const endingValues = valuer.getEndingValues(state, 0);
   const penalized = applyWeights(spot.weights.pitcher, onBaseWeights(measured.pinchHitOdds));
+  const averageChances = endingChances(model, state, count, penalized);
+  const weightedValues = applyWeights(averageChances, endingValues);
   const candidates = spot.bench.map((player) => {
-    const weights = applyWeights(penalized, weightsAgainst(player, spot.pitcher, spot.league));
-    const value = sumAllEndings(
-      applyWeights(endingValues, endingChances(model, state, count, weights)),
-    );
+    const weights = weightsAgainst(player, spot.pitcher, spot.league);
+    const value = sumProducts(weights, weightedValues) / sumProducts(weights, averageChances);
     return { player, weights, value };
   });
   const best = candidates.reduce((max, next) => (next.value > max.value ? next : max));
-  return planAppearance(spot, best.player, best.weights);
+  return planAppearance(spot, best.player, applyWeights(penalized, best.weights));
 }
 
 function planApproach(
