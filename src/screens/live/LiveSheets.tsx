@@ -10,6 +10,7 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { LastPlayEditor, RunnerEditor } from './editor/LiveEditors';
 import { GameMenu } from './GameMenu';
 import { OpenSheetContext, type LiveSheet } from './live-sheet';
+import { DroppedThirdSheet } from './pads/DroppedThirdSheet';
 import { MoreSheet } from './pads/MoreSheet';
 
 function OpenSheet({ sheet, onClose }: { sheet: LiveSheet; onClose: () => void }) {
@@ -18,6 +19,8 @@ function OpenSheet({ sheet, onClose }: { sheet: LiveSheet; onClose: () => void }
   switch (sheet.name) {
     case 'more':
       return <MoreSheet onClose={onClose} />;
+    case 'droppedThird':
+      return <DroppedThirdSheet correction={sheet.correction} onClose={onClose} />;
     case 'menu':
       return <GameMenu onClose={onClose} />;
     case 'lastPlay':

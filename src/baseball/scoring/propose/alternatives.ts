@@ -1,4 +1,5 @@
-import { BALLS_FOR_WALK, HOME } from '../../bases/bases';
+import { BALLS_FOR_WALK, HOME, OUT, PLATE } from '../../bases/bases';
+import type { PlayerId } from '../../vocabulary';
 import type { EventOf, Play } from '../events';
 import type { Game } from '../game';
 import type { Gesture } from '../gestures';
@@ -8,6 +9,7 @@ import type { LogEntry, NameOf } from '../state';
 import { describeDifference } from '../words/difference';
 import { joinedPlay } from './join-plays';
 import { likelyPlays } from './likely-plays';
+import { baseOutRefusal } from './pad-refusal';
 
 const MOST_ALTERNATIVES = 3;
 
@@ -17,9 +19,12 @@ export interface Alternative {
   gesture: Gesture;
 }
 
-function getCandidatePlays(entry: LogEntry, { result, bunt, noPitch }: Play): Play[] {
-  // The ball is dead after an automatic call and after a foul bunt, so no runner can advance.
-  if (noPitch || (result === 'strikeout' && bunt)) return [];
+/** The ball is dead after an automatic call and after a foul bunt, so no runner can advance. */
+const isDeadBall = ({ result, bunt, noPitch }: Play) => noPitch || (result === 'strikeout' && bunt);
+
+function getCandidatePlays(entry: LogEntry, play: Play): Play[] {
+  if (isDeadBall(play)) return [];
+  const { result } = play;
   const reached = entry.after.outs === entry.before.outs;
   return likelyPlays(sceneOf(entry), result === 'strikeout' && reached ? 'droppedThird' : result);
 }
@@ -68,4 +73,21 @@ export function alternatives(game: Game, nameOf: NameOf): Alternative[] {
     offered.push({ label, gesture: { type: 'change', event: withMoves(event, play) } });
   }
   return offered;
+}
+
+export interface DroppedThirdCorrection {
+  batter: PlayerId;
+  gesture: Gesture;
+}
+
+/** Changes the last event to a dropped third strike. Null unless it is a strikeout that allows one. */
+export function getDroppedThirdCorrection(game: Game): DroppedThirdCorrection | null {
+  const event = game.events.at(-1);
+  if (event?.type !== 'play' || event.result !== 'strikeout' || isDeadBall(event)) return null;
+  const entry = entryOf(game.state, event.id);
+  const batterOut = entry?.moves.find(({ from, to }) => from === PLATE && to === OUT);
+  if (!entry || !batterOut || baseOutRefusal(entry.before, 'droppedThird')) return null;
+  const [play] = likelyPlays(sceneOf(entry), 'droppedThird');
+  if (!play) return null;
+  return { batter: batterOut.player, gesture: { type: 'change', event: withMoves(event, play) } };
 }

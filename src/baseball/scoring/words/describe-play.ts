@@ -65,13 +65,22 @@ function goesWithoutSaying({ result }: Play, { from, to, cause, misplay }: Appli
   return from === PLATE && to === (reaches ? 1 : hitBases(result)) && cause === 'play' && !misplay;
 }
 
+/** One wild pitch or passed ball moves every runner, so only the first phrase names it. */
+const repeatsCause = ({ cause }: AppliedMove, previousMove: AppliedMove | undefined) =>
+  (cause === 'wildPitch' || cause === 'passedBall') && cause === previousMove?.cause;
+
 /** "Ito singles to left. Mori scores, Abe to 3rd" */
 export function describePlay(entry: LogEntry, play: Play, nameOf: NameOf): string {
   const batter =
     entry.appearance?.batter ?? (entry.event.frame === frameOf(entry) ? entry.batter : null);
   const running = entry.moves
     .filter((move) => !goesWithoutSaying(play, move))
-    .map((move) => `${nameOf(move.player)} ${movePhrase(move, usualCause(play.result))}`)
+    .map((move, index, moves) => {
+      const statedCause = repeatsCause(move, moves[index - 1])
+        ? move.cause
+        : usualCause(play.result);
+      return `${nameOf(move.player)} ${movePhrase(move, statedCause)}`;
+    })
     .join(', ');
   const isPickedOff = play.result === 'pickoff' && entry.moves.some(({ to }) => to === OUT);
   const needsHeadline = !running || !(SELF_EVIDENT.includes(play.result) || isPickedOff);

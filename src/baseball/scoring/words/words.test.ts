@@ -35,6 +35,10 @@ test.each([
   ['1B PO', 'us1 picked off 1st'],
   ['1B WP', 'Wild pitch. us1 to 2nd'],
   ['droppedThird', 'us1 strikes out. us1 to 1st on a wild pitch'],
+  [
+    '3B droppedThird(3-H:wildPitch B-1:wildPitch)',
+    'us2 strikes out. us1 scores on a wild pitch, us2 to 1st',
+  ],
   ['1B DP', 'us2 hits into a double play. us1 out'],
 ])('description of "%s"', (script, expected) => {
   const entry = logOf(play(script).state).at(-1);
