@@ -1,5 +1,5 @@
 import { HOME, OUT, PLATE } from '../../bases/bases';
-import type { Tactic } from '../../vocabulary';
+import type { PlayerId, Tactic } from '../../vocabulary';
 import type { EventOf } from '../events';
 import { hitBases, isAward } from '../results';
 import type { AppliedMove, GameState, LogEntry, TacticCall } from '../state';
@@ -68,6 +68,14 @@ export function applyCall(state: GameState, event: EventOf<'call'>, entry: LogEn
     likely: null,
     outcome,
   });
+}
+
+/** Credits the open calls of `replacedPlayer`, and a pinch-hitter call for him, to `substitute`. */
+export function transferCalls(state: GameState, replacedPlayer: PlayerId, substitute: PlayerId) {
+  for (const call of openCalls(state)) {
+    const isPinchHit = call.tactic === 'pinchHitter' && call.batter === replacedPlayer;
+    if (isPinchHit || call.player === replacedPlayer) call.player = substitute;
+  }
 }
 
 export function settleCalls(state: GameState, play: LogEntry): void {

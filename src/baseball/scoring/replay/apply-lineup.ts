@@ -3,6 +3,7 @@ import { SIDES, type PlayerId } from '../../vocabulary';
 import type { EventId, EventOf, LineupChange } from '../events';
 import { changedLineup, isInGame } from '../lineup';
 import type { GameState, LogEntry, Runner, TeamState } from '../state';
+import { transferCalls } from './apply-call';
 import { battingLine, offence, outing, snapshot } from './lines';
 import { refreshMatchup, setRunners } from './order';
 
@@ -54,8 +55,14 @@ function replaceOnOffence(state: GameState, entry: LogEntry, changes: LineupChan
     }));
     setRunners(state, runners);
   }
-  const batterLeaves = offence(state).lineup[entry.slot]?.player !== entry.batter;
-  if (batterLeaves && state.situation.strikes === STRIKES_FOR_OUT - 1) {
+  for (const runner of entry.runners) {
+    const substitute = findSubstitute(runner);
+    if (substitute) transferCalls(state, runner.player, substitute);
+  }
+  const batter = offence(state).lineup[entry.slot]?.player;
+  if (batter === entry.batter) return;
+  if (batter && entry.batter) transferCalls(state, entry.batter, batter);
+  if (state.situation.strikes === STRIKES_FOR_OUT - 1) {
     state.turn.strikeoutChargedTo ??= entry.batter;
   }
 }
@@ -100,4 +107,6 @@ export function applyStandIn(state: GameState, event: EventOf<'standIn'>, entry:
   if (half && event.role === 'tiebreak') half.placed = swapped(snapshot(half.placed));
   setRunners(state, swapped(entry.runners));
   battingLine(team, player);
+  const [replacedPlayer] = entry.replaced;
+  if (replacedPlayer) transferCalls(state, replacedPlayer, player);
 }

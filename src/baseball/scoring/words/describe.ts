@@ -23,7 +23,7 @@ function describeChange(
   if (position === 'PH') return `${name} pinch-hits${forOld}`;
   if (position === 'PR') return `${name} pinch-runs${forOld}`;
   if (old === player || slot === null)
-    return position ? `${name} moves to ${position}` : `${name} leaves the field`;
+    return position ? `${name} moves to ${position}` : `${name} stays in the game`;
   const at = position ? ` at ${position}` : '';
   return old ? `${name} comes in${at}${forOld}` : `${name} comes in${at}, batting ${place}`;
 }
@@ -65,8 +65,11 @@ export function describeEntry(entry: LogEntry, nameOf: NameOf): string {
       return `The empty ${ordinal(entry.slot + 1)} slot is an out`;
     case 'correction':
       return describeCorrection(event, nameOf);
-    case 'call':
-      return `${TACTIC_NAMES[event.tactic]} called for ${nameOf(event.player)}${ANSWERS[event.outcome]}`;
+    case 'call': {
+      // A pinch-hitter call stores the advisor's suggestion, who may not be the one sent in.
+      const forPlayer = event.tactic === 'pinchHitter' ? '' : ` for ${nameOf(event.player)}`;
+      return `${TACTIC_NAMES[event.tactic]} called${forPlayer}${ANSWERS[event.outcome]}`;
+    }
     case 'end':
       if (event.reason !== 'forfeit') return ENDING_NAMES[event.reason];
       return `${event.winner === 'us' ? 'We' : 'They'} win by forfeit`;
