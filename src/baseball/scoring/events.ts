@@ -116,8 +116,19 @@ export type AdviceShown = z.infer<typeof adviceShownSchema>;
 const CALL_OUTCOMES = ['pending', 'success', 'fail'] as const;
 export type CallOutcome = (typeof CALL_OUTCOMES)[number];
 
-/** `ended` is the plain "End game", with no reason given. */
-export const END_REASONS = ['ended', 'runRule', 'tie', 'timeLimit', 'called', 'forfeit'] as const;
+/**
+ * `ended` is the plain "End game", with no reason given. `reverted` is a called game whose score
+ * reverts to the last complete inning.
+ */
+export const END_REASONS = [
+  'ended',
+  'runRule',
+  'tie',
+  'timeLimit',
+  'called',
+  'reverted',
+  'forfeit',
+] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
 /** A pitcher, null for nobody, or left out to let the rules decide. */

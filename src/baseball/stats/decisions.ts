@@ -90,7 +90,10 @@ export function decisionsOf(state: GameState, overrides = state.decisions): Deci
     return stands ? (named ?? null) : proposed;
   };
 
-  const log = logOf(state).filter(({ applied }) => applied);
+  const revertedInning = state.ending?.reason === 'reverted' ? state.situation.inning : null;
+  const log = logOf(state).filter(
+    ({ applied, before }) => applied && before.inning !== revertedInning,
+  );
   const isFielding = ({ battingSide, event }: LogEntry) =>
     battingSide === loser && (event.type === 'pitch' || event.type === 'play');
   // A forfeit to a team that was not ahead has no such run, and no decisions (rule 9.03(e)).

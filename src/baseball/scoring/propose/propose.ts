@@ -3,7 +3,7 @@ import type { EventBody, GameEvent } from '../events';
 import type { Game } from '../game';
 import type { Gesture, Proposal } from '../gestures';
 import { journalEntrySchema, MOST_ENTRIES, MOST_EVENTS, SETUP_ID } from '../journal';
-import { entryOf } from '../log';
+import { entryOf, logOf } from '../log';
 import { playersIn, renamePlayers } from '../mentions';
 import { isPlaceholder } from '../placeholders';
 import { validateSetup } from '../setup';
@@ -45,6 +45,14 @@ function identified(game: Game, { placeholder, player }: GestureOf<'identify'>):
   return { replace: naming.map((event) => renamePlayers(event, rename)) };
 }
 
+/** Removes an ending that reverted the score, which restores the runs that it cancelled. */
+function proposePlayOn(game: Game): EntryOrRefusal {
+  const reversion = logOf(game.state).find(
+    ({ applied, event }) => applied && event.type === 'end' && event.reason === 'reverted',
+  );
+  return reversion ? { remove: [reversion.event.id] } : proposeAddition(game, [{ type: 'playOn' }]);
+}
+
 function entryFor(game: Game, gesture: Gesture): EntryOrRefusal {
   switch (gesture.type) {
     case 'start':
@@ -65,6 +73,8 @@ function entryFor(game: Game, gesture: Gesture): EntryOrRefusal {
     }
     case 'decide':
       return proposeAddition(game, [{ ...gesture.decisions, type: 'decisions' }]);
+    case 'playOn':
+      return proposePlayOn(game);
     case 'change':
       return proposeChange(game, gesture.event);
     case 'remove':

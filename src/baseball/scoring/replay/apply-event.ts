@@ -12,6 +12,7 @@ import { currentFrame, endGame, moveOn, playOn } from './innings';
 import { snapshot } from './lines';
 import { openEntry } from './open-entry';
 import { nextBatter } from './order';
+import { revertScore } from './revert-score';
 
 /** Closes halves that an edit has left short, so that later plays stay with their own team. */
 function catchUp(state: GameState, event: GameEvent): Conflict | null {
@@ -48,6 +49,7 @@ function apply(state: GameState, entry: LogEntry, half: HalfInning): void {
     case 'start':
       return takeTheField(state);
     case 'end':
+      if (event.reason === 'reverted') revertScore(state);
       return endGame(state, event.reason, event.reason === 'forfeit' ? event.winner : undefined);
     case 'suspend':
       state.status = 'suspended';
@@ -71,7 +73,8 @@ function followUp(state: GameState, entry: LogEntry, half: HalfInning): void {
     settleCalls(state, entry);
   }
   if (event.type === 'playOn') playOn(state);
-  if (after.outs !== before.outs || after.lead !== before.lead) moveOn(state);
+  const changesOutsOrLead = after.outs !== before.outs || after.lead !== before.lead;
+  if (changesOutsOrLead && event.type !== 'end') moveOn(state);
   if (after.outs >= OUTS_PER_HALF || state.status === 'final') closeCalls(state);
 }
 

@@ -8,5 +8,6 @@ export const ENDING_NAMES: Record<Ending['reason'], string> = {
   tie: 'Tie',
   timeLimit: 'Time limit',
   called: 'Game called',
+  reverted: 'Game called, score reverted',
   forfeit: 'Forfeit',
 };
