@@ -24,6 +24,9 @@ export type FieldPosition = (typeof FIELD_POSITIONS)[number];
 export const POSITIONS = [...FIELD_POSITIONS, 'DH', 'EH', 'PH', 'PR'] as const;
 export type Position = (typeof POSITIONS)[number];
 
+export const isFieldPosition = (position: Position | null) =>
+  FIELD_POSITIONS.some((fieldPosition) => fieldPosition === position);
+
 export const THROWING_HANDS = ['L', 'R'] as const;
 export type ThrowingHand = (typeof THROWING_HANDS)[number];
 

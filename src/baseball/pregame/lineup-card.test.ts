@@ -21,6 +21,19 @@ test('a position that is taken is traded, and P brings the ball with it', () => 
   expect(setPosition(card('a:SS b:P', 'b'), 0, 'P')).toEqual(card('a:P b:SS', 'a'));
 });
 
+test('a batter who changes from P to DH is no longer the starting pitcher', () => {
+  expect(setPosition(card('a:SS b:P', 'b'), 1, 'DH').pitcher).toBeNull();
+});
+
+test.each([
+  ['a:P b:DH', 'z'],
+  ['a:P b:SS', undefined],
+  ['a:P z:DH', undefined],
+])('with slots "%s", the non-batting fielder z is stored as %s', (slots, expected) => {
+  const lineup = lineupOf({ ...card(slots, 'a'), nonBattingFielder: 'z' });
+  expect(lineup.nonBattingFielder).toBe(expected);
+});
+
 test('there can be several extra hitters', () => {
   expect(setPosition(card('a:EH b:C'), 1, 'EH')).toEqual(card('a:EH b:EH'));
 });

@@ -8,6 +8,8 @@ import type { PlayerId, Position } from '../vocabulary';
 export interface LineupCard {
   slots: Slot[];
   pitcher: PlayerId | null;
+  /** Read it with `getNonBattingFielder`, because later edits can invalidate it. */
+  nonBattingFielder?: PlayerId | null;
 }
 
 const BLANK: Slot = { player: null, position: null };
@@ -27,14 +29,24 @@ export const sizeRange = ({ lineupSize }: Rules) => ({
 
 /** Placeholders become blanks, and so do players who are no longer available. */
 export function cardOf(
-  { batters, pitcher }: Lineup,
+  { batters, pitcher, nonBattingFielder }: Lineup,
   isAvailable: (player: PlayerId) => boolean = () => true,
 ): LineupCard {
   const known = (id: PlayerId) => (!isPlaceholder(id) && isAvailable(id) ? id : null);
   return {
     slots: batters.map(({ player, position }) => ({ player: known(player), position })),
     pitcher: known(pitcher),
+    ...(nonBattingFielder && { nonBattingFielder: known(nonBattingFielder) }),
   };
+}
+
+/** Whether the DH bats for a fielder, because the pitcher has a slot of his own. */
+export const hasDhForFielder = ({ slots }: LineupCard) =>
+  slots.some(({ position }) => position === 'DH') && slots.some(({ position }) => position === 'P');
+
+export function getNonBattingFielder(card: LineupCard): PlayerId | null {
+  const player = card.nonBattingFielder;
+  return player && hasDhForFielder(card) && slotOf(card, player) < 0 ? player : null;
 }
 
 /** Blanks become placeholders. */
@@ -44,7 +56,8 @@ export function lineupOf(card: LineupCard): Lineup {
     player: player ?? (position === 'P' ? pitcher : placeholderId('batter', index + 1)),
     position,
   }));
-  return { batters, pitcher };
+  const nonBattingFielder = getNonBattingFielder(card);
+  return { batters, pitcher, ...(nonBattingFielder && { nonBattingFielder }) };
 }
 
 export const slotOf = (card: LineupCard, player: PlayerId) =>
@@ -68,13 +81,20 @@ function trade<Key extends keyof Slot>(slots: Slot[], index: number, key: Key, v
 /** Whoever is at P is the pitcher. One who has left P is the pitcher no longer, unless as the DH. */
 function withSlots(card: LineupCard, slots: Slot[]): LineupCard {
   const onMound = slots.find(({ position }) => position === 'P');
-  if (onMound) return { slots, pitcher: onMound.player };
+  if (onMound) return { ...card, slots, pitcher: onMound.player };
   const position = slots.find(({ player }) => player === card.pitcher)?.position ?? 'DH';
-  return { slots, pitcher: position === 'DH' ? card.pitcher : null };
+  return { ...card, slots, pitcher: position === 'DH' ? card.pitcher : null };
 }
 
-export const setPosition = (card: LineupCard, index: number, position: Position | null) =>
-  withSlots(card, trade(card.slots, index, 'position', position));
+/** A slot that changes from P to DH clears the pitcher. `setPitcher` makes one player both. */
+export function setPosition(
+  card: LineupCard,
+  index: number,
+  position: Position | null,
+): LineupCard {
+  const pitcher = card.slots[index]?.position === 'P' ? null : card.pitcher;
+  return withSlots({ ...card, pitcher }, trade(card.slots, index, 'position', position));
+}
 
 /** A player who is already in the order trades places, and both keep their positions. */
 export function setBatter(card: LineupCard, index: number, player: PlayerId | null): LineupCard {

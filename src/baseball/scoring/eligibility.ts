@@ -1,7 +1,7 @@
 import { ordinal } from '../format';
 import type { PlayerId, Side } from '../vocabulary';
 import type { Game } from './game';
-import { isInGame, slotOf } from './lineup';
+import { findDhSlot, isInGame, slotOf } from './lineup';
 import { playersIn } from './mentions';
 import { placeholderId, type PlaceholderRole } from './placeholders';
 import type { GameState } from './state';
@@ -35,6 +35,15 @@ function courtesyProblem(state: GameState, side: Side, player: PlayerId): string
   return hasPlayed && reentry !== 'free' ? 'Has been in the game' : null;
 }
 
+/** Where a DH bats for any fielder, the two share one slot. `player` has no slot of his own. */
+function findDhSlotProblem(state: GameState, side: Side, player: PlayerId, slot: number) {
+  const { designatedHitter, reentry } = state.setup.rules;
+  const dhSlot = findDhSlot(state.teams[side].lineup);
+  if (designatedHitter !== 'anyFielder' || reentry === 'free' || dhSlot === null) return null;
+  const firstStint = state.teams[side].stints.find((stint) => stint.player === player);
+  return firstStint?.slot === null && slot !== dhSlot ? 'May bat only for the DH' : null;
+}
+
 /** Why the game's rules keep the player from that role, to show beside his name. Null if none. */
 export function whyIneligible(
   state: GameState,
@@ -53,7 +62,10 @@ export function whyIneligible(
   if (role.as === 'courtesyRunner') return courtesyProblem(state, side, player);
   const slot = slotOf(team, player);
   if (slot !== null) return `Already batting ${ordinal(slot + 1)}`;
-  return reentryProblem(state, side, player, role.slot);
+  return (
+    reentryProblem(state, side, player, role.slot) ??
+    findDhSlotProblem(state, side, player, role.slot)
+  );
 }
 
 /** Those of the roster who could hit for the side's next batter. */

@@ -22,7 +22,7 @@ export type LineupGesture = { anyway?: boolean } & (
   | { type: 'courtesyRun'; base: Base; player: PlayerId }
   /**
    * From the bench, he takes the old pitcher's slot, if that one batted. From the field, he trades
-   * positions with an old pitcher who bats.
+   * positions with an old pitcher who bats, or whose DH may bat for any fielder.
    */
   | { type: 'changePitcher'; side: Side; player: PlayerId }
   /** Any other change: positions, a double switch, losing the DH, a slot added or vacated. */

@@ -1,4 +1,4 @@
-import type { PlayerId } from '../vocabulary';
+import { isFieldPosition, type PlayerId } from '../vocabulary';
 import type { LineupChange } from './events';
 import { hasRepeats } from './setup';
 import type { Slot, TeamState } from './state';
@@ -9,16 +9,36 @@ export function slotOf({ lineup }: TeamState, player: PlayerId): number | null {
   return slot < 0 ? null : slot;
 }
 
+/** The index of the DH's slot, or null. */
+export function findDhSlot(lineup: readonly Slot[]): number | null {
+  const slot = lineup.findIndex(({ position }) => position === 'DH');
+  return slot < 0 ? null : slot;
+}
+
+/** The field position that was last played from `slot`, or null. */
+export const getLastFieldPosition = ({ stints }: TeamState, slot: number) =>
+  stints
+    .filter((stint) => stint.slot === slot)
+    .flatMap(({ positions }) => positions)
+    .findLast(isFieldPosition) ?? null;
+
 /** A pitcher who has been batted for is out of the game, though no one has yet relieved him. */
 export function isInGame(team: TeamState, player: PlayerId): boolean {
-  if (slotOf(team, player) !== null) return true;
+  if (slotOf(team, player) !== null || team.nonBattingFielder?.player === player) return true;
   const latest = team.stints.findLast((stint) => stint.player === player);
   if (!latest) return false;
   // Rule 5.11(b): a pitcher who was replaced as the DH continues to pitch.
   if (latest.slot !== null) {
     return team.pitcher === player && team.lineup[latest.slot]?.position === 'DH';
   }
-  return team.pitcher === player || latest.positions.at(-1) !== 'P';
+  return team.pitcher === player;
+}
+
+/** The pitcher or fielder who is in the game without a batting slot, or null. */
+export function getNonBatter(team: TeamState): Slot | null {
+  const { pitcher, nonBattingFielder } = team;
+  const hasNonBattingPitcher = slotOf(team, pitcher) === null && isInGame(team, pitcher);
+  return hasNonBattingPitcher ? { player: pitcher, position: 'P' } : nonBattingFielder;
 }
 
 /** The lineup after the changes. Naming a pitcher takes the position from the old one. */

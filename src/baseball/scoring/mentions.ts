@@ -10,9 +10,10 @@ export function renamePlayers(event: GameEvent, rename: Rename): GameEvent {
     ...part,
     player: part.player && rename(part.player),
   });
-  const lineup = ({ batters, pitcher }: Lineup) => ({
+  const lineup = ({ batters, pitcher, nonBattingFielder }: Lineup) => ({
     batters: batters.map(renamed),
     pitcher: rename(pitcher),
+    ...(nonBattingFielder && { nonBattingFielder: rename(nonBattingFielder) }),
   });
 
   switch (event.type) {

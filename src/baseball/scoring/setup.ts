@@ -13,6 +13,8 @@ const lineupSchema = z.object({
     .max(LONGEST_LINEUP),
   /** He is among the batters too, unless a DH bats for him. */
   pitcher: idSchema,
+  /** The player for whom the DH bats, if that is not the pitcher. */
+  nonBattingFielder: idSchema.optional(),
 });
 export type Lineup = z.infer<typeof lineupSchema>;
 

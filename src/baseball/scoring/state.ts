@@ -122,7 +122,7 @@ export interface Slot {
 /** One spell of one player in the game. Re-entry starts another. */
 export interface Stint {
   player: PlayerId;
-  /** Null for one who does not bat: a pitcher with a DH. */
+  /** Null for the player for whom the DH bats. */
   slot: number | null;
   positions: Position[];
   /** Null for a starter. */
@@ -146,6 +146,8 @@ export interface TeamState {
   /** The slot at bat, or leading off the team's next half. */
   dueUp: number;
   pitcher: PlayerId;
+  /** The player for whom the DH bats, while he is not the pitcher. */
+  nonBattingFielder: Slot | null;
   hits: number;
   /** Made in the field by this team. */
   errors: number;

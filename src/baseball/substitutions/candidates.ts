@@ -49,7 +49,7 @@ export function listCandidates(
       const isReordering = role.as === 'batter' && slotOf(team, player) !== null;
       return {
         player,
-        isInLineup: findPlayerIndex(lineup, player) >= 0 || player === getPitcher(lineup),
+        isInLineup: findPlayerIndex(lineup, player) >= 0 || player === lineup.nonBatter.player,
         violation: isReordering ? null : whyIneligible(state, side, player, role),
       };
     });

@@ -2,13 +2,13 @@ import { expect, test } from 'vitest';
 import { carryOn, play, testLineup } from '../scoring/testing/play';
 import {
   createLineupDraft,
-  findLostDhChange,
   getLineupChanges,
   setPitcher,
   setSlotPlayer,
   setSlotPosition,
   vacateSlot,
 } from './lineup-draft';
+import { findLostDhChange } from './lost-dh';
 
 const team = play().state.teams.us;
 const draft = createLineupDraft(team);

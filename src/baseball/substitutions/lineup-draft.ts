@@ -1,21 +1,22 @@
 import type { LineupChange } from '../scoring/events';
-import { isInGame } from '../scoring/lineup';
+import { findDhSlot, getLastFieldPosition, isInGame } from '../scoring/lineup';
+import type { Rules } from '../scoring/rules';
 import type { Slot, TeamState } from '../scoring/state';
-import { FIELD_POSITIONS, type PlayerId, type Position } from '../vocabulary';
+import { isFieldPosition, type FieldPosition, type PlayerId, type Position } from '../vocabulary';
+
+type DhRule = Rules['designatedHitter'];
 
 /** An in-game lineup under edit. Saving it records all of its differences as one substitution. */
 export interface LineupDraft {
   slots: readonly Slot[];
-  /** The pitcher while no slot has position P. Null if there is none. */
-  nonBattingPitcher: PlayerId | null;
+  /** The player for whom the DH bats. At P, he is the pitcher only while no slot is at P. */
+  nonBatter: Slot;
+  dhRule: DhRule;
   /** By slot index, the field position last played from that slot. */
   lastFieldPositions: readonly (Position | null)[];
 }
 
 const EMPTY_SLOT: Slot = { player: null, position: null };
-
-const isFieldPosition = (position: Position | null) =>
-  FIELD_POSITIONS.some((fieldPosition) => fieldPosition === position);
 
 const findPositionIndex = (slots: readonly Slot[], position: Position) =>
   slots.findIndex((slot) => slot.position === position);
@@ -23,21 +24,25 @@ const findPositionIndex = (slots: readonly Slot[], position: Position) =>
 export const findPlayerIndex = ({ slots }: LineupDraft, player: PlayerId) =>
   slots.findIndex((slot) => slot.player === player);
 
-export const getPitcher = ({ slots, nonBattingPitcher }: LineupDraft) =>
-  slots.find(({ position }) => position === 'P')?.player ?? nonBattingPitcher;
+export const getPitcher = ({ slots, nonBatter }: LineupDraft) =>
+  [...slots, nonBatter].find(({ position }) => position === 'P')?.player ?? null;
 
-const getLastFieldPosition = ({ stints }: TeamState, index: number) =>
-  stints
-    .filter(({ slot }) => slot === index)
-    .flatMap(({ positions }) => positions)
-    .findLast(isFieldPosition) ?? null;
+/** Whether `draft.nonBatter` can play a position other than P. */
+export function canNonBatterField(draft: LineupDraft): boolean {
+  const { slots, nonBatter, dhRule } = draft;
+  const isAlsoBatter = nonBatter.player !== null && findPlayerIndex(draft, nonBatter.player) >= 0;
+  return dhRule === 'anyFielder' && findDhSlot(slots) !== null && !isAlsoBatter;
+}
 
-export function createLineupDraft(team: TeamState): LineupDraft {
-  const hasNonBattingPitcher =
+export function createLineupDraft(team: TeamState, dhRule: DhRule = 'pitcher'): LineupDraft {
+  const isPitcherOutsideOrder =
     isInGame(team, team.pitcher) && findPositionIndex(team.lineup, 'P') < 0;
   return {
     slots: team.lineup,
-    nonBattingPitcher: hasNonBattingPitcher ? team.pitcher : null,
+    nonBatter: isPitcherOutsideOrder
+      ? { player: team.pitcher, position: 'P' }
+      : (team.nonBattingFielder ?? EMPTY_SLOT),
+    dhRule,
     lastFieldPositions: team.lineup.map((_, index) => getLastFieldPosition(team, index)),
   };
 }
@@ -65,7 +70,7 @@ function getInheritedPosition({ slots, lastFieldPositions }: LineupDraft, index:
 }
 
 /**
- * A `player` from another slot swaps slots and keeps his position, the pitcher stays at P, and any
+ * A `player` from another slot swaps slots. He and `draft.nonBatter` keep their positions, and any
  * other player inherits the slot's position. An `index` equal to the slot count appends a slot.
  */
 export function setSlotPlayer(draft: LineupDraft, index: number, player: PlayerId): LineupDraft {
@@ -74,7 +79,10 @@ export function setSlotPlayer(draft: LineupDraft, index: number, player: PlayerI
   const sourceSlot = draft.slots[sourceIndex];
   if (sourceSlot)
     return replaceSlot(replaceSlot(draft, sourceIndex, targetSlot), index, sourceSlot);
-  const position = player === getPitcher(draft) ? 'P' : getInheritedPosition(draft, index);
+  const { nonBatter } = draft;
+  const isNonBattingFielder = player === nonBatter.player && nonBatter.position !== 'P';
+  const keepsPosition = isNonBattingFielder || player === getPitcher(draft);
+  const position = keepsPosition ? nonBatter.position : getInheritedPosition(draft, index);
   return replaceSlot(draft, index, { player, position });
 }
 
@@ -90,11 +98,29 @@ export function setSlotPosition(
   const oldPosition = draft.slots[index]?.position ?? null;
   const exchanged = isFieldPosition(oldPosition) || oldPosition === 'EH' ? oldPosition : null;
   const isExclusive = isFieldPosition(position) || position === 'DH';
-  const slots = draft.slots.map((slot, slotIndex) => {
-    if (slotIndex === index) return { ...slot, position };
-    return isExclusive && slot.position === position ? { ...slot, position: exchanged } : slot;
-  });
-  return { ...draft, slots };
+  const exchangePosition = (slot: Slot): Slot =>
+    isExclusive && slot.position === position ? { ...slot, position: exchanged } : slot;
+  const slots = draft.slots.map((slot, slotIndex) =>
+    slotIndex === index ? { ...slot, position } : exchangePosition(slot),
+  );
+  const edited = { ...draft, slots };
+  return canNonBatterField(edited)
+    ? { ...edited, nonBatter: exchangePosition(draft.nonBatter) }
+    : edited;
+}
+
+export const setNonBatterPlayer = (draft: LineupDraft, player: PlayerId): LineupDraft => ({
+  ...draft,
+  nonBatter: { ...draft.nonBatter, player },
+});
+
+/** The previous holder of `position` takes the old position of `draft.nonBatter` in exchange. */
+export function setNonBatterPosition(draft: LineupDraft, position: FieldPosition): LineupDraft {
+  const { nonBatter } = draft;
+  const slots = draft.slots.map((slot) =>
+    slot.position === position ? { ...slot, position: nonBatter.position } : slot,
+  );
+  return { ...draft, slots, nonBatter: { ...nonBatter, position } };
 }
 
 /**
@@ -109,11 +135,21 @@ export function setPitcher(
   const playerIndex = findPlayerIndex(draft, player);
   const pitcherIndex = findPositionIndex(draft.slots, 'P');
   const remainsDh = draft.slots[playerIndex]?.position === 'DH' && pitcherIndex < 0;
-  if (remainsDh) return { ...draft, nonBattingPitcher: player };
+  if (remainsDh) return { ...draft, nonBatter: { player, position: 'P' } };
   if (playerIndex >= 0) return setSlotPosition(draft, playerIndex, 'P');
+  if (player === draft.nonBatter.player && canNonBatterField(draft)) {
+    return setNonBatterPosition(draft, 'P');
+  }
   const targetIndex = pitcherIndex >= 0 ? pitcherIndex : fallbackIndex;
-  if (targetIndex === null) return { ...draft, nonBattingPitcher: player };
+  if (targetIndex === null) return { ...draft, nonBatter: { player, position: 'P' } };
   return replaceSlot(draft, targetIndex, { player, position: 'P' });
+}
+
+function hasNonBatterChange(team: TeamState, draft: LineupDraft): boolean {
+  const { player, position } = draft.nonBatter;
+  const saved = createLineupDraft(team).nonBatter;
+  if (player === null || (player === saved.player && position === saved.position)) return false;
+  return position === 'P' ? findPositionIndex(draft.slots, 'P') < 0 : canNonBatterField(draft);
 }
 
 /** The changes that turn the lineup of `team` into `draft`. */
@@ -123,26 +159,7 @@ export function getLineupChanges(team: TeamState, draft: LineupDraft): LineupCha
     const isUnchanged = current?.player === player && current.position === position;
     return isUnchanged ? [] : { slot, player, position };
   });
-  const { nonBattingPitcher } = draft;
-  const hasNewNonBattingPitcher =
-    findPositionIndex(draft.slots, 'P') < 0 &&
-    nonBattingPitcher !== createLineupDraft(team).nonBattingPitcher;
-  if (!hasNewNonBattingPitcher) return slotChanges;
-  return [...slotChanges, { slot: null, player: nonBattingPitcher, position: 'P' }];
-}
-
-/**
- * Rule 5.11(a)(5): when the DH takes the field, the pitcher bats for the replaced fielder. Returns
- * that pitcher and slot index if `draft` has displaced a fielder this way, and otherwise null.
- */
-export function findLostDhChange(team: TeamState, draft: LineupDraft) {
-  const pitcher = getPitcher(draft);
-  const hasLostDh =
-    findPositionIndex(team.lineup, 'DH') >= 0 && findPositionIndex(draft.slots, 'DH') < 0;
-  if (!hasLostDh || pitcher === null || findPlayerIndex(draft, pitcher) >= 0) return null;
-  const index = team.lineup.findIndex(
-    ({ position }, slotIndex) =>
-      isFieldPosition(position) && draft.slots[slotIndex]?.position === null,
-  );
-  return index < 0 ? null : { pitcher, index };
+  return hasNonBatterChange(team, draft)
+    ? [...slotChanges, { slot: null, ...draft.nonBatter }]
+    : slotChanges;
 }

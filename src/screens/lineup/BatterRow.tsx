@@ -16,6 +16,7 @@ import { useEditedGame } from './edited-game';
 import type { LineupDraftProps } from './lineup-draft-props';
 import { LineupRow } from './LineupRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
+import { PositionButton } from './PositionButton';
 
 type BatterRowProps = LineupDraftProps & { slot: Slot; index: number };
 
@@ -45,12 +46,9 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
         onPress={() => setOpenSheet('player')}
         trailing={
           slot.player !== null && (
-            <Button
-              label={`Position of batter ${index + 1}: ${slot.position ?? 'none'}`}
-              text={slot.position ?? 'Pos.'}
-              paddingHorizontal="s"
-              backgroundColor={slot.position ? 'sunken' : 'surface'}
-              borderStyle={slot.position ? 'solid' : 'dashed'}
+            <PositionButton
+              subject={`batter ${index + 1}`}
+              position={slot.position}
               onPress={() => setOpenSheet('position')}
             />
           )
@@ -77,7 +75,7 @@ export function BatterRow({ side, draft, slot, index, onChange }: BatterRowProps
         <PositionSheet
           title={playerName ?? label}
           value={slot.position}
-          taken={['P', ...draft.slots.map(({ position }) => position)]}
+          taken={['P', draft.nonBatter.position, ...draft.slots.map(({ position }) => position)]}
           hasDesignatedHitter={state.setup.rules.designatedHitter !== 'none'}
           onChoose={(position) => onChange(setSlotPosition(draft, index, position))}
           onClose={closeSheet}

@@ -2,11 +2,8 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { counted, ordinal } from '../../baseball/format';
 import { LONGEST_LINEUP } from '../../baseball/scoring/rules';
-import {
-  findLostDhChange,
-  getLineupChanges,
-  setSlotPlayer,
-} from '../../baseball/substitutions/lineup-draft';
+import { getLineupChanges, setSlotPlayer } from '../../baseball/substitutions/lineup-draft';
+import { findDisplacedNonBatter, findLostDhChange } from '../../baseball/substitutions/lost-dh';
 import { useNameOf } from '../../state/players';
 import { ActionBar } from '../../ui/ActionBar';
 import { Box } from '../../ui/Box';
@@ -17,6 +14,7 @@ import { useGameBullpen } from '../pitching/use-game-bullpen';
 import { useEditedGame } from './edited-game';
 import { BatterRow } from './BatterRow';
 import type { LineupDraftProps } from './lineup-draft-props';
+import { NonBatterRow } from './NonBatterRow';
 import type { PanelProps } from './panel-props';
 import { PitcherRow } from './PitcherRow';
 import { PlayerPickerSheet } from './PlayerPickerSheet';
@@ -26,15 +24,24 @@ function LostDhNotice({ side, draft, onChange }: LineupDraftProps) {
   const team = useEditedGame().state.teams[side];
   const getName = useNameOf();
   const change = findLostDhChange(team, draft);
-  if (!change) return null;
+  const displacedPlayer = findDisplacedNonBatter(team, draft);
+  if (!change && !displacedPlayer) return null;
   return (
     <Box padding="s" borderTopWidth={1} borderColor="line">
-      <Notice tone="warning" text={`The DH is lost, so ${getName(change.pitcher)} must bat.`}>
-        <Button
-          label={`Bat the pitcher ${ordinal(change.index + 1)}`}
-          onPress={() => onChange(setSlotPlayer(draft, change.index, change.pitcher))}
+      {displacedPlayer !== null && (
+        <Notice
+          tone="warning"
+          text={`The DH is in the field, so ${getName(displacedPlayer)} must leave the game.`}
         />
-      </Notice>
+      )}
+      {change && (
+        <Notice tone="warning" text={`The DH is lost, so ${getName(change.pitcher)} must bat.`}>
+          <Button
+            label={`Bat the pitcher ${ordinal(change.index + 1)}`}
+            onPress={() => onChange(setSlotPlayer(draft, change.index, change.pitcher))}
+          />
+        </Notice>
+      )}
     </Box>
   );
 }
@@ -88,6 +95,7 @@ export function LineupPanel({ onSubmit, ...draftProps }: LineupDraftProps & Pane
         {draft.slots.map((slot, index) => (
           <BatterRow key={index} {...draftProps} slot={slot} index={index} />
         ))}
+        <NonBatterRow {...draftProps} />
         <PitcherRow {...draftProps} />
         <Box padding="m" borderTopWidth={1} borderColor="line">
           <Text variant="small">

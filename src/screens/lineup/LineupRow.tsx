@@ -5,7 +5,7 @@ import { Tappable } from '../../ui/Tappable';
 import { Figures, Text } from '../../ui/Text';
 
 interface LineupRowProps {
-  /** The slot number, or "P". */
+  /** The slot number, "P" for the pitcher, or "F" for a fielder who does not bat. */
   marker: string;
   label: string;
   playerName: string | null;

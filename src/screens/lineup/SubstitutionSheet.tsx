@@ -35,6 +35,7 @@ export function SubstitutionSheet({ state, onSubmit, onClose }: GestureSheetProp
   const device = useDevice();
   const { isNarrow } = useLayout();
   const game = { ...useOpenGame(), state };
+  const { designatedHitter } = state.setup.rules;
   const getName = useNameOf();
   const teamNames = { us: useTeamName('us'), them: useTeamName('them') };
   const [tab, setTab] = useState(() => getInitialTab(state, getName));
@@ -89,7 +90,7 @@ export function SubstitutionSheet({ state, onSubmit, onClose }: GestureSheetProp
           {tab.type === 'lineup' && (
             <LineupPanel
               side={tab.side}
-              draft={draft ?? createLineupDraft(state.teams[tab.side])}
+              draft={draft ?? createLineupDraft(state.teams[tab.side], designatedHitter)}
               onChange={setDraft}
               onSubmit={submitGesture}
             />

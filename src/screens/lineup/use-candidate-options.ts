@@ -40,7 +40,8 @@ const joinDetails = (...details: (string | null | undefined)[]) =>
 
 function describeAssignment(lineup: LineupDraft, player: PlayerId): string | null {
   const index = findPlayerIndex(lineup, player);
-  if (index < 0) return player === getPitcher(lineup) ? 'Pitching' : null;
+  if (index < 0 && player === getPitcher(lineup)) return 'Pitching';
+  if (index < 0) return player === lineup.nonBatter.player ? 'Fielding only' : null;
   return joinDetails(lineup.slots[index]?.position, `Batting ${ordinal(index + 1)}`);
 }
 
@@ -57,7 +58,9 @@ export function useCandidateOptions(query: CandidateQuery): CandidateOption[] {
     const { player } = candidate;
     const arm = bullpen.find((entry) => entry.player.id === player);
     const throws = players.get(player)?.throws;
-    const position = lineup.slots[findPlayerIndex(lineup, player)]?.position;
+    const position = [...lineup.slots, lineup.nonBatter].find(
+      (slot) => slot.player === player,
+    )?.position;
     const violation = candidate.violation ?? getRestViolation(bullpen, player);
     // An opponent's other games are not recorded, so he is never described as rested.
     const describeWorkload = side === 'us' && !violation ? readinessNote : recentWork;

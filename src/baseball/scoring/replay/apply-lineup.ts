@@ -1,7 +1,7 @@
 import { STRIKES_FOR_OUT } from '../../bases/bases';
 import { SIDES, type PlayerId } from '../../vocabulary';
 import type { EventId, EventOf, LineupChange } from '../events';
-import { changedLineup, isInGame } from '../lineup';
+import { changedLineup, findDhSlot, getNonBatter, isInGame, slotOf } from '../lineup';
 import type { GameState, LogEntry, Runner, TeamState } from '../state';
 import { transferCalls } from './apply-call';
 import { battingLine, offence, outing, snapshot } from './lines';
@@ -25,6 +25,23 @@ function noteStint(team: TeamState, { slot, player, position }: LineupChange, at
   }
   if (position && !stint.positions.includes(position)) stint.positions.push(position);
   if (slot !== null) battingLine(team, player);
+}
+
+/** A non-batting player who bats or runs for the DH keeps his position, which ends the DH. */
+function resolvePosition(team: TeamState, change: LineupChange): LineupChange {
+  const isPinchRole = change.position === 'PH' || change.position === 'PR';
+  if (!isPinchRole || change.slot !== findDhSlot(team.lineup)) return change;
+  const nonBatter = getNonBatter(team);
+  return nonBatter?.player === change.player ? { ...change, position: nonBatter.position } : change;
+}
+
+/** Call after `team.lineup` and `team.pitcher` have been updated with `changes`. */
+function updateNonBattingFielder(team: TeamState, changes: readonly LineupChange[]): void {
+  const change = changes.findLast(({ slot, position }) => slot === null && position !== 'P');
+  const { player = null, position = null } = change ?? team.nonBattingFielder ?? {};
+  const onlyFields = player !== null && player !== team.pitcher && slotOf(team, player) === null;
+  team.nonBattingFielder =
+    onlyFields && findDhSlot(team.lineup) !== null ? { player, position } : null;
 }
 
 function applyRelief(state: GameState, reliever: PlayerId): void {
@@ -76,10 +93,11 @@ export function applySubstitution(
   const lineup = snapshot(team.lineup);
   entry.replaced = changes.map(({ slot, position }) => {
     if (slot !== null) return lineup[slot]?.player ?? null;
-    return position === 'P' ? team.pitcher : null;
+    return position === 'P' ? team.pitcher : (team.nonBattingFielder?.player ?? null);
   });
-  for (const change of changes) noteStint(team, change, id);
-  team.lineup = changedLineup(lineup, changes);
+  const resolvedChanges = changes.map((change) => resolvePosition(team, change));
+  for (const change of resolvedChanges) noteStint(team, change, id);
+  team.lineup = changedLineup(lineup, resolvedChanges);
 
   const reliever = changes.findLast(({ position }) => position === 'P')?.player;
   if (reliever && reliever !== team.pitcher) {
@@ -87,6 +105,7 @@ export function applySubstitution(
     team.pitcher = reliever;
     outing(team, reliever);
   }
+  updateNonBattingFielder(team, changes);
   if (side === state.battingSide) replaceOnOffence(state, entry, changes);
   refreshMatchup(state);
 }

@@ -144,6 +144,12 @@ describe('re-entry', () => {
     expect(carryOn(replaceStarter(reentry), enterPlayer('us1')).state.batter).toBe('us1');
   });
 
+  test('a starter who re-enters as a runner resumes his position', () => {
+    const game = carryOn(play('K', { rules: { reentry: 'startersOnce' } }), PINCH_HIT, '1B');
+    const { state } = carryOn(game, { type: 'pinchRun', base: 1, player: 'us2' });
+    expect(state.teams.us.lineup[1]).toEqual({ player: 'us2', position: 'C' });
+  });
+
   test('`anyway` records a change that the rules forbid', () => {
     const game = carryOn(replaceStarter('none'), { ...enterPlayer('us1'), anyway: true });
     expect(game.state.batter).toBe('us1');

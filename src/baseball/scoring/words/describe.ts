@@ -22,7 +22,7 @@ function describeChange(
   if (position === 'P') return `${name} pitches${forOld}`;
   if (position === 'PH') return `${name} pinch-hits${forOld}`;
   if (position === 'PR') return `${name} pinch-runs${forOld}`;
-  if (old === player || slot === null)
+  if (old === player || (slot === null && !old))
     return position ? `${name} moves to ${position}` : `${name} stays in the game`;
   const at = position ? ` at ${position}` : '';
   return old ? `${name} comes in${at}${forOld}` : `${name} comes in${at}, batting ${place}`;

@@ -3,6 +3,7 @@ import { Box } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
 import { Stepper } from '../../../ui/Stepper';
 import { Bench } from './Bench';
+import { NonBattingFielderSelect } from './NonBattingFielderSelect';
 import { SlotRow } from './SlotRow';
 import type { CardEditor } from './use-card-editor';
 
@@ -18,6 +19,7 @@ export function BattingOrder({ editor, blankText }: { editor: CardEditor; blankT
           <SlotRow key={index} editor={editor} slot={slot} index={index} blankText={blankText} />
         ))}
       </Box>
+      <NonBattingFielderSelect editor={editor} />
       {min < max && (
         <Stepper
           label="Batters"
