@@ -20,40 +20,28 @@ export const BUNT_RESULTS = [
 export type BuntResult = (typeof BUNT_RESULTS)[number];
 export type ByBuntResult = Record<BuntResult, number>;
 
-/** The bases after a bunt meant to move the runner on `lead`. Anyone ahead of him holds. */
-export function afterBunt(
+/**
+ * The bases, runs and outs after each result of a bunt meant to move the runner on `lead`. A runner
+ * ahead of him holds.
+ */
+export function getBuntAdvances(
   bases: BaseMask,
   lead: Base,
-  result: BuntResult,
-): Advance & { outs: number } {
-  const move = (leadTo: Destination) =>
+): Record<BuntResult, Advance & { outs: number }> {
+  const moveLeadRunner = (destination: Destination) =>
     moveRunners(bases, (from) => {
-      if (from >= lead) return from === lead ? leadTo : from;
-      return basesOn(from, 1);
+      if (from === lead) return destination;
+      return from > lead ? from : basesOn(from, 1);
     });
-  const batterTo = (base: Base, after: Advance) => ({
-    ...after,
-    bases: withRunner(after.bases, base),
-  });
-
-  switch (result) {
-    case 'wildThrow':
-      return {
-        ...batterTo(
-          2,
-          moveRunners(bases, (from) => basesOn(from, 2)),
-        ),
-        outs: 0,
-      };
-    case 'buntHit':
-      return { ...batterTo(1, move(basesOn(lead, 1))), outs: 0 };
-    case 'sacrifice':
-      return { ...move(basesOn(lead, 1)), outs: 1 };
-    case 'buntWasted':
-      return { bases, runs: 0, outs: 1 };
-    case 'leadRunnerOut':
-      return { ...batterTo(1, move(OUT)), outs: 1 };
-    case 'doublePlay':
-      return { ...move(OUT), outs: 2 };
-  }
+  const safe = moveLeadRunner(basesOn(lead, 1));
+  const out = moveLeadRunner(OUT);
+  const wild = moveRunners(bases, (from) => basesOn(from, 2));
+  return {
+    wildThrow: { bases: withRunner(wild.bases, 2), runs: wild.runs, outs: 0 },
+    buntHit: { bases: withRunner(safe.bases, 1), runs: safe.runs, outs: 0 },
+    sacrifice: { bases: safe.bases, runs: safe.runs, outs: 1 },
+    buntWasted: { bases, runs: 0, outs: 1 },
+    leadRunnerOut: { bases: withRunner(out.bases, 1), runs: out.runs, outs: 1 },
+    doublePlay: { bases: out.bases, runs: out.runs, outs: 2 },
+  };
 }

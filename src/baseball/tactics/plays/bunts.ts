@@ -14,7 +14,7 @@ import {
 import { BUNTING } from '../priors';
 import { canDefenceConcedeRun, runnerOn, type Spot } from '../spot';
 import { attemptBunt } from './bunt-attempt';
-import { afterBunt, BUNT_RESULTS, type ByBuntResult } from './bunt-results';
+import { BUNT_RESULTS, getBuntAdvances, type ByBuntResult } from './bunt-results';
 import type { Plan } from './plan';
 
 const { bunts } = measured;
@@ -52,8 +52,9 @@ function fairBunt(spot: Spot, lead: Base, rates: ByBuntResult): Outcome[] {
     doublePlay: cutDown,
   });
   const total = sumOf(weights);
+  const advances = getBuntAdvances(situation.bases, lead);
   return BUNT_RESULTS.map((result) => {
-    const { outs, bases, runs } = afterBunt(situation.bases, lead, result);
+    const { outs, bases, runs } = advances[result];
     const state = stateOf(situation.outs + outs, bases);
     return {
       kind: result === 'sacrifice' && runs > 0 ? 'squeezedHome' : result,

@@ -33,17 +33,16 @@ function getSwingOutcomes(
   const outChance = 1 - totalOf(chances, ON_BASE_ENDINGS);
   const gainPerOut = valuer.getRunnerPlayGain(state, count, 0) / outChance;
   const outcomes: Outcome[] = [];
-  for (const ending of ENDINGS) {
-    for (const { kind, chance, value } of endingOutcomes[ending]) {
-      outcomes.push({
-        kind,
-        chance: chances[ending] * chance * (kindFactors[kind] ?? 1),
-        value: REACHES_BASE[ending] ? value : value + gainPerOut,
-      });
-    }
-  }
+  ENDINGS.forEach((ending) => {
+    const endingChance = chances[ending];
+    const addedValue = REACHES_BASE[ending] ? 0 : gainPerOut;
+    endingOutcomes[ending].forEach(({ kind, chance, value }) => {
+      const factor = kindFactors[kind] ?? 1;
+      outcomes.push({ kind, chance: endingChance * chance * factor, value: value + addedValue });
+    });
+  });
   const total = totalChance(outcomes);
-  for (const outcome of outcomes) outcome.chance /= total;
+  outcomes.forEach((outcome) => (outcome.chance /= total));
   return outcomes;
 }
 
