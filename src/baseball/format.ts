@@ -27,6 +27,13 @@ export function signed(value: number, places: number): string {
 export const gain = (value: number, basis: Basis) =>
   basis === 'runs' ? signed(value, 2) : signed(value * 100, 1);
 
+/** Runs are displayed to 0.01, and wins to 0.1 percentage points. */
+const GAIN_DECIMALS: Record<Basis, number> = { runs: 2, wins: 3 };
+
+/** Rounds `value` to the precision that `gain` displays. */
+export const roundGain = (value: number, basis: Basis) =>
+  Number(decimal(value, GAIN_DECIMALS[basis]));
+
 /** Seven outs are "2.1". */
 export const inningsPitched = (outs: number) => `${Math.floor(outs / 3)}.${outs % 3}`;
 

@@ -77,3 +77,9 @@ test('the summary keeps runs and win points apart', () => {
     '3 calls: 1 good, 2 costly (−0.25 runs and −6.0 win points). 1 succeeded, 1 failed, 1 pending.',
   );
 });
+
+test('the margin is the difference of the displayed gains', () => {
+  const tactics = { steal: { share: 55, gain: 0.064 }, swingAway: { share: 45, gain: 0.016 } };
+  const [review] = reportOf(carryOn(play('1B'), call('steal', 'us1', { tactics }))).calls;
+  expect(comparisonOf(review)).toContain('+0.04 runs');
+});

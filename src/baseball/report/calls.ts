@@ -1,4 +1,4 @@
-import { counted, decimal, gain, percent } from '../format';
+import { counted, decimal, gain, percent, roundGain } from '../format';
 import type { CallOutcome } from '../scoring/events';
 import type { TacticCall } from '../scoring/state';
 import { TACTIC_NAMES } from '../tactics/names';
@@ -23,7 +23,7 @@ export interface CallReview extends TacticCall {
 }
 
 export function reviewCall(call: TacticCall): CallReview {
-  const { tactics, tooClose = [] } = call.shown;
+  const { basis, tactics, tooClose = [] } = call.shown;
   const options = TACTICS.flatMap((tactic) => {
     const shown = tactics[tactic];
     return shown ? { tactic, ...shown } : [];
@@ -31,7 +31,8 @@ export function reviewCall(call: TacticCall): CallReview {
 
   const called = tactics[call.tactic];
   const rival = options.find(({ tactic }) => tactic !== call.tactic) ?? null;
-  const edge = called && rival ? called.gain - rival.gain : 0;
+  // From the gains as displayed, so that the subtraction in the report checks out.
+  const edge = called && rival ? roundGain(called.gain, basis) - roundGain(rival.gain, basis) : 0;
   return { ...call, options, rival, edge, isGood: edge >= 0 || tooClose.includes(call.tactic) };
 }
 

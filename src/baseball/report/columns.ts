@@ -17,6 +17,14 @@ const NAME_WIDTH = 112;
 const COUNT_WIDTH = 28;
 const LONG_COUNT_WIDTH = 38;
 const RATE_WIDTH = 58;
+const POSITIONS_WIDTH = 54;
+const MAX_POSITION_COUNT = 2;
+
+/** "SS-P", or "CR" for a runner who never entered the batting order. */
+function formatPositions({ positions, slot, isStarter }: Batter): string {
+  if (slot === null && !isStarter) return 'CR';
+  return positions.slice(0, MAX_POSITION_COUNT).join('-');
+}
 
 /** "W", "L", "S", or nothing. */
 const decisionMark = ({ line }: Pitcher) =>
@@ -48,7 +56,7 @@ export const lineScoreColumns = ({ innings }: TeamReport): ReportColumn<TeamRepo
 
 export const BATTING_COLUMNS: ReportColumn<Batter>[] = [
   { title: 'Batter', text: fullName, width: NAME_WIDTH, isIndented: ({ isStarter }) => !isStarter },
-  { title: 'Pos', text: ({ positions }) => positions[0] ?? '', width: COUNT_WIDTH },
+  { title: 'Pos', text: formatPositions, width: POSITIONS_WIDTH },
   count('AB', 'atBats'),
   count('R', 'runs'),
   { ...count('H', 'hits'), isStrong: true },

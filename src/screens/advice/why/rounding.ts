@@ -1,12 +1,8 @@
-import { decimal } from '../../../baseball/format';
+import { roundGain } from '../../../baseball/format';
 import type { ExplainedOutcome, Explanation } from '../../../baseball/tactics/types';
-import type { Basis } from '../../../baseball/vocabulary';
 
 /** Chances are displayed in steps of 0.1%. */
 const CHANCE_STEP_COUNT = 1000;
-
-/** Runs are displayed to 0.01, and wins to 0.1 percentage points. */
-const GAIN_DECIMALS: Record<Basis, number> = { runs: 2, wins: 3 };
 
 /**
  * Rounds the running total instead of each chance, so that the displayed chances sum to 100% and
@@ -30,6 +26,5 @@ export function getMarginOverSwingAway({
   swingAwayGain,
   basis,
 }: Pick<Explanation, 'gain' | 'swingAwayGain' | 'basis'>): number {
-  const roundGain = (value: number) => Number(decimal(value, GAIN_DECIMALS[basis]));
-  return roundGain(gain) - roundGain(swingAwayGain);
+  return roundGain(gain, basis) - roundGain(swingAwayGain, basis);
 }
