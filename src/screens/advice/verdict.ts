@@ -28,7 +28,9 @@ export interface Verdict {
 }
 
 export function getVerdict(advice: Advice, matchup: Matchup, nameOf: NameOf): Verdict {
-  const { best, tooClose, tactics } = advice;
+  const { best, tactics } = advice;
+  // A pinch hitter who is no better than the best call is not worth a substitution.
+  const tooClose = advice.tooClose.filter((tactic) => tactic !== 'pinchHitter');
   const bestCall = TACTIC_NAMES[best];
   const [secondBest] = tooClose;
   if (!secondBest) {
