@@ -48,7 +48,7 @@ test('leaving an unsaved setup asks for confirmation', async ({ page }) => {
 test('setup warns when the starting pitcher needs rest', async ({ page }) => {
   await importFinalGame(page);
   await setUpNextGame(page);
-  await expect(page.getByRole('alert')).toContainText('Quinn needs rest. Rested from Apr 20');
+  await expect(page.getByRole('alert')).toContainText('Quinn: Needs rest until Apr 20');
 });
 
 test('a scheduled game starts with the previous lineup and rules', async ({ page }) => {

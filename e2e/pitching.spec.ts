@@ -44,7 +44,7 @@ test('the season line adds this game to the others of the same season', async ({
 
 test('the pane warns five pitches before a rest threshold', async ({ page }) => {
   await resumeWithHistory(page, play('f*24', HOME));
-  await expect(getStat(page, 'To pitch 30')).toContainText('6 left');
+  await expect(getStat(page, '30-pitch mark')).toContainText('6 left');
   await expect(getWarning(page)).toBeHidden();
   await tap(page, 'Foul');
   await expect(getWarning(page)).toHaveText("5 pitches left before he needs 1 day's rest.");
@@ -72,7 +72,7 @@ test('the bullpen says who is rested, who is not until when, and who is out', as
   await resumeWithHistory(page, game, { earlierGames });
   await button(coachPane(page), 'Bullpen').click();
   await expect(sheet(page).getByRole('listitem')).toHaveText([
-    /^#11 MoriRested from Apr 1970 pitches on Apr 15/,
+    /^#11 MoriNeeds rest until Apr 1970 pitches on Apr 15/,
     /^#12 OkaforRested31 pitches on Apr 15/,
     /^#10 QuinnOut of the game/,
   ]);
@@ -122,6 +122,8 @@ test.describe('in Los Angeles', () => {
     await page.goto('/');
     await importBackup(page, withItsTeams(playOuting('2027-04-15', 31)));
     await button(page, 'New game').click();
-    await expect(page.getByRole('list', { name: 'Bullpen' })).toContainText('Rested from Apr 17');
+    await expect(page.getByRole('list', { name: 'Bullpen' })).toContainText(
+      'Needs rest until Apr 17',
+    );
   });
 });

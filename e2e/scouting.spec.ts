@@ -14,7 +14,7 @@ test('the scouting sheet shows the results against an opponent', async ({ page }
   await importBackup(page, createShortSeason());
   await openTeam(page, 'Millers', 'Scouting');
 
-  for (const name of ['Our record 2–1', 'Bunts a game 0.3', 'Steal tries a game 0.3']) {
+  for (const name of ['Our record 2–1', 'Bunts per game 0.3', 'Steal attempts per game 0.3']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
   expect(await readColumns(page, 'Hitters', ['Hitter', 'AVG'])).toContain('#1 Ty Nash .500');

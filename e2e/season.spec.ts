@@ -73,8 +73,8 @@ test("player detail shows the player's record for the period", async ({ page }) 
     'Stolen base 1/2',
   ]);
   expect(await readColumns(page, 'Splits', ['Split', 'PA', 'SLG'])).toEqual([
-    'Against left 1 1.000',
-    'Against right 1 4.000',
+    'Against lefties 1 1.000',
+    'Against righties 1 4.000',
     'Hand not known 1 —',
     'Runners in scoring position 0 —',
   ]);

@@ -141,8 +141,8 @@ export async function chooseTiebreakRunners(page, runners, getName = (name) => n
 /** Enters a `Correction`, and waits until it is saved. */
 export async function correctState(page, correction, getName = (name) => name) {
   const { balls, strikes, outs, runners, score, slot, pitches, endHalf } = correction;
-  await fromGameMenu(page, 'Correct the state');
-  const form = getDialog(page, 'Correct the state');
+  await fromGameMenu(page, 'Correct the scoreboard');
+  const form = getDialog(page, 'Correct the scoreboard');
   for (const base of runners ? [1, 2, 3] : []) {
     const runner = runners.find((candidate) => candidate.base === base);
     await choose(page, `Runner on ${baseName(base)}`, runner ? getName(runner.player) : 'Empty');

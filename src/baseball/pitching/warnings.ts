@@ -45,9 +45,9 @@ function barReason(bar: Bar): string {
   }
 }
 
-/** "Rested", "Rested from Apr 20" */
+/** "Rested", "Needs rest until Apr 20" */
 export const restStatus = ({ resting, today }: Readiness) => {
-  if (resting) return `Rested from ${shortDay(resting.restedFrom)}`;
+  if (resting) return `Needs rest until ${shortDay(resting.restedFrom)}`;
   return today > 0 ? 'Pitched today' : 'Rested';
 };
 
@@ -58,7 +58,7 @@ export function recentWork({ resting, today, last }: Readiness): string | null {
   return last && outingNote(last);
 }
 
-/** "Rested from Apr 20 · 50 pitches on Apr 17" */
+/** "Needs rest until Apr 20 · 50 pitches on Apr 17" */
 export const readinessNote = (readiness: Readiness) =>
   [restStatus(readiness), recentWork(readiness)].filter(Boolean).join(' · ');
 

@@ -31,12 +31,12 @@ function habitsOf(team: BattingLine): KeyFigure[] {
   const tries = team.steals + team.caughtStealing;
   return [
     {
-      label: 'Bunts a game',
+      label: 'Bunts per game',
       value: decimal(ratio(team.bunts, team.games), 1),
       note: `${team.bunts} in ${counted(team.plateAppearances, 'appearance')}`,
     },
     {
-      label: 'Steal tries a game',
+      label: 'Steal attempts per game',
       value: decimal(ratio(tries, team.games), 1),
       note: `${tries} in ${counted(team.games, 'game')}`,
     },

@@ -105,8 +105,8 @@ describe('teamTable', () => {
 describe('splits', () => {
   test("group a batter's appearances by pitcher hand and by runners in scoring position", () => {
     expect(battingSplits(summaries, players.get('us2'), players).map(formatSplit)).toEqual([
-      'Against left 1-1',
-      'Against right 0-1',
+      'Against lefties 1-1',
+      'Against righties 0-1',
       'Hand not known 0-1',
       'Runners in scoring position 1-1',
     ]);
@@ -114,8 +114,8 @@ describe('splits', () => {
 
   test('count a switch hitter as left-handed against a right-handed pitcher', () => {
     expect(pitchingSplits(summaries, players.get('usP'), players).map(formatSplit)).toEqual([
-      'Against left 1-2',
-      'Against right 0-4',
+      'Against lefties 1-2',
+      'Against righties 0-4',
       'Hand not known 1-1',
       'Runners in scoring position 0-2',
     ]);
@@ -142,8 +142,8 @@ describe('scoutingSheet', () => {
   test('reports our record and their bunt and steal rates', () => {
     expect(sheet.figures.map(Object.values)).toEqual([
       ['Our record', '2–1', '2 runs for, 1 against'],
-      ['Bunts a game', '0.3', '1 in 8 appearances'],
-      ['Steal tries a game', '0.3', '1 in 3 games'],
+      ['Bunts per game', '0.3', '1 in 8 appearances'],
+      ['Steal attempts per game', '0.3', '1 in 3 games'],
       ['Safe on steals', '100%', '1 of 1'],
     ]);
   });

@@ -25,8 +25,8 @@ function splitsOf(meetings: readonly Meeting[]): Split[] {
   };
   const isUnknown = ({ hand }: Meeting) => hand === null;
   return [
-    split('Against left', ({ hand }) => hand === 'L'),
-    split('Against right', ({ hand }) => hand === 'R'),
+    split('Against lefties', ({ hand }) => hand === 'L'),
+    split('Against righties', ({ hand }) => hand === 'R'),
     ...(meetings.some(isUnknown) ? [split('Hand not known', isUnknown)] : []),
     split('Runners in scoring position', ({ appearance: [, , isIn] }) => isIn === 1),
   ];

@@ -25,7 +25,7 @@ const WORDS: Record<Tactic, Words> = {
     successMeans: RUNNER_MOVES,
     evidence: 'measured',
     evidenceNote:
-      'Measured on MLB bunts with none out, late in close games, when the defence expects one. Fouled and missed bunts count.',
+      'Measured on MLB bunts with none out, late in close games, when the defense expects one. Fouled and missed bunts count.',
   },
   safetyBunt: {
     description: 'The batter shows the bunt late and runs for a hit.',
@@ -71,14 +71,14 @@ const WORDS: Record<Tactic, Words> = {
       'Measured on MLB steals, and marked down from the runners who were sent to the average runner.',
   },
   delayedSteal: {
-    description: 'The runner waits for the defence to relax after the pitch, then goes.',
+    description: 'The runner waits for the defense to relax after the pitch, then goes.',
     successMeans: 'The runner is safe.',
     evidence: 'assumed',
     evidenceNote:
       'Assumed: no play-by-play records it. It is taken to work less often than a straight steal, and to depend less on speed.',
   },
   doubleSteal: {
-    description: 'Every runner goes, and the defence plays on the lead one.',
+    description: 'Every runner goes, and the defense plays on the lead one.',
     successMeans: 'Every runner is safe.',
     evidence: 'measured',
     evidenceNote:

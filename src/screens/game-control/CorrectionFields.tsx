@@ -65,7 +65,7 @@ export function TotalFields({ draft, onChange }: FieldsProps) {
           <Stepper
             key={side}
             label={SCORE_LABELS[side]}
-            hint={hasBatted ? teamNames[side] : 'Yet to bat'}
+            hint={hasBatted ? teamNames[side] : 'Has not batted yet'}
             value={draft.score[side]}
             min={0}
             max={hasBatted ? MOST_RUNS : 0}
@@ -121,7 +121,7 @@ export function PlayerFields({ draft, onChange }: FieldsProps) {
       ))}
       <Select
         label="Batter"
-        hint="Batting out of order? Choose who is at the plate. The order carries on from there."
+        hint="Batting out of order? Choose who is at the plate. The order continues from there."
         error={
           isBatterOnBase(state, draft)
             ? 'This player is on base. Choose who is batting.'

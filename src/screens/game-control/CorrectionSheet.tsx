@@ -42,7 +42,7 @@ export function CorrectionSheet({ state, initial, onSubmit, onClose }: Correctio
   return (
     <EditedStateSheet
       state={state}
-      title="Correct the state"
+      title="Correct the scoreboard"
       subtitle={`${halfInningName(state.situation)} · Set things as they stand now.`}
       size="large"
       onClose={hasChanges ? () => setConfirmingDiscard(true) : onClose}

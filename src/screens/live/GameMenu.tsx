@@ -36,7 +36,7 @@ export function GameMenu({ onClose }: { onClose: () => void }) {
       <ScrollView>
         {isLive && (
           <ListRow
-            title="Correct the state"
+            title="Correct the scoreboard"
             detail="Set the count, outs, runners, score, batter or pitch count"
             leading={<Icon name="sliders" />}
             onPress={() => openSheet({ name: 'correction' })}

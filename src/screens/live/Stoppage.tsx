@@ -86,7 +86,7 @@ function Suspended() {
     <Plate
       badge="Suspended"
       title="Play has stopped"
-      hint="It carries on from this pitch. New pitches count toward rest from the day you resume."
+      hint="It picks up from this pitch. New pitches count toward rest from the day you resume."
     >
       <Button
         label="Resume game"

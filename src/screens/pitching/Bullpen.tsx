@@ -73,7 +73,7 @@ export function Bullpen({ arms, isOut }: BullpenProps) {
       {others > 0 && (
         <Box paddingHorizontal="l" paddingVertical="m" borderTopWidth={1} borderColor="line">
           <Text variant="small">
-            Rested, and yet to pitch this season:{' '}
+            Rested, with no outing this season:{' '}
             {counted(others, pitchers.length > 0 ? 'other player' : 'player')}.
           </Text>
         </Box>

@@ -47,7 +47,9 @@ const Glance = memo(function Glance({ rested, resting, setOpen }: GlanceProps) {
           </Text>
         </Row>
       )}
-      {!rested && !resting && <Text variant="small">Nobody left has pitched this season.</Text>}
+      {!rested && !resting && (
+        <Text variant="small">No one else available has pitched this season.</Text>
+      )}
     </PaneLink>
   );
 });

@@ -31,7 +31,7 @@ function listLimitFigures({ allowance, limit, workload, day }: Mound) {
   const hasRestRule = limit.restThresholds.length > 0 || limit.daysInARow !== null;
   return [
     threshold && {
-      label: `To pitch ${threshold.most}`,
+      label: `${threshold.most}-pitch mark`,
       value: `${threshold.left} left`,
       note: `then ${counted(restDays + 1, 'day')} off`,
     },
@@ -41,7 +41,7 @@ function listLimitFigures({ allowance, limit, workload, day }: Mound) {
       note: `${cap.rule === 'daily' ? today : week} of ${cap.most}`,
     },
     hasRestRule && {
-      label: 'Rested from',
+      label: 'Can pitch again',
       value: shortDay(nextOutingDay(limit, { ...workload, [day]: today }, day)),
       note: 'if he stops now',
     },

@@ -14,7 +14,7 @@ export function ReportNotices({ onOpenPlays }: { onOpenPlays: () => void }) {
   return (
     <>
       {state.conflicts.length > 0 && (
-        <Notice tone="warning" text={`${unfit} repair, so these figures may be wrong.`}>
+        <Notice tone="warning" text={`${unfit} repair, so these numbers may be wrong.`}>
           <Button label="Repair plays" onPress={onOpenPlays} />
         </Notice>
       )}

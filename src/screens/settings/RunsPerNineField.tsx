@@ -30,7 +30,7 @@ export function RunsPerNineField() {
   return (
     <TextField
       label="Runs per nine innings"
-      hint="What one team scores. For seven-inning games, multiply its runs a game by 1.3."
+      hint="What one team scores. For seven-inning games, multiply its runs per game by 1.3."
       error={error}
       inputMode="decimal"
       maxLength={6}

@@ -74,7 +74,7 @@ export function listMatchupFacts(
       detail: describePitcher(pitcher),
     },
     {
-      title: 'Defence',
+      title: 'Defense',
       detail:
         stealsAllowed.attempts > 0
           ? `Has allowed ${describeSteals(stealsAllowed)}.`

@@ -38,7 +38,8 @@ export function Batter() {
   const earlier = batter ? history?.season.get(batter)?.batting : undefined;
   const season = earlier && sumRecords([{ batting: earlier }, { batting: today }]).batting;
   const place = `${isCompact ? 'Bats' : 'Batting'} ${ordinal(slot + 1)}`;
-  const next = onDeck ? ` · next ${(isCompact ? tagOf : nameOf)(onDeck)}` : '';
+  const onDeckText = onDeck && (isCompact ? `next ${tagOf(onDeck)}` : `on deck ${nameOf(onDeck)}`);
+  const next = onDeckText ? ` · ${onDeckText}` : '';
 
   return (
     <PlayerPlate role="Batter" playerId={batter} caption={place + next}>

@@ -73,7 +73,7 @@ function CallQuestion() {
 
 const OFFERS = {
   runRule: { text: 'The run rule is reached.', action: 'End by run rule' },
-  tie: { text: 'Level after the last inning.', action: 'End as a tie' },
+  tie: { text: 'Tied after the last inning.', action: 'End as a tie' },
 };
 
 function EndingOffer() {

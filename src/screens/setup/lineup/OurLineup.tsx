@@ -45,7 +45,7 @@ export function OurLineup({ arms, ...form }: DraftProps & { arms: readonly Arm[]
       {starter?.readiness.resting && (
         <Notice
           tone="warning"
-          text={`${starter.player.name} needs rest. ${readinessNote(starter.readiness)}`}
+          text={`${starter.player.name}: ${readinessNote(starter.readiness)}`}
         />
       )}
       <BattingOrder editor={editor} blankText="Choose a batter" />

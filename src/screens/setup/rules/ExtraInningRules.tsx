@@ -16,7 +16,7 @@ export function ExtraInningRules({ rules: { innings, ties, tiebreak }, onChange 
     <Card title="Extra innings">
       <Toggle
         label="Ties stand"
-        hint="A level game is offered as a tie after its last inning."
+        hint="A game that is tied after its last inning can end there."
         value={ties}
         onChange={(isOn) => onChange({ ties: isOn })}
       />

@@ -44,7 +44,7 @@ export function PlayerBoard({ player, record, periodName }: PlayerBoardProps) {
           {periodName}
         </Text>
         <Text variant="small" color="onBoardMuted">
-          {handsText(player) || 'Hands not set'}
+          {handsText(player) || 'Bats/throws not set'}
         </Text>
       </Box>
     </Row>

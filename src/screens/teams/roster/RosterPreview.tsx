@@ -74,7 +74,7 @@ export function RosterPreview({ draft: { isEmpty, roster, changes } }: { draft: 
   const note = dotted(
     counted(changes.length, 'player'),
     roster.skipped.length > 0 && `${counted(roster.skipped.length, 'row')} left out`,
-    roster.entries.some(({ batting }) => batting) && 'Ratings suggested from the batting figures',
+    roster.entries.some(({ batting }) => batting) && 'Ratings suggested from the batting stats',
   );
   return (
     <Card title="Preview" note={note} isFlush>

@@ -10,7 +10,7 @@ import { dotted } from '../words';
 export function MeetingsCard({ games }: { games: readonly GameHeader[] }) {
   const goToGame = useGoToGame();
   return (
-    <Card title="Latest meetings" isFlush>
+    <Card title="Recent games" isFlush>
       {games.slice(0, MEETINGS_LISTED).map((game) => (
         <ListRow
           key={game.id}

@@ -3,7 +3,7 @@ import { Notice } from '../../../ui/Notice';
 
 export function FiguresPending({ hasFailed }: { hasFailed: boolean }) {
   return hasFailed ? (
-    <Notice tone="bad" text="The figures could not be read. Go back and open this screen again." />
+    <Notice tone="bad" text="The stats could not be read. Go back and open this screen again." />
   ) : (
     <Loading label="Adding up the games" />
   );

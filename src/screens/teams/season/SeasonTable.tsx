@@ -56,7 +56,7 @@ export function SeasonTable({ discipline, season }: SeasonTableProps) {
     const message =
       season.seasons.length > 0
         ? 'Choose another season or other dates.'
-        : 'Score a game, and every player’s figures add up here.';
+        : 'Score a game, and every player’s stats add up here.';
     return <EmptyState icon="table" title="No games to add up" message={message} />;
   }
 
