@@ -65,7 +65,7 @@ const HOW_IT_ENDED: Partial<Record<Ending['reason'], string>> = {
   runRule: ' by the run rule',
   timeLimit: ' at the time limit',
   called: ' in a called game',
-  reverted: ' in a called game, by the last full inning',
+  reverted: ' in a called game (score reverted)',
 };
 
 /** "Hawks beat Millers 3–2 on a walk-off". `innings` is how many were begun. */

@@ -91,6 +91,8 @@ const correctionSchema = z.object({
   /** The pitch count of the pitcher on the mound. */
   pitches: z.int().min(0).max(MOST_PITCHES).optional(),
   endHalf: flag,
+  /** With `endHalf`: a limit on runs per inning ended the half, so its other outs were not made. */
+  runLimit: flag,
 });
 export type Correction = z.infer<typeof correctionSchema>;
 

@@ -53,10 +53,15 @@ export function CorrectionSheet({ state, initial, onSubmit, onClose }: Correctio
             kind="caution"
             onPress={() => saveCorrection({ ...changes, endHalf: true })}
           />
+          <Button
+            label="Run limit"
+            accessibilityHint="Ends the half without crediting the pitcher with more outs"
+            kind="caution"
+            onPress={() => saveCorrection({ ...changes, endHalf: true, runLimit: true })}
+          />
           <Box flexGrow={1} />
           <Button
             label="Save"
-            icon="check"
             kind="primary"
             disabled={!hasChanges || isInvalid}
             onPress={() => saveCorrection(changes)}

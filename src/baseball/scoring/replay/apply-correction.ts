@@ -58,8 +58,8 @@ function correctedRunners(
 }
 
 export function applyCorrection(state: GameState, event: CorrectionEvent, entry: LogEntry): void {
-  const { score, slot, pitches } = event;
-  const outs = event.endHalf ? OUTS_PER_HALF : event.outs;
+  const { score, slot, pitches, endHalf, runLimit } = event;
+  const outs = endHalf && !runLimit ? OUTS_PER_HALF : event.outs;
   correctCount(state, event);
   if (pitches !== undefined) {
     const pitcher = onMound(state);
@@ -73,4 +73,5 @@ export function applyCorrection(state: GameState, event: CorrectionEvent, entry:
     refreshMatchup(state);
   }
   if (outs !== undefined) correctOuts(state, outs);
+  if (endHalf) state.situation.outs = OUTS_PER_HALF;
 }

@@ -27,6 +27,18 @@ test('added outs are credited to the pitcher', () => {
   expect(getPitchingLine(correctGame('', { outs: 2 }), 'themP').outs).toBe(2);
 });
 
+describe('a run limit', () => {
+  const game = correctGame('K HR*5', { endHalf: true, runLimit: true });
+
+  test('ends the half', () => {
+    expect(game.state.situation).toMatchObject({ half: 'bottom', outs: 0 });
+  });
+
+  test('credits the pitcher with only the outs that he made', () => {
+    expect(getPitchingLine(game, 'themP').outs).toBe(1);
+  });
+});
+
 test('a removed out is taken from the last pitcher who recorded one', () => {
   const game = carryOn(play('K K'), changePitcher('themRelief'), correctState({ outs: 1 }));
   expect(getPitchingLine(game, 'themP').outs).toBe(1);

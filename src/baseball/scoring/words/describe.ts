@@ -29,7 +29,7 @@ function describeChange(
 }
 
 function describeCorrection(correction: Correction, nameOf: NameOf): string {
-  const { balls, strikes, outs, runners, score, slot, pitches, endHalf } = correction;
+  const { balls, strikes, outs, runners, score, slot, pitches, endHalf, runLimit } = correction;
   const onBase = runners?.map(({ player, base }) => `${nameOf(player)} on ${baseName(base)}`);
   const parts = [
     balls !== undefined && counted(balls, 'ball'),
@@ -40,7 +40,7 @@ function describeCorrection(correction: Correction, nameOf: NameOf): string {
     score?.them !== undefined && `their score ${score.them}`,
     slot !== undefined && `${ordinal(slot + 1)} batter up`,
     pitches !== undefined && `pitch count ${pitches}`,
-    endHalf && 'half-inning over',
+    endHalf && (runLimit ? 'half-inning over at the run limit' : 'half-inning over'),
   ];
   return `Corrected: ${parts.filter(Boolean).join(', ')}`;
 }
