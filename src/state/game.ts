@@ -40,7 +40,7 @@ export function useGameLoader(id: GameId) {
   return { status: useSelection(slot, ({ status }) => status), game };
 }
 
-function useHeldGame(): HeldGame {
+export function useHeldGame(): HeldGame {
   const game = use(GameContext);
   if (!game) throw new Error('This hook needs a GameGate above it.');
   return game;

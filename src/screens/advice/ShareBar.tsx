@@ -3,9 +3,8 @@ import { View, type ViewStyle } from 'react-native';
 import type { Tactic } from '../../baseball/vocabulary';
 import { useShownAdvice } from './advice-context';
 
-// `length` is applied as a transform, which needs no layout pass.
 const Bar = memo(function Bar({ style, length }: { style: ViewStyle; length: number }) {
-  return <View style={[style, { transform: [{ scaleX: length }] }]} />;
+  return <View style={[style, { width: `${100 * length}%` }]} />;
 });
 
 /** The tactic's share as a fraction of the best call's share. */

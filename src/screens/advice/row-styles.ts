@@ -82,7 +82,7 @@ function createRowStyles(
       marginVertical: spacing.xxs,
       backgroundColor: colors.ground,
     },
-    bar: { flex: 1, backgroundColor: colors[look.bar], transformOrigin: 'left' },
+    bar: { flex: 1, backgroundColor: colors[look.bar] },
     share: {
       ...(isDimmed ? textVariants.small : textVariants[isLarge ? 'title' : 'heading']),
       minWidth: isLarge ? SHARE_WIDTH + spacing.m : SHARE_WIDTH,

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DeferredGame } from '../../state/DeferredGame';
 import { Box, type BoxProps } from '../../ui/Box';
 import { CoachPane } from '../advice/CoachPane';
 import { CoachStrip } from '../advice/CoachStrip';
@@ -51,7 +52,9 @@ function Landscape() {
           <Scorer />
         </Box>
         <Box width="37%" padding="s" paddingLeft="none" paddingTop="xs">
-          <CoachPane />
+          <DeferredGame>
+            <CoachPane />
+          </DeferredGame>
         </Box>
       </Box>
     </Ballpark>
@@ -65,7 +68,9 @@ function Portrait() {
       <Box flex={1} flexDirection="row">
         <Scorer isNarrow padsPerRow={3} />
         <Box width="47%" padding="s" paddingLeft="none">
-          <CoachPane />
+          <DeferredGame>
+            <CoachPane />
+          </DeferredGame>
         </Box>
       </Box>
     </Ballpark>
@@ -77,7 +82,9 @@ function Column() {
     <Ballpark>
       <Board />
       <Box padding="s" paddingBottom="none">
-        <CoachStrip />
+        <DeferredGame>
+          <CoachStrip />
+        </DeferredGame>
       </Box>
       <Scorer isNarrow />
     </Ballpark>
@@ -97,7 +104,9 @@ function Sideways() {
         >
           <Board flex={1} />
           <Box padding="s">
-            <CoachStrip />
+            <DeferredGame>
+              <CoachStrip />
+            </DeferredGame>
           </Box>
         </Box>
         <Scorer isNarrow />

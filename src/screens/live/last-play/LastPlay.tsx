@@ -1,5 +1,6 @@
 import { entryOf } from '../../../baseball/scoring/log';
 import { describeEntry } from '../../../baseball/scoring/words/describe';
+import { DeferredGame } from '../../../state/DeferredGame';
 import { useGameSelector } from '../../../state/game';
 import { useNameOf } from '../../../state/players';
 import { Box, Row } from '../../../ui/Box';
@@ -67,7 +68,9 @@ export function LastPlay({ isNarrow }: { isNarrow: boolean }) {
     <Box gap="xs">
       <SummaryRow isNarrow={isNarrow} />
       <Row height={promptHeight} gap="xs">
-        <CorrectionsOrPitches isNarrow={isNarrow} />
+        <DeferredGame>
+          <CorrectionsOrPitches isNarrow={isNarrow} />
+        </DeferredGame>
         <EditButton isNarrow={isNarrow} />
       </Row>
     </Box>

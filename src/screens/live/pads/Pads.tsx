@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import {
   PAD_NAMES,
   padLabel,
@@ -24,36 +24,42 @@ const GRID = [...RESULT_PAD_ROWS.flat(), MORE, ...RUNNER_PADS] as const;
 /** The pitch pads take four taps in five, so they get as much spare height as this many rows. */
 const PITCH_ROW_SHARE = 3;
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  pad: { flex: 1, minWidth: TAP_SIZE, minHeight: TAP_SIZE },
+});
 
-function Face({ pad, isPitch }: { pad: Pad; isPitch: boolean }) {
+/**
+ * Never disabled, because a tap can arrive before the previous one is painted: the queue validates
+ * it, and shows a toast if it does not apply. A press changes the colours, which is visible in
+ * sunlight and cheaper to paint than the opacity of `Tappable`.
+ */
+function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
+  const { apply } = useGameCommands();
   const { isCompact, pitchPad, padCode, padWords } = useSizes();
-  const applies = useGameSelector(({ state }) => padRefusal(state, pad) === null);
+  const isApplicable = useGameSelector(({ state }) => padRefusal(state, pad) === null);
+  const restingLook = isApplicable ? lookOf(pad) : PAD_LOOKS.idle;
   const text = padLabel(pad);
   const isCode = text !== PAD_NAMES[pad];
   const caption = isCode ? PAD_NAMES[pad] : PAD_HINTS[pad];
   const resultVariant = isCode ? padCode : padWords;
   return (
-    <PadFace
-      look={applies ? lookOf(pad) : PAD_LOOKS.idle}
-      text={text}
-      variant={isPitch ? pitchPad : resultVariant}
-      lineCount={isCompact && text.includes(' ') ? 2 : 1}
-      caption={isCompact ? null : caption}
-    />
-  );
-}
-
-/**
- * Never disabled: a tap may come before the one ahead of it is painted. It is judged in its turn,
- * and a toast says why if it does not apply.
- */
-function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
-  const { apply } = useGameCommands();
-  return (
-    <Tappable label={PAD_NAMES[pad]} onPress={() => void apply({ type: 'pad', pad })} flex={1}>
-      <Face pad={pad} isPitch={isPitch} />
-    </Tappable>
+    <Pressable
+      role="button"
+      aria-label={PAD_NAMES[pad]}
+      onPress={() => void apply({ type: 'pad', pad })}
+      style={styles.pad}
+    >
+      {({ pressed }) => (
+        <PadFace
+          look={pressed ? PAD_LOOKS.pressed : restingLook}
+          text={text}
+          variant={isPitch ? pitchPad : resultVariant}
+          lineCount={isCompact && text.includes(' ') ? 2 : 1}
+          caption={isCompact ? null : caption}
+        />
+      )}
+    </Pressable>
   );
 }
 

@@ -16,6 +16,7 @@ export const PAD_LOOKS = {
   out: { ground: 'dangerSoft', border: 'dangerLine', ink: 'dangerInk' },
   plain: { ground: 'surface', border: 'outline', ink: 'ink' },
   /** A play that cannot happen now. It keeps its place, and stays readable. */
+  pressed: { ground: 'accent', border: 'accent', ink: 'onAccent' },
   idle: { ground: 'ground', border: 'line', ink: 'muted' },
 } as const satisfies Record<string, PadLook>;
 
