@@ -64,7 +64,12 @@ export function createDisk(connection: Connection): Disk {
 
   return {
     async list(prefix) {
-      return (await select('key, json', `${under('?')} ORDER BY key`, prefix, prefix)).map(toRow);
+      // One JSON value crosses the driver much faster than thousands of result rows.
+      const rowsAsJson =
+        'json_group_array(json_array(key, CAST(json AS TEXT)) ORDER BY key) AS rows';
+      const [result] = await select(rowsAsJson, under('?'), prefix, prefix);
+      const rows = JSON.parse(String(result?.rows)) as [string, string | null][];
+      return rows.map(([key, json]) => toRow({ key, json }));
     },
     async listKeys(prefix) {
       return (await select('key', under('?'), prefix, prefix)).map(({ key }) => String(key));
