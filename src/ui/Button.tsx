@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { PixelRatio, type GestureResponderEvent } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Tappable, type TappableProps } from './Tappable';
@@ -38,6 +38,7 @@ export function Button({
 }: ButtonProps) {
   const { ground, border, ink } = KINDS[kind];
   const isBusy = useRef(false);
+  const textPadding = PixelRatio.getFontScale() > 1 ? 'm' : 'l';
 
   async function pressOnce(event: GestureResponderEvent) {
     if (isBusy.current) return;
@@ -57,7 +58,7 @@ export function Button({
       alignItems="center"
       gap="s"
       maxWidth="100%"
-      paddingHorizontal={text === null ? 'none' : 'l'}
+      paddingHorizontal={text === null ? 'none' : textPadding}
       borderRadius="m"
       borderWidth={1}
       borderColor={border}

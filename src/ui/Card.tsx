@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Box, Row, type BoxProps } from './Box';
 import { Text } from './Text';
+import { WrapItem } from './WrapItem';
 
 type CardProps = BoxProps & {
   title?: string;
@@ -24,12 +25,12 @@ export function Card({ title, note, action, isFlush, children, ...box }: CardPro
     >
       {!!title && (
         <Row flexWrap="wrap" minHeight={52} paddingHorizontal="l" paddingVertical="s">
-          <Box flexGrow={1} flexBasis={140} maxWidth="100%">
+          <WrapItem basis={140}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
             {!!note && <Text variant="small">{note}</Text>}
-          </Box>
+          </WrapItem>
           {action}
         </Row>
       )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { Box } from './Box';
 import { sortRows } from './table-sort';
+import { getNameColumnWidth } from './table-width';
 import { HeaderRow, TableRow, type Sort, type TableColumn } from './TableRow';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
@@ -34,7 +35,8 @@ export function DataTable<Item>({
   const [scrolled] = useState(() => new Animated.Value(0));
   const sortKey = columns.find((column) => column.title === sort?.title)?.sortKey;
   const sorted = sort && sortKey ? sortRows(rows, sortKey, sort.isDescending) : rows;
-  const shared = { columns, scrolled };
+  const visibleRows = sorted.slice(0, maxRowCount);
+  const shared = { columns, scrolled, nameWidth: getNameColumnWidth(columns[0], visibleRows) };
 
   return (
     <Animated.ScrollView
@@ -49,7 +51,7 @@ export function DataTable<Item>({
     >
       <Box role="table" aria-label={label} flexGrow={1}>
         <HeaderRow {...shared} sort={sort} onSort={setSort} />
-        {sorted.slice(0, maxRowCount).map((row) => (
+        {visibleRows.map((row) => (
           <TableRow key={keyOf(row)} {...shared} row={row} onPress={onPressRow} />
         ))}
         {totals && <TableRow {...shared} row={totals} isTotal />}

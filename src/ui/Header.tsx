@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Box, Row } from './Box';
 import { Button, IconButton, type ButtonProps } from './Button';
 import type { IconName } from './icons';
-import { useLayout } from './layout';
+import { MAX_FONT_SCALE, useLayout } from './layout';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -15,7 +15,6 @@ export interface HeaderProps {
 }
 
 const HEIGHT = 56;
-const MAX_FONT_SCALE = 1.3;
 
 /** The green band at the top of every screen, with Back wherever there is a screen beneath. */
 export function Header({ title, subtitle, actions }: HeaderProps) {
@@ -27,7 +26,13 @@ export function Header({ title, subtitle, actions }: HeaderProps) {
   return (
     <Box backgroundColor="board" borderBottomWidth={3} borderColor="accent">
       <SafeAreaView edges={['top', 'left', 'right']}>
-        <Row minHeight={HEIGHT} paddingLeft={isRoot ? 'l' : 'xs'} paddingRight="m" gap="xs">
+        <Row
+          minHeight={HEIGHT}
+          paddingLeft={isRoot ? 'l' : 'xs'}
+          paddingRight="m"
+          paddingVertical="xs"
+          gap="xs"
+        >
           {!isRoot && (
             <IconButton
               label="Back"

@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { WrapItem } from './WrapItem';
 
 interface NoticeProps {
   text: string;
@@ -18,12 +19,18 @@ export function Notice({ text, tone = 'neutral', children }: NoticeProps) {
   useAnnouncement(tone === 'bad' ? text : null);
   return (
     <Row flexWrap="wrap" padding="m" borderRadius="m" backgroundColor={ground}>
-      <Row flexGrow={1} flexBasis={220} maxWidth="100%" role={isAlarm ? 'alert' : undefined}>
+      <WrapItem
+        basis={220}
+        role={isAlarm ? 'alert' : undefined}
+        flexDirection="row"
+        alignItems="center"
+        gap="s"
+      >
         <Icon name={isAlarm ? 'warning' : 'info'} color={ink} />
         <Text variant="smallStrong" color={ink} flex={1}>
           {text}
         </Text>
-      </Row>
+      </WrapItem>
       {children}
     </Row>
   );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
 import { Box } from './Box';
 import { Header, type HeaderProps } from './Header';
 import { lightTheme } from './theme';
+import { useHeaderVisibility } from './use-header-visibility';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -32,29 +33,33 @@ interface ScreenProps extends HeaderProps {
 
 /** Owns the header, the insets and the keyboard, so that no screen has to. */
 export function Screen({ scrolls = true, isFullScreen, footer, children, ...header }: ScreenProps) {
+  const { isHeaderVisible, onLayout } = useHeaderVisibility();
+  const edges: Edge[] = ['left', 'right'];
+  if (isFullScreen) edges.push('bottom');
+  if (!isHeaderVisible) edges.push('top');
+
   return (
     <Box flex={1} backgroundColor="ground">
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Header {...header} />
-        <SafeAreaView
-          edges={isFullScreen ? ['left', 'right', 'bottom'] : ['left', 'right']}
-          style={styles.fill}
-        >
-          {scrolls ? (
-            <ScrollView
-              tabIndex={0}
-              contentContainerStyle={styles.page}
-              keyboardShouldPersistTaps="handled"
-            >
-              <Box flexGrow={1} gap="l">
-                {children}
-              </Box>
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <ActionBar>{footer}</ActionBar>}
-        </SafeAreaView>
+        <Box flex={1} onLayout={onLayout}>
+          {isHeaderVisible && <Header {...header} />}
+          <SafeAreaView edges={edges} style={styles.fill}>
+            {scrolls ? (
+              <ScrollView
+                tabIndex={0}
+                contentContainerStyle={styles.page}
+                keyboardShouldPersistTaps="handled"
+              >
+                <Box flexGrow={1} gap="l">
+                  {children}
+                </Box>
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <ActionBar>{footer}</ActionBar>}
+          </SafeAreaView>
+        </Box>
       </KeyboardAvoidingView>
     </Box>
   );

@@ -47,7 +47,7 @@ export function Segmented<Value>({
             onPress={() => onChange(option.value)}
             flexGrow={fitsContent ? 0 : 1}
             flexShrink={1}
-            paddingHorizontal="m"
+            paddingHorizontal={fitsContent ? 'm' : 's'}
             borderRadius="m"
             backgroundColor={isChosen ? 'primary' : 'clear'}
           >

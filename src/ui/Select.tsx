@@ -33,6 +33,7 @@ export function Select<Value>({
         alignItems="center"
         gap="s"
         paddingHorizontal="m"
+        paddingVertical="xs"
         borderRadius="m"
         borderWidth={1}
         borderColor={field.error ? 'danger' : 'outline'}

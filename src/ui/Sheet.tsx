@@ -7,6 +7,7 @@ import { IconButton } from './Button';
 import { useLayout } from './layout';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
+import { useHeaderVisibility } from './use-header-visibility';
 
 const WIDTHS = { small: 460, medium: 640, large: 940 };
 const MARGIN = 8;
@@ -38,12 +39,14 @@ export function Sheet({
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
+  const { isHeaderVisible, onLayout } = useHeaderVisibility();
 
   return (
     <Overlay label={title} onClose={onClose} renderProviders={renderProviders}>
       <Box
         flex={1}
+        onLayout={onLayout}
         alignItems="center"
         justifyContent={isNarrow ? 'flex-end' : 'center'}
         style={{
@@ -62,22 +65,24 @@ export function Sheet({
         <Box
           flexShrink={1}
           width="100%"
-          maxWidth={WIDTHS[size]}
+          maxWidth={WIDTHS[size] * Math.max(1, fontScale)}
           overflow="hidden"
           backgroundColor="surface"
           borderRadius="l"
           borderWidth={1}
           borderColor="line"
         >
-          <Row padding="xs" paddingLeft="l" borderBottomWidth={1} borderColor="line">
-            <Box flex={1} paddingVertical="xs">
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              {!!subtitle && <Text variant="small">{subtitle}</Text>}
-            </Box>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </Row>
+          {isHeaderVisible && (
+            <Row padding="xs" paddingLeft="l" borderBottomWidth={1} borderColor="line">
+              <Box flex={1} paddingVertical="xs">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {!!subtitle && <Text variant="small">{subtitle}</Text>}
+              </Box>
+              <IconButton label="Close" icon="close" onPress={onClose} />
+            </Row>
+          )}
           {scrolls ? (
             <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
               <Box padding="l" gap="l">

@@ -1,6 +1,10 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Box, Row } from './Box';
 import { IconButton } from './Button';
+import { useLayout } from './layout';
 import { Figures, Text } from './Text';
+
+const VALUE_WIDTH = 48;
 
 interface StepperProps {
   label: string;
@@ -24,8 +28,14 @@ export function Stepper({
   format = String,
   onChange,
 }: StepperProps) {
-  // iOS has no live regions, but VoiceOver speaks a change in the value of the focused button.
-  const accessibilityValue = { text: format(value) };
+  const { fontScale } = useLayout();
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    // iOS ignores `aria-live`.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(format(nextValue));
+  }
+
   return (
     <Row role="group" aria-label={label} gap="xs">
       <Box flex={1}>
@@ -34,22 +44,25 @@ export function Stepper({
       </Box>
       <IconButton
         label={`Decrease ${label}`}
-        accessibilityValue={accessibilityValue}
         icon="minus"
         kind="secondary"
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <Figures variant="heading" textAlign="center" minWidth={48} aria-live="polite">
+      <Figures
+        variant="heading"
+        textAlign="center"
+        minWidth={VALUE_WIDTH * fontScale}
+        aria-live="polite"
+      >
         {format(value)}
       </Figures>
       <IconButton
         label={`Increase ${label}`}
-        accessibilityValue={accessibilityValue}
         icon="add"
         kind="secondary"
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </Row>
   );

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Animated, PixelRatio, View, type Role } from 'react-native';
+import { Animated, View, type Role } from 'react-native';
 import { Box } from './Box';
 import { Icon } from './Icon';
+import { MAX_FONT_SCALE, useLayout } from './layout';
 import type { SortKey } from './table-sort';
 import { Tappable } from './Tappable';
 import { Figures, Text } from './Text';
 import { useTheme, type Color } from './theme';
 
-const NAME_WIDTH = 140;
 const FIGURE_WIDTH = 44;
 const ROW_HEIGHT = 36;
 
@@ -32,6 +32,7 @@ interface RowProps<Item> {
   columns: readonly TableColumn<Item>[];
   /** How far the table has scrolled sideways, which the first cell undoes. */
   scrolled: Animated.Value;
+  nameWidth: number;
 }
 
 interface CellsProps<Item> extends RowProps<Item> {
@@ -40,11 +41,12 @@ interface CellsProps<Item> extends RowProps<Item> {
   children: (column: TableColumn<Item>, isName: boolean) => ReactNode;
 }
 
-function Cells<Item>({ columns, scrolled, ground, role, children }: CellsProps<Item>) {
+function Cells<Item>({ columns, scrolled, nameWidth, ground, role, children }: CellsProps<Item>) {
   const { colors, spacing } = useTheme();
+  const fontScale = Math.min(useLayout().fontScale, MAX_FONT_SCALE);
   const [name, ...figures] = columns;
   const cell = (width: number, flexGrow: number) =>
-    ({ width: width * PixelRatio.getFontScale(), flexGrow, justifyContent: 'center' }) as const;
+    ({ width: width * fontScale, flexGrow, justifyContent: 'center' }) as const;
 
   return (
     <Box
@@ -60,7 +62,7 @@ function Cells<Item>({ columns, scrolled, ground, role, children }: CellsProps<I
         <Animated.View
           role={role}
           style={{
-            ...cell(name.width ?? NAME_WIDTH, Math.max(4, figures.length)),
+            ...cell(nameWidth, Math.max(4, figures.length)),
             zIndex: 1,
             paddingLeft: spacing.l,
             backgroundColor: colors[ground],
@@ -92,6 +94,7 @@ export function HeaderRow<Item>({ sort, onSort, ...row }: HeaderRowProps<Item>) 
         const heading = (
           <Text
             variant="label"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={active ? 'ink' : 'muted'}
             textAlign={isName ? 'left' : 'right'}
           >
@@ -130,13 +133,19 @@ export function TableRow<Item>({ row, isTotal, onPress, ...shared }: TableRowPro
         if (!isName) {
           const variant = isTotal || column.isStrong ? 'strong' : 'body';
           return (
-            <Figures variant={variant} textAlign="right">
+            <Figures variant={variant} textAlign="right" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {text}
             </Figures>
           );
         }
         const name = (
-          <Text variant="strong" color={onPress ? 'primaryInk' : 'ink'} paddingVertical="xs" paddingLeft={column.isIndented?.(row) ? 'l' : 'none'}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color={onPress ? 'primaryInk' : 'ink'}
+            paddingVertical="xs"
+            paddingLeft={column.isIndented?.(row) ? 'l' : 'none'}
+          >
             {text}
           </Text>
         );

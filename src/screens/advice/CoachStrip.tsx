@@ -43,7 +43,13 @@ const Strip = memo(function Strip({ title, text, tone, onOpen }: StripProps) {
         <Text variant="label" color={ink} numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="strong" color={tone === 'neutral' ? 'ink' : ink} numberOfLines={1}>
+        <Text
+          variant="strong"
+          color={tone === 'neutral' ? 'ink' : ink}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {text}
         </Text>
       </Box>

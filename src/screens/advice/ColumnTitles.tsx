@@ -21,7 +21,13 @@ export const ColumnTitles = memo(function ColumnTitles({ scoringLevel, basis }: 
       <Text variant="label" letterSpacing={0} textAlign="right" minWidth={SHARE_WIDTH}>
         Share
       </Text>
-      <Text variant="label" letterSpacing={0} textAlign="right" minWidth={GAIN_WIDTH}>
+      <Text
+        variant="label"
+        letterSpacing={0}
+        textAlign="right"
+        minWidth={GAIN_WIDTH}
+        paddingLeft="xs"
+      >
         {GAIN_TITLES[basis]}
       </Text>
       <Box width={TAP_SIZE} />

@@ -27,15 +27,26 @@ const RESULTS = {
   open: { letter: '', color: 'ink' },
 } as const;
 
+const DATE_WIDTH = 58;
+const SCORE_WIDTH = 88;
+
 export const GameRow = memo(function GameRow({ game }: { game: GameHeader }) {
   const goToGame = useGoToGame();
-  const { isNarrow } = useLayout();
+  const { isNarrow, fontScale } = useLayout();
   const ours = useTeam(game.ourTeamId)?.name ?? '';
   const title = `${game.isHome ? 'vs' : 'at'} ${useTeam(game.opponentTeamId)?.name ?? ''}`;
   const status = STATUSES[game.status];
   const result = RESULTS[game.ending ? (game.ending.winner ?? 'tie') : 'open'];
   const hasStarted = game.status !== 'scheduled';
   const score = hasStarted ? `${result.letter}${game.score.us}–${game.score.them}` : '';
+  const teamNames = (
+    <Box flex={1}>
+      <Text variant="strong">{title}</Text>
+      <Text variant="small">
+        {hasStarted && !game.ending ? `${ours} · ${halfInningName(game)}` : ours}
+      </Text>
+    </Box>
+  );
 
   return (
     <Row
@@ -50,36 +61,42 @@ export const GameRow = memo(function GameRow({ game }: { game: GameHeader }) {
         label={`${title}, ${longDay(game.date)}, ${status.text} ${score}`.trim()}
         onPress={() => goToGame(game)}
         flex={1}
-        flexDirection="row"
-        alignItems="center"
-        gap={isNarrow ? 's' : 'l'}
         padding="s"
         paddingLeft={isNarrow ? 'm' : 'l'}
       >
-        <Box minWidth={58}>
-          <Text variant="label">{weekdayName(game.date)}</Text>
-          <Text variant="heading">{shortDay(game.date)}</Text>
-        </Box>
-        <Box flex={1}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="small">
-            {hasStarted && !game.ending ? `${ours} · ${halfInningName(game)}` : ours}
-          </Text>
-        </Box>
-        <Box
-          flexDirection={isNarrow ? 'column-reverse' : 'row'}
-          alignItems={isNarrow ? 'flex-end' : 'center'}
-        >
-          <Badge {...status} />
-          <Figures
-            variant={isNarrow ? 'heading' : 'title'}
-            color={result.color}
-            minWidth={isNarrow ? 0 : 104}
-            textAlign="right"
-          >
-            {score}
-          </Figures>
-        </Box>
+        {isNarrow ? (
+          <>
+            <Row flexWrap="wrap" rowGap="none">
+              <Text variant="heading" flexGrow={1}>
+                {weekdayName(game.date)} {shortDay(game.date)}
+              </Text>
+              <Badge {...status} />
+            </Row>
+            <Row>
+              {teamNames}
+              <Figures variant="heading" color={result.color}>
+                {score}
+              </Figures>
+            </Row>
+          </>
+        ) : (
+          <Row gap="l">
+            <Box minWidth={DATE_WIDTH * fontScale}>
+              <Text variant="label">{weekdayName(game.date)}</Text>
+              <Text variant="heading">{shortDay(game.date)}</Text>
+            </Box>
+            {teamNames}
+            <Badge {...status} />
+            <Figures
+              variant="title"
+              color={result.color}
+              minWidth={SCORE_WIDTH * fontScale}
+              textAlign="right"
+            >
+              {score}
+            </Figures>
+          </Row>
+        )}
       </Tappable>
       <DeleteGameButton gameId={game.id} kind="quiet" text={null} />
     </Row>

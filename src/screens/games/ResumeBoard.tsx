@@ -2,9 +2,10 @@ import { halfInningName } from '../../baseball/format';
 import type { Side } from '../../baseball/vocabulary';
 import type { GameHeader } from '../../state/game-headers';
 import { useTeam } from '../../state/teams';
-import { Box, Row } from '../../ui/Box';
+import { Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Figures, Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { useGoToGame } from '../navigation/use-go-to-game';
 
 /** The game in progress, one tap from its next pitch. */
@@ -21,14 +22,14 @@ export function ResumeBoard({ game }: { game: GameHeader }) {
       borderRadius="m"
       backgroundColor="board"
     >
-      <Box flexGrow={4} flexBasis={280} maxWidth="100%" gap="xs">
+      <WrapItem flexGrow={4} basis={280} gap="xs">
         <Text variant="label" color="onBoardMuted">
           In progress · {halfInningName(game)}
         </Text>
         {battingOrder.map((side) => (
           <TeamScore key={side} game={game} side={side} />
         ))}
-      </Box>
+      </WrapItem>
       <Button
         label="Resume scoring"
         icon="play"
@@ -46,7 +47,14 @@ function TeamScore({ game, side }: { game: GameHeader; side: Side }) {
   const color = side === 'us' ? 'accent' : 'onBoard';
   return (
     <Row paddingHorizontal="m" paddingVertical="xxs" borderRadius="s" backgroundColor="boardRaised">
-      <Text variant="title" color={color} flex={1} numberOfLines={1}>
+      <Text
+        variant="title"
+        color={color}
+        flex={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+      >
         {team?.name}
       </Text>
       <Figures variant="title" color={color}>

@@ -13,16 +13,17 @@ import { SampleButton } from './SampleButton';
 /** Leads a new coach from an empty app to the first pitch. */
 export function Welcome() {
   const stack = useStack();
-  const { isWide } = useLayout();
+  const { isWide, isShort, isNarrow } = useLayout();
+  const hasTwoColumns = isWide || (isShort && !isNarrow);
   const team = useTeams().find(({ isOwn }) => isOwn);
 
   return (
     <Box flexGrow={1} justifyContent="center">
-      <Card isFlush flexDirection={isWide ? 'row' : 'column'}>
-        <Box flex={isWide ? 4 : undefined} minHeight={170} backgroundColor="board">
+      <Card isFlush flexDirection={hasTwoColumns ? 'row' : 'column'}>
+        <Box flex={hasTwoColumns ? 4 : undefined} minHeight={170} backgroundColor="board">
           <Ballpark />
         </Box>
-        <Box flex={isWide ? 5 : undefined} padding="xl" gap="xl">
+        <Box flex={hasTwoColumns ? 5 : undefined} padding="xl" gap="xl">
           <Box>
             <Text role="heading" variant="display">
               No games yet

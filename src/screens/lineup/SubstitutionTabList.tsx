@@ -1,13 +1,12 @@
 import { ScrollView } from 'react-native';
 import { Box } from '../../ui/Box';
-import { useLayout } from '../../ui/layout';
+import { MAX_FONT_SCALE, useLayout } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import type { SubstitutionTab } from './substitution-tabs';
 
 const SIDEBAR_WIDTH = 184;
 const NARROW_TAB_WIDTH = 104;
-const MAX_FONT_SCALE = 1.3;
 
 interface SubstitutionTabListProps {
   tabs: readonly SubstitutionTab[];
@@ -17,7 +16,7 @@ interface SubstitutionTabListProps {
 
 /** A sidebar, or wrapping rows above the panel in a narrow window. */
 export function SubstitutionTabList({ tabs, selectedTab, onSelect }: SubstitutionTabListProps) {
-  const { isNarrow, isShort } = useLayout();
+  const { isNarrow, isShort, fontScale } = useLayout();
 
   const tabList = (
     <Box
@@ -67,7 +66,7 @@ export function SubstitutionTabList({ tabs, selectedTab, onSelect }: Substitutio
 
   if (isNarrow) return tabList;
   return (
-    <Box width={SIDEBAR_WIDTH} backgroundColor="board">
+    <Box width={SIDEBAR_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)} backgroundColor="board">
       <ScrollView>{tabList}</ScrollView>
     </Box>
   );

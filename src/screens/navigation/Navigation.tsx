@@ -18,12 +18,14 @@ const TABS = [
 ] as const;
 
 const TAB_BAR_HEIGHT = 58;
+const SHORT_TAB_BAR_HEIGHT = 46;
 
 const Tabs = createBottomTabNavigator();
 
 export function Navigation() {
   const { colors } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isShort } = useLayout();
+  const tabBarHeight = isShort && !isNarrow ? SHORT_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   const insets = useSafeAreaInsets();
   const theme = {
     ...DefaultTheme,
@@ -46,6 +48,8 @@ export function Navigation() {
           tabBarInactiveTintColor: colors.muted,
           tabBarActiveBackgroundColor: colors.primarySoft,
           tabBarLabelPosition: isNarrow ? 'below-icon' : 'beside-icon',
+          // The bar has a fixed height, which a scaled label would overflow.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: {
             fontFamily: FONTS.strong,
             fontWeight: 'normal',
@@ -55,7 +59,7 @@ export function Navigation() {
           tabBarStyle:
             getFocusedRouteNameFromRoute(route) === 'Live'
               ? { display: 'none' }
-              : { height: TAB_BAR_HEIGHT + insets.bottom },
+              : { height: tabBarHeight + insets.bottom },
         })}
       >
         {TABS.map(({ root, icon }) => (

@@ -19,7 +19,7 @@ const Who = memo(function Who({ title, pitcher }: { title: string; pitcher: Play
       <Text variant="label" color="onBoardMuted">
         {title}
       </Text>
-      <Text role="heading" variant="heading" color="onBoard" numberOfLines={1}>
+      <Text role="heading" variant="heading" color="onBoard" numberOfLines={2}>
         {throws ? `${name} (${throws})` : name}
       </Text>
     </Box>

@@ -4,8 +4,11 @@ import { otherSide, type Side } from '../../baseball/vocabulary';
 import { useGameSelector } from '../../state/game';
 import { Badge } from '../../ui/Badge';
 import { Box, Row } from '../../ui/Box';
+import { useLayout } from '../../ui/layout';
 import { Stat } from '../../ui/Stat';
 import type { Mound } from './use-mound';
+
+const STAT_WIDTH = 104;
 
 /** The signs of a tiring pitcher. */
 export function PitcherForm({ side, outing }: { side: Side; outing: Mound['outing'] }) {
@@ -14,10 +17,11 @@ export function PitcherForm({ side, outing }: { side: Side; outing: Mound['outin
     ({ state }) => state.teams[otherSide(side)].lineup.filter(({ player }) => player).length,
   );
   const time = timeThroughOrder(outing.line.battersFaced, battersInOrder);
+  const statWidth = STAT_WIDTH * useLayout().fontScale;
   return (
     <Row flexWrap="wrap">
-      <Stat label="Strike rate" value={percent(game)} flexGrow={1} flexBasis={104} />
-      <Row flexGrow={1} flexBasis={104} alignItems="flex-end" gap="none">
+      <Stat label="Strike rate" value={percent(game)} flexGrow={1} flexBasis={statWidth} />
+      <Row flexGrow={1} flexBasis={statWidth} alignItems="flex-end" gap="none">
         <Stat label={`Last ${RECENT_PITCHES}`} value={percent(recent)} />
         {isFading && (
           <Box marginBottom="xs">
@@ -25,7 +29,12 @@ export function PitcherForm({ side, outing }: { side: Side; outing: Mound['outin
           </Box>
         )}
       </Row>
-      <Stat label="Through order" value={`${ordinal(time)} time`} flexGrow={1} flexBasis={104} />
+      <Stat
+        label="Through order"
+        value={`${ordinal(time)} time`}
+        flexGrow={1}
+        flexBasis={statWidth}
+      />
     </Row>
   );
 }

@@ -43,7 +43,7 @@ interface EntryLineProps {
 function EntryLine({ entry, isResult, detail }: EntryLineProps) {
   const nameOf = useNameOf();
   return (
-    <Row gap="m">
+    <Row>
       <EventMark event={entry.event} />
       <Row flex={1} flexWrap="wrap" justifyContent="space-between" rowGap="xs">
         <Box flexShrink={1}>
@@ -91,7 +91,7 @@ export const AppearanceRow = memo(function AppearanceRow({
         paddingLeft="m"
         paddingRight="s"
       >
-        <Box flex={1} gap="xs" paddingRight="xs">
+        <Box flex={1} gap="xs">
           {listedEntries.map((entry) => (
             <EntryLine
               key={entry.event.id}
@@ -101,7 +101,7 @@ export const AppearanceRow = memo(function AppearanceRow({
             />
           ))}
           {openText !== null && (
-            <Row gap="m">
+            <Row>
               <Box width={MARK_WIDTH} alignItems="center">
                 <Icon name="ball" />
               </Box>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Situation } from '../../baseball/vocabulary';
 import { Box, Row } from '../../ui/Box';
-import { useLayout } from '../../ui/layout';
+import { MAX_FONT_SCALE, useLayout } from '../../ui/layout';
 import { Tappable } from '../../ui/Tappable';
 import { Figures, Text } from '../../ui/Text';
 import type { SituationProps } from './situation';
@@ -56,10 +56,21 @@ function Cell({ name, value, note, heat, isChosen, isStacked, onPress }: CellPro
       borderColor={isChosen ? 'ink' : ground}
       backgroundColor={ground}
     >
-      <Figures variant="heading" color={ink}>
+      <Figures
+        variant="heading"
+        color={ink}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {value}
       </Figures>
-      <Figures variant="small" color={ink} textAlign="center">
+      <Figures
+        variant="small"
+        color={ink}
+        textAlign="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {note}
       </Figures>
     </Tappable>
@@ -88,8 +99,8 @@ export function HeatGrid<RowAxis extends Axis>({
   situation,
   onChange,
 }: HeatGridProps<RowAxis>) {
-  const { isNarrow } = useLayout();
-  const titleWidth = isNarrow ? 78 : 130;
+  const { isNarrow, fontScale } = useLayout();
+  const titleWidth = isNarrow ? 78 : 130 * Math.min(fontScale, MAX_FONT_SCALE);
   const grid = rows.map((row) => ({
     row,
     cells: columns.map((column) => {
@@ -110,7 +121,15 @@ export function HeatGrid<RowAxis extends Axis>({
       <Row aria-hidden gap="xxs" paddingBottom="xxs">
         <Box width={titleWidth} />
         {columns.map(({ title }) => (
-          <Text key={title} variant="label" textAlign="center" flex={1}>
+          <Text
+            key={title}
+            variant="label"
+            textAlign="center"
+            flex={1}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         ))}
@@ -123,10 +142,11 @@ export function HeatGrid<RowAxis extends Axis>({
             flexDirection={isNarrow ? 'column' : 'row'}
             alignItems={isNarrow ? 'flex-start' : 'center'}
             alignSelf="center"
+            paddingVertical="xxs"
             columnGap="s"
           >
             {row.picture}
-            <Text variant="smallStrong" flexShrink={1}>
+            <Text variant="smallStrong" flexShrink={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {row.title}
             </Text>
           </Box>

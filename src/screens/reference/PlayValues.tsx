@@ -2,6 +2,7 @@ import { gain } from '../../baseball/format';
 import { explain } from '../../baseball/tactics/explain';
 import { averageMatchup } from '../../baseball/tactics/matchup';
 import { Box, Row } from '../../ui/Box';
+import { useLayout } from '../../ui/layout';
 import { Figures, Text } from '../../ui/Text';
 import { FIRST_PITCH, type SectionProps } from './situation';
 
@@ -29,6 +30,7 @@ function SignedBar({ fraction }: { fraction: number }) {
 
 /** The change in expected runs for each result of an average batter's appearance. */
 export function PlayValues({ situation, expectancy }: Omit<SectionProps, 'onChange'>) {
+  const { fontScale } = useLayout();
   const { outs, bases, balls, strikes } = situation;
   // The first inning keeps the basis at runs, whatever inning and lead are selected.
   const matchup = averageMatchup({ ...FIRST_PITCH, outs, bases, balls, strikes }, 'mlb');
@@ -42,7 +44,7 @@ export function PlayValues({ situation, expectancy }: Omit<SectionProps, 'onChan
     <Box role="list" aria-label="Change in expected runs">
       {sortedOutcomes.map(({ label, value }) => (
         <Row key={label} accessible role="listitem" minHeight={28}>
-          <Text variant="smallStrong" flex={0.7}>
+          <Text variant="smallStrong" flex={0.7 * fontScale}>
             {label}
           </Text>
           <SignedBar fraction={value / axisMax} />
@@ -50,7 +52,7 @@ export function PlayValues({ situation, expectancy }: Omit<SectionProps, 'onChan
             variant="strong"
             color={value < 0 ? 'dangerInk' : 'primaryInk'}
             textAlign="right"
-            minWidth={VALUE_WIDTH}
+            minWidth={VALUE_WIDTH * fontScale}
           >
             {gain(value, 'runs')}
           </Figures>

@@ -5,17 +5,18 @@ import { BasesGlyph } from '../../ui/Bases';
 import { Box, Row } from '../../ui/Box';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { baseOutName, countName } from '../advice/situation-names';
 import { gameSpotName, type SectionProps } from './situation';
 
 /** Two values that wrap together, so that the four form one row or a 2×2 grid. */
 function StatPair({ values }: { values: Record<string, string> }) {
   return (
-    <Row flexGrow={1} flexBasis={280} maxWidth="100%" alignItems="flex-end">
+    <WrapItem basis={280} alignItems="flex-end" flexDirection="row" gap="s">
       {Object.entries(values).map(([label, value]) => (
         <Stat key={label} isOnBoard label={label} value={value} flex={1} />
       ))}
-    </Row>
+    </WrapItem>
   );
 }
 
@@ -27,16 +28,18 @@ export function Readout({ situation, expectancy, showsValues, action }: ReadoutP
   const stealBreakEven = steal && breakEven(expectancy, situation, steal, 'runs');
   return (
     <Box backgroundColor="board" borderRadius="m" paddingHorizontal="l" paddingVertical="m" gap="s">
-      <Row gap="m">
-        <BasesGlyph bases={situation.bases} color="accent" />
-        <Row flex={1} flexWrap="wrap" alignItems="baseline" columnGap="m" rowGap="none">
-          <Text variant="strong" color="onBoard" flexShrink={1}>
-            {baseOutName(situation)}
-          </Text>
-          <Text variant="small" color="onBoardMuted" flexShrink={1}>
-            {`${countName(situation)} · ${gameSpotName(situation)}`}
-          </Text>
-        </Row>
+      <Row flexWrap="wrap" columnGap="m">
+        <WrapItem basis={200} flexGrow={100} flexDirection="row" alignItems="center" gap="m">
+          <BasesGlyph bases={situation.bases} color="accent" />
+          <Row flex={1} flexWrap="wrap" alignItems="baseline" columnGap="m" rowGap="none">
+            <Text variant="strong" color="onBoard" flexShrink={1}>
+              {baseOutName(situation)}
+            </Text>
+            <Text variant="small" color="onBoardMuted" flexShrink={1}>
+              {`${countName(situation)} · ${gameSpotName(situation)}`}
+            </Text>
+          </Row>
+        </WrapItem>
         {action}
       </Row>
       {showsValues && (

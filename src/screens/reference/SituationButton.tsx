@@ -14,6 +14,7 @@ export function SituationButton(props: SituationProps) {
         label="Change the situation"
         text="Change"
         kind="accent"
+        flexGrow={1}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

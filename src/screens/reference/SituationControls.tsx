@@ -7,6 +7,7 @@ import { Box, Row } from '../../ui/Box';
 import { numberOptions, Segmented, type Option } from '../../ui/Segmented';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { BALLS, OUTS, STRIKES, type SituationProps } from './situation';
 
 /** Every extra inning has the values of the last scheduled one. */
@@ -46,7 +47,7 @@ function ChoiceRow<Value>(props: ChoiceRowProps<Value>) {
 export function SituationControls({ situation, onChange }: SituationProps) {
   return (
     <Row flexWrap="wrap" alignItems="flex-end" columnGap="xl">
-      <Box flexGrow={1} flexBasis={250} gap="s">
+      <WrapItem basis={250} gap="s">
         <Row>
           <Box flex={1}>
             <Text variant="strong">Runners</Text>
@@ -62,8 +63,8 @@ export function SituationControls({ situation, onChange }: SituationProps) {
             onChange={(value) => onChange({ [field]: value })}
           />
         ))}
-      </Box>
-      <Box flexGrow={1} flexBasis={250} gap="s">
+      </WrapItem>
+      <WrapItem basis={250} gap="s">
         <ChoiceRow
           label="Half"
           options={HALF_OPTIONS}
@@ -95,7 +96,7 @@ export function SituationControls({ situation, onChange }: SituationProps) {
           max={MOST_SCHEDULED_INNINGS}
           onChange={(innings) => onChange({ innings })}
         />
-      </Box>
+      </WrapItem>
     </Row>
   );
 }

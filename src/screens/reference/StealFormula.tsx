@@ -4,6 +4,7 @@ import { decimal, percent } from '../../baseball/format';
 import type { Basis } from '../../baseball/vocabulary';
 import { Box, Row } from '../../ui/Box';
 import { Figures, Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import type { SectionProps } from './situation';
 
 const VALUE_TEXTS: Record<Basis, (value: number) => string> = {
@@ -20,11 +21,10 @@ export function StealFormula({ expectancy, situation, steal, basis }: StealFormu
   const values = { Now: now, 'If safe': safe, 'If caught': caught };
 
   return (
-    <Box
+    <WrapItem
       role="group"
       aria-label={`By ${basis}`}
-      flexGrow={1}
-      flexBasis={250}
+      basis={250}
       gap="xs"
       padding="m"
       borderRadius="m"
@@ -63,6 +63,6 @@ export function StealFormula({ expectancy, situation, steal, basis }: StealFormu
       ) : (
         <Text variant="smallStrong">The base gains nothing here, so no risk is worth taking.</Text>
       )}
-    </Box>
+    </WrapItem>
   );
 }

@@ -4,6 +4,7 @@ import { Row } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { BY_BASES, BY_OUTS } from './axes';
 import { HeatGrid } from './HeatGrid';
 import { gameSpotName, type SectionProps } from './situation';
@@ -35,13 +36,22 @@ export function WinsSection({ expectancy, ...grid }: SectionProps) {
         <Text variant="small" textAlign="center">
           Lead of the team at bat. Tap the curve to change it.
         </Text>
-        <Row gap="l" padding="m" borderRadius="m" backgroundColor="ground">
+        <Row
+          flexWrap="wrap"
+          columnGap="l"
+          rowGap="xs"
+          padding="m"
+          borderRadius="m"
+          backgroundColor="ground"
+        >
           <Stat label="Leverage" value={`${decimal(leverage, 1)}×`} />
-          <Text variant="small" flex={1}>
-            <Text variant="smallStrong">{leverageBand(leverage)}. </Text>
-            Leverage is how far this batter can swing the game, where an average turn at bat is 1.
-            From {HIGH_LEVERAGE} up, it is the moment for your best reliever or pinch hitter.
-          </Text>
+          <WrapItem basis={190}>
+            <Text variant="small">
+              <Text variant="smallStrong">{leverageBand(leverage)}. </Text>
+              Leverage is how far this batter can swing the game, where an average turn at bat is 1.
+              From {HIGH_LEVERAGE} up, it is the moment for your best reliever or pinch hitter.
+            </Text>
+          </WrapItem>
         </Row>
       </Card>
       <Card

@@ -5,17 +5,14 @@ import { Box, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { useLayout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { LineScoreBoard } from './LineScoreBoard';
+
+const MAX_HEADLINE_SCALE = 1.1;
 
 function PitcherOfRecord({ title, pitcher }: Decision) {
   return (
-    <Box
-      accessible
-      role="group"
-      aria-label={`${title}: ${fullName(pitcher)}`}
-      flexGrow={1}
-      flexBasis={200}
-    >
+    <WrapItem accessible role="group" aria-label={`${title}: ${fullName(pitcher)}`} basis={200}>
       <Text variant="strong" color="onBoard">
         <Text variant="label" color="accent">
           {title}
@@ -25,7 +22,7 @@ function PitcherOfRecord({ title, pitcher }: Decision) {
       <Text variant="small" color="onBoardMuted">
         {pitchingDay(pitcher.line)}
       </Text>
-    </Box>
+    </WrapItem>
   );
 }
 
@@ -43,7 +40,12 @@ export function ResultBoard({ report, onChangeDecisions }: ResultBoardProps) {
         <Text variant="label" color="accent">
           {report.standing}
         </Text>
-        <Text role="heading" variant={isWide ? 'display' : 'title'} color="onBoard">
+        <Text
+          role="heading"
+          variant={isWide ? 'display' : 'title'}
+          color="onBoard"
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+        >
           {report.headline}
         </Text>
       </Box>

@@ -3,6 +3,7 @@ import { Box, Row } from '../../ui/Box';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
+import { WrapItem } from '../../ui/WrapItem';
 import { GameProgress } from '../recovery/GameProgress';
 import { ConfirmImport } from './ConfirmImport';
 import { LastBackup } from './LastBackup';
@@ -16,10 +17,10 @@ export function BackupPanel() {
   return (
     <Box gap="s">
       <Row flexWrap="wrap" gap="l" padding="l" borderRadius="m" backgroundColor="board">
-        <Box flexGrow={100} flexBasis={320} maxWidth="100%">
+        <WrapItem flexGrow={100} basis={320}>
           <LastBackup />
-        </Box>
-        <Row flexGrow={1} flexBasis={384} maxWidth="100%" flexWrap="wrap">
+        </WrapItem>
+        <WrapItem basis={384} flexWrap="wrap" flexDirection="row" alignItems="center" gap="s">
           <Button
             label="Export a backup"
             icon="share"
@@ -36,7 +37,7 @@ export function BackupPanel() {
             disabled={isWorking}
             onPress={pickBackup}
           />
-        </Row>
+        </WrapItem>
       </Row>
       {isWorking && (
         <Card>

@@ -9,6 +9,7 @@ import { DayField } from '../../ui/DayField';
 import { Field, FieldError } from '../../ui/Field';
 import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
+import { WrapItem } from '../../ui/WrapItem';
 import type { DraftProps } from './draft-props';
 import { NewOpponentSheet } from './NewOpponentSheet';
 
@@ -24,14 +25,14 @@ export function GameCard({ children, ...form }: DraftProps & { children: ReactNo
       {children}
       <OpponentField {...form} />
       <Row flexWrap="wrap" alignItems="flex-start" gap="m">
-        <Box flexGrow={1} flexBasis={150}>
+        <WrapItem basis={150}>
           <DayField
             label="Date"
             value={draft.date}
             onChange={(date) => onChange((now) => ({ ...now, date }))}
           />
-        </Box>
-        <Box flexGrow={1} flexBasis={150}>
+        </WrapItem>
+        <WrapItem basis={150}>
           <Field label={draft.isHome ? 'We bat last' : 'We bat first'}>
             <Segmented
               label="Home or away"
@@ -40,7 +41,7 @@ export function GameCard({ children, ...form }: DraftProps & { children: ReactNo
               onChange={(isHome) => onChange((now) => ({ ...now, isHome }))}
             />
           </Field>
-        </Box>
+        </WrapItem>
       </Row>
     </Card>
   );
@@ -62,15 +63,15 @@ function OpponentField({ draft, error, onChange }: DraftProps) {
           <Button {...add} />
         </Field>
       ) : (
-        <Row alignItems="flex-end">
-          <Box flex={1}>
+        <Row flexWrap="wrap" alignItems="flex-end">
+          <WrapItem basis={200}>
             <Select
               label="Opponent"
               choices={rivals.map(({ id, name }) => ({ value: id, label: name }))}
               value={draft.opponentTeamId}
               onChange={choose}
             />
-          </Box>
+          </WrapItem>
           <Button {...add} text="New" />
         </Row>
       )}

@@ -6,6 +6,7 @@ import { DeleteGameButton } from '../games/DeleteGameButton';
 import { useStack } from '../navigation/routes';
 import { useReturn } from '../navigation/use-return';
 import { SetupForm } from './SetupForm';
+import { useLayout } from '../../ui/layout';
 
 /** A scheduled game, to change or start; or a started one, to correct. */
 export function StoredGame() {
@@ -14,6 +15,7 @@ export function StoredGame() {
   const device = useDevice();
   const { id, state } = useOpenGame();
   const { apply } = useGameCommands();
+  const { isNarrow } = useLayout();
   const initial = draftOf(state.setup);
 
   async function save(setup: Setup) {
@@ -31,7 +33,14 @@ export function StoredGame() {
     <SetupForm
       title="Game setup"
       subtitle="Scheduled"
-      actions={<DeleteGameButton gameId={id} kind="board" onDeleted={goBack} />}
+      actions={
+        <DeleteGameButton
+          gameId={id}
+          kind="board"
+          text={isNarrow ? null : undefined}
+          onDeleted={goBack}
+        />
+      }
       gameId={id}
       initial={initial}
       playLabel="Start"

@@ -20,9 +20,13 @@ interface BoardProps {
 /** Four bare figures, or two with notes, fill a row on a phone. */
 const WIDTH = { bare: 66, withNote: 150 };
 const DIGIT_WIDTH = 13;
+const LABEL_WIDTH = 56;
 
-const getMinWidth = ({ value, note }: Figure) =>
-  note ? WIDTH.withNote : Math.max(WIDTH.bare, value.length * DIGIT_WIDTH);
+function getMinWidth({ value, note }: Figure, fontScale: number): number {
+  if (note) return WIDTH.withNote * fontScale;
+  const textWidth = Math.max(LABEL_WIDTH, value.length * DIGIT_WIDTH);
+  return Math.max(WIDTH.bare, textWidth * fontScale);
+}
 
 /** Headline figures on the scoreboard's green. */
 export function Board({ figures, subject, action }: BoardProps) {
@@ -43,7 +47,7 @@ export function Board({ figures, subject, action }: BoardProps) {
           {...figure}
           isOnBoard
           flexGrow={1}
-          flexBasis={fontScale * getMinWidth(figure)}
+          flexBasis={getMinWidth(figure, fontScale)}
         />
       ))}
       {action}

@@ -5,15 +5,16 @@ import { Meter } from '../../../ui/Meter';
 import { Stat } from '../../../ui/Stat';
 import { Text } from '../../../ui/Text';
 import type { Color } from '../../../ui/theme';
+import { WrapItem } from '../../../ui/WrapItem';
 import { needSentence } from './sentences';
 
 function Chance({ label, chance, color }: { label: string; chance: number; color: Color }) {
   const value = chance > 1 ? 'Over 100%' : percent(Math.max(0, chance), 1);
   return (
-    <Box flexGrow={1} flexBasis={130} gap="xs">
+    <WrapItem basis={130} gap="xs">
       <Stat isOnBoard label={label} value={value} />
       <Meter label={label} fraction={chance} color={color} track="boardRaised" />
-    </Box>
+    </WrapItem>
   );
 }
 

@@ -9,8 +9,10 @@ import {
 import type { DraftRow } from '../../../baseball/scoring/editor/view';
 import { MISPLAYS } from '../../../baseball/scoring/results';
 import { Box, Row } from '../../../ui/Box';
+import { useLayout } from '../../../ui/layout';
 import { Segmented } from '../../../ui/Segmented';
 import { Text } from '../../../ui/Text';
+import { WrapItem } from '../../../ui/WrapItem';
 import { Tick } from './Tick';
 
 const NAME_WIDTH = 140;
@@ -52,6 +54,7 @@ function Reasons({ row, onEdit }: RunnerCardProps) {
 /** Where one runner ended and why, each choice a single tap. */
 export function RunnerCard({ row, onEdit }: RunnerCardProps) {
   const { runner, name, from, to, destinations } = row;
+  const { fontScale } = useLayout();
   const origin = from === PLATE ? 'Batter' : `Runner from ${baseName(from)}`;
   return (
     <Box
@@ -63,13 +66,13 @@ export function RunnerCard({ row, onEdit }: RunnerCardProps) {
       borderColor="line"
     >
       <Row flexWrap="wrap" gap="xs">
-        <Box flexGrow={1} flexBasis={NAME_WIDTH} maxWidth="100%">
+        <WrapItem basis={NAME_WIDTH}>
           <Text variant="label">{origin}</Text>
           <Text variant="heading" numberOfLines={1}>
             {name}
           </Text>
-        </Box>
-        <Box width={BASE_WIDTH * destinations.length} maxWidth="100%">
+        </WrapItem>
+        <Box width={BASE_WIDTH * fontScale * destinations.length} maxWidth="100%">
           <Segmented
             label={`Where ${name} ended`}
             options={destinations.map((value) => ({ value, label: DESTINATION_LABELS[value] }))}

@@ -4,9 +4,10 @@ import { useExpectancy } from '../../../state/expectancy';
 import { useNameOf, usePlayerLookup } from '../../../state/players';
 import { useSettings } from '../../../state/settings';
 import { useTeamTotals } from '../../../state/summaries';
-import { Box, Row } from '../../../ui/Box';
+import { Row } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
+import { WrapItem } from '../../../ui/WrapItem';
 import { AdvicePanel } from '../../advice/AdvicePanel';
 import { castMatchup, type Cast } from './cast';
 import { CastCard } from './CastCard';
@@ -45,7 +46,7 @@ export function WhatIfSection({ situation, cast, onChange }: WhatIfSectionProps)
       )}
       {/* With any other alignment, Yoga gives the panel the height of both wrapped lines. */}
       <Row flexWrap="wrap" alignItems="stretch" gap="m">
-        <Box flexGrow={3} flexBasis={390} maxWidth="100%">
+        <WrapItem flexGrow={3} basis={390}>
           <Card isFlush>
             <AdvicePanel
               matchup={matchup}
@@ -55,10 +56,10 @@ export function WhatIfSection({ situation, cast, onChange }: WhatIfSectionProps)
               nameOf={(id: PlayerId) => (players.has(id) ? rosterName(id) : id)}
             />
           </Card>
-        </Box>
-        <Box flexGrow={2} flexBasis={240}>
+        </WrapItem>
+        <WrapItem flexGrow={2} basis={240}>
           <CastCard bases={situation.bases} level={level} cast={cast} onChange={onChange} />
-        </Box>
+        </WrapItem>
       </Row>
     </>
   );

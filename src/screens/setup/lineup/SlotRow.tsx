@@ -9,6 +9,7 @@ import { ChoiceSheet } from '../../../ui/ChoiceSheet';
 import { PositionSheet } from '../../../ui/PositionSheet';
 import { Tappable } from '../../../ui/Tappable';
 import { Figures, Text } from '../../../ui/Text';
+import { WrapItem } from '../../../ui/WrapItem';
 import type { CardEditor } from './use-card-editor';
 
 interface SlotRowProps {
@@ -39,10 +40,14 @@ export function SlotRow({ editor, slot, index, blankText }: SlotRowProps) {
         <Figures variant="heading" color="primaryInk" minWidth={24}>
           {index + 1}
         </Figures>
-        <Text flex={1} variant={batter ? 'strong' : 'body'} color={batter ? 'ink' : 'muted'}>
-          {name}
-        </Text>
-        {!!batter?.bats && <Text variant="small">Bats {batter.bats}</Text>}
+        <Row flex={1} flexWrap="wrap" rowGap="none">
+          <WrapItem basis={150}>
+            <Text variant={batter ? 'strong' : 'body'} color={batter ? 'ink' : 'muted'}>
+              {name}
+            </Text>
+          </WrapItem>
+          {!!batter?.bats && <Text variant="small">Bats {batter.bats}</Text>}
+        </Row>
       </Tappable>
       <Button
         label={`Position of batter ${index + 1}: ${slot.position ?? 'none'}`}

@@ -7,6 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Stat } from '../../../ui/Stat';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
+import { WrapItem } from '../../../ui/WrapItem';
 import { useStack } from '../../navigation/routes';
 import { Crest } from './Crest';
 import { useRosterSize } from './use-roster-size';
@@ -28,7 +29,7 @@ export function OwnTeamPlate({ team, season: { games, name } }: { team: Team; se
       backgroundColor="board"
     >
       <Row flex={1} flexWrap="wrap" gap="l">
-        <Row flexGrow={1} flexBasis={260} maxWidth="100%" gap="l">
+        <WrapItem basis={260} gap="l" flexDirection="row" alignItems="center">
           <Crest team={team} />
           <Box flex={1}>
             <Text variant="title" color="onBoard">
@@ -39,7 +40,7 @@ export function OwnTeamPlate({ team, season: { games, name } }: { team: Team; se
               {team.isSample && <Badge text="Sample" />}
             </Row>
           </Box>
-        </Row>
+        </WrapItem>
         {games.length > 0 && (
           <Row flexShrink={1} flexWrap="wrap" columnGap="xl">
             <Stat isOnBoard label={name} value={winsAndLosses(standing)} />

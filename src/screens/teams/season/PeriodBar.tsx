@@ -8,6 +8,7 @@ import { Button } from '../../../ui/Button';
 import { ChoiceSheet, type Choice } from '../../../ui/ChoiceSheet';
 import { DayField } from '../../../ui/DayField';
 import { useLayout } from '../../../ui/layout';
+import { WrapItem } from '../../../ui/WrapItem';
 import type { PeriodChoice } from './use-period';
 
 type Pickable = Season | 'all' | 'dates';
@@ -85,9 +86,9 @@ export function PeriodBar({ choice, children }: { choice: PeriodChoice; children
   return (
     <Box gap="s">
       <Row flexWrap="wrap" justifyContent="space-between">
-        <Box flexGrow={1} flexBasis={340} maxWidth={isNarrow ? '100%' : 560}>
+        <WrapItem basis={340} maxWidth={isNarrow ? '100%' : 560}>
           {children}
-        </Box>
+        </WrapItem>
         {seasons.length > 0 && <PeriodButton choice={choice} />}
       </Row>
       {period.kind === 'dates' && (

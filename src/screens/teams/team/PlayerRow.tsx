@@ -32,6 +32,8 @@ interface PlayerRowProps {
 }
 
 export function PlayerRow({ player, record, onPress }: PlayerRowProps) {
+  const { isNarrow } = useLayout();
+  const hasChevron = !isNarrow || !record;
   return (
     <ListRow
       title={player.name}
@@ -41,7 +43,7 @@ export function PlayerRow({ player, record, onPress }: PlayerRowProps) {
       trailing={
         <>
           {record && <Headline record={record} />}
-          <Icon name="forward" color="muted" />
+          {hasChevron && <Icon name="forward" color="muted" />}
         </>
       }
       onPress={onPress}
