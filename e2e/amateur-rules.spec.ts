@@ -72,7 +72,7 @@ test('a tenth batter under standard rules is recorded only after a warning', asy
   await saveLineup(page);
   await expect(sheet(page)).toContainText('These rules allow only nine batters.');
   await button(page, 'Record anyway').click();
-  await expect(batter(page)).toContainText('next #11 Mori');
+  await expect(batter(page)).toContainText('on deck #11 Mori');
 });
 
 test('the scorer chooses another tiebreak runner', async ({ page }) => {
