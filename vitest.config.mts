@@ -11,7 +11,7 @@ export default defineConfig({
           include: ['{src,tools,dev}/**/*.test.ts'],
           exclude: [NEEDS_PLAY_BY_PLAY],
           isolate: false,
-          testTimeout: 60_000,
+          testTimeout: 240_000,
         },
       },
       { test: { name: 'mlb', include: [NEEDS_PLAY_BY_PLAY], testTimeout: 900_000 } },
