@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { systemChromium } from './tools/chromium';
+import { getChromiumLaunchOptions } from './tools/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 const baseURL = `http://localhost:${port}`;
+
+// A page of the `app` project lives for seconds, in which optimizing costs more CPU than it saves.
+const NO_OPTIMIZING_COMPILERS = '--js-flags=--no-opt --no-maglev --liftoff-only';
 
 export default defineConfig({
   fullyParallel: true,
@@ -14,12 +17,18 @@ export default defineConfig({
     baseURL,
     viewport: { width: 1024, height: 768 },
     locale: 'en-US',
-    launchOptions: systemChromium(),
+    launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testDir: 'e2e', testIgnore: '**/e2e/{mlb,docs}/**', timeout: 90_000 },
+    {
+      name: 'app',
+      use: { launchOptions: getChromiumLaunchOptions(NO_OPTIMIZING_COMPILERS) },
+      testDir: 'e2e',
+      testIgnore: '**/e2e/{mlb,docs}/**',
+      timeout: 90_000,
+    },
     { name: 'mlb', testDir: 'e2e/mlb', timeout: 900_000 },
     { name: 'docs', testDir: 'e2e/docs', timeout: 180_000 },
     { name: 'kill', testDir: 'e2e', testMatch: 'kill.spec.ts', timeout: 1_800_000 },

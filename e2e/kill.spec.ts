@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { chromium, expect, test } from '@playwright/test';
 import { writeBackup } from '../src/storage/backup/write';
 import { league, manyGames, recorded } from '../src/storage/testing/data';
-import { systemChromium } from '../tools/chromium';
+import { getChromiumLaunchOptions } from '../tools/chromium';
 import { exportBackup, importBackup } from './support/backup';
 import { button } from './support/controls';
 import { exposeDatabase, runSql } from './support/database';
@@ -21,7 +21,7 @@ const PENDING_TAP_COUNT = 8;
 /** Launches a browser on this test's persistent profile, and checks the database's integrity. */
 async function launchApp() {
   const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), {
-    ...systemChromium(),
+    ...getChromiumLaunchOptions(),
     baseURL: test.info().project.use.baseURL,
   });
   // A large import or export can exceed the action timeout. The test's timeout still applies.

@@ -5,6 +5,8 @@ import { expectBoard, expectPitchCount, lastPlay, tap } from './support/live';
 import { resumeGame, withItsTeams } from './support/scored-game';
 import { expect, test } from './support/test';
 
+const TAP_INTERVAL_MS = 150;
+
 /** With the clock paused, consecutive taps fall within the double-tap timeout on any machine. */
 async function openGameWithPausedClock(page, game) {
   await page.clock.install({ time: '2027-04-17T10:00' });
@@ -42,6 +44,8 @@ test('a double tap that closes a sheet does not press the pad under it', async (
 test('a double tap on a correction applies it once', async ({ page }) => {
   await openGameWithPausedClock(page, play('1B 1B'));
   await button(page, '#1 to 3rd').click();
+  await expectBoard(page, { bases: ['1st', '3rd'] });
+  await page.clock.runFor(TAP_INTERVAL_MS);
   await tapCenterOf(page, button(page, '#1 to 2nd'));
   await page.clock.resume();
 

@@ -27,7 +27,12 @@ function findChromium(): string {
 }
 
 /** Playwright's launch options for the system's own Chromium. */
-export const systemChromium = () => ({
+export const getChromiumLaunchOptions = (...extraArguments: string[]) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+    ...extraArguments,
+  ],
 });

@@ -21,7 +21,7 @@ export interface Batch {
 
 const replayBatch = (batch: Batch) =>
   new Promise<GameReport[]>((resolve, reject) => {
-    const worker = fork(join(__dirname, 'replay-process.ts'), WORKER_OPTIONS);
+    const worker = fork(join(__dirname, 'worker.ts'), WORKER_OPTIONS);
     worker.once('message', (reports: GameReport[]) => resolve(reports));
     worker.once('close', (exitCode, signal) => {
       reject(
