@@ -11,11 +11,18 @@ const HAND_PATTERNS: [BattingHand, RegExp][] = [
 ];
 /** The Japanese notation 右投左打. Captures the throwing hand, then the batting hand. */
 export const JAPANESE_HANDS = /([右左両])投げ?[ /・]?([右左両])打ち?/;
+const PITCHER_POSITION = /\b[LR]HP\b/gi;
 const UNSEPARATED_PAIR = /^[a-z右左両]{2}$/i;
 const PAIR_SEPARATOR = / ?[/\\|,・\-–] ?| /;
 
 export const findHand = (cell: string) =>
   HAND_PATTERNS.find(([, pattern]) => pattern.test(folded(cell)))?.[0];
+
+/** The hand of the position "LHP" or "RHP" in `text`. Null if `text` has neither or both. */
+export function findPitchingHand(text: string): ThrowingHand | null {
+  const [hand = null, ...otherHands] = (text.match(PITCHER_POSITION) ?? []).map(readThrows);
+  return otherHands.every((otherHand) => otherHand === hand) ? hand : null;
+}
 
 export function readBats(cell: string): BattingHand | null {
   if (isBlank(cell)) return null;

@@ -38,6 +38,10 @@ export type Columns = Partial<Record<Field, number>>;
 /** A heading without its case, spaces, punctuation and remarks in brackets. */
 export const headingKey = (cell: string) => folded(cell).replace(/\([^()]*\)|[\s.,:*_'’&?-]/g, '');
 
+/** True for every column of positions, such as "Pos" and "Secondary Position". */
+export const isPositionHeading = (cell: string) =>
+  /^(role|type)$|pos(ition)?s?\d?$/.test(headingKey(cell));
+
 /** "Hits" and "Batting" are statistics, except directly before the throwing hand. */
 function findImpliedBatsColumn(keys: readonly string[]): Columns {
   const bats = keys.findIndex(

@@ -1,5 +1,6 @@
+import type { ThrowingHand } from '../../baseball/vocabulary';
 import { isBlank, numberIn, readNumber, tidy } from './cells';
-import { findHand, readBats, readThrows, type Hands } from './hands';
+import { findHand, findPitchingHand, readBats, readThrows, type Hands } from './hands';
 import { isSuffix } from './names';
 import { hasStaffRole, NON_PLAYER_MESSAGE } from './non-players';
 import {
@@ -31,9 +32,12 @@ const isIgnoredCell = (cell: string) => IGNORED_CELL_PATTERNS.some((pattern) => 
 export const isNameCell = (cell: string) =>
   !isNumber(cell) && !findHand(cell) && !isHandPair(cell) && !isIgnoredCell(cell);
 
-function readHandCells([bats, throws, ...rest]: readonly string[]): Hands | null {
+/** Reads the hands that have a cell each. With `pitchingHand`, a single cell is the batting side. */
+function readHandCells(cells: readonly string[], pitchingHand: ThrowingHand | null): Hands | null {
+  const handCells = cells.filter((cell) => findHand(cell) && !findPitchingHand(cell));
+  const [bats, throws = pitchingHand, ...rest] = handCells;
   if (bats === undefined) return null;
-  if (throws === undefined || rest.length > 0) throw new Unreadable(SINGLE_HAND_MESSAGE);
+  if (throws === null || rest.length > 0) throw new Unreadable(SINGLE_HAND_MESSAGE);
   return { bats: readBats(bats), throws: readThrows(throws) };
 }
 
@@ -69,5 +73,9 @@ export function readListLine(text: string): RosterEntry {
   const [number = null, ...extraNumbers] = numbers.filter((value) => value !== null);
   if (extraNumbers.length > 0) throw new Unreadable(AMBIGUOUS_CELLS_MESSAGE);
   if (number === null && hasStaffRole(name)) throw new Unreadable(NON_PLAYER_MESSAGE);
-  return { ...entry, ...readHandCells(cells.filter(findHand)), number };
+
+  // "LHP" or "RHP" that remains in the name, as in "Ren Abe (hits LHP)", is not a position.
+  const pitchingHand = findPitchingHand(entry.name) ? null : findPitchingHand(line);
+  const { bats, throws } = readHandCells(cells, pitchingHand) ?? entry;
+  return { ...entry, number, bats, throws: throws ?? pitchingHand };
 }

@@ -32,7 +32,7 @@ const NUMBER_IN_NAME = /(^| )\d\S* |#\d|^\d+$/;
 const SENTENCE = /[!?。]$|(\S+ ){6}/;
 
 const POSITION = [
-  '[123]B|SS|[LCRIO]F|INF|[MC]IF|DH|EH|[LR]HP|[SR]P|UT(?:IL|L)?|[PC]',
+  '[123]B|SS|[LCRIO]F|INF|[MC]IF|DH|EH|[LRlr](?:HP|hp)|[SR]P|UT(?:IL|L)?|[PC]',
   '[Pp]itcher|[Cc]atcher|[Ss]hortstop|[Uu]tility|(?:[Ii]n|[Oo]ut)field(?:er)?',
   '(?:[Ff]irst|[Ss]econd|[Tt]hird|1st|2nd|3rd) [Bb]ase|(?:[Ll]eft|[Cc]enter|[Rr]ight) [Ff]ield',
   '(?:投|捕|[内外]野|[一二三]塁|遊撃|[左右]翼|中堅)手',

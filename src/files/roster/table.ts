@@ -1,7 +1,14 @@
 import { findBattingColumns, readBatting } from './batting-columns';
 import { isBlank, readNumber } from './cells';
-import { readBats, readHandPair, readThrows, type Hands } from './hands';
-import { fieldCount, findColumns, hasNames, type Columns, type Field } from './headings';
+import { findPitchingHand, readBats, readHandPair, readThrows, type Hands } from './hands';
+import {
+  fieldCount,
+  findColumns,
+  hasNames,
+  isPositionHeading,
+  type Columns,
+  type Field,
+} from './headings';
 import { joinName, readName } from './names';
 import { hasStaffRole, isPlayerSection, isTotalsLabel, NON_PLAYER_MESSAGE } from './non-players';
 import { extractNumber } from './player-text';
@@ -91,6 +98,9 @@ export function parseTableRows(lines: readonly string[], header: Header): Source
     );
   }
   const battingColumns = findBattingColumns(header.cells);
+  const isPositionColumn = header.cells.map(isPositionHeading);
+  const readPitchingHand = (cells: readonly string[]) =>
+    findPitchingHand(cells.filter((_, index) => isPositionColumn[index]).join(' '));
   const bodyLines = lines.slice(lineIndex + 1);
 
   return splitRows(bodyLines, separator).flatMap((cells, index) => {
@@ -103,7 +113,8 @@ export function parseTableRows(lines: readonly string[], header: Header): Source
         throw new Unreadable('It has more cells than the header. Quote a name that has a comma.');
       }
       const batting = battingColumns && readBatting(cells, battingColumns);
-      return { ...readPlayer(getCell, columns), batting };
+      const player = readPlayer(getCell, columns);
+      return { ...player, throws: player.throws ?? readPitchingHand(cells), batting };
     }
     const text = cells?.filter(Boolean).join(', ') ?? bodyLines[index] ?? '';
     return [{ row: lineIndex + index + 2, text, read }];
