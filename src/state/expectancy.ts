@@ -4,8 +4,7 @@ import { scoringLevelOf } from './scoring-level';
 import { useSource, useWhileFocused } from './subscriptions';
 
 /** Runs per nine innings in the finished games. Null while they are too few to tell. */
-export const useRecordedRunsPerNine = () =>
-  useSource(useWhileFocused(useScorebook().tables.recorded));
+const useRecordedRunsPerNine = () => useSource(useWhileFocused(useScorebook().tables.recorded));
 
 /** Which tables are in use, without the cost of making them. */
 export function useScoringLevel() {

@@ -6,8 +6,6 @@ import {
 } from '../storage/game-queries';
 import { useGameQuery } from './game-query';
 
-export type { SummarizedGame } from '../baseball/game-header';
-
 /** The games that have begun, finished or not, oldest first. */
 export const useSummaries = (filter: SummaryFilter) => useGameQuery(findSummaries, filter);
 

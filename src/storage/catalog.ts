@@ -1,6 +1,6 @@
 import { createStore, type Store } from 'tinybase/store';
 import { gameHeaderSchema, type GameHeader } from '../baseball/game-header';
-import { AVERAGE_RATINGS, playerSchema, type Player } from '../baseball/player';
+import { BLANK_PLAYER, playerSchema, type Player } from '../baseball/player';
 import { teamSchema, type Team } from '../baseball/team';
 import type { GameId } from '../baseball/vocabulary';
 import { byId } from './data-set';
@@ -10,7 +10,7 @@ import { parseRow } from './rows';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './settings';
 import type { Source } from './source';
 
-export type Collection<Item> = Source<ReadonlyMap<string, Item>>;
+type Collection<Item> = Source<ReadonlyMap<string, Item>>;
 
 /** The rows that stay in memory: all but logs, summaries and totals. No persister is attached. */
 export interface Catalog {
@@ -45,15 +45,7 @@ function decodeTeam([key, json]: Row): Team {
   return { ...(parseRow(teamSchema, json) ?? standIn), id };
 }
 
-const UNREADABLE_PLAYER = {
-  name: 'Unreadable player',
-  number: null,
-  bats: null,
-  throws: null,
-  ratings: AVERAGE_RATINGS,
-  notes: '',
-  archived: false,
-};
+const UNREADABLE_PLAYER = { ...BLANK_PLAYER, name: 'Unreadable player' };
 
 function decodePlayer([key, json]: Row): Player {
   const [teamId = '', id = ''] = idsIn(key, keys.players);

@@ -1,6 +1,6 @@
 import type { Connection } from '../device/database';
 
-export type Migration = (connection: Connection) => Promise<unknown>;
+type Migration = (connection: Connection) => Promise<unknown>;
 
 /** Migration n takes a database from version n to n + 1. Append; never change a released one. */
 export const MIGRATIONS: Migration[] = [

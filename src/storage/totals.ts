@@ -14,7 +14,7 @@ import { noRowsIfCorrupt } from './sqlite-errors';
 import { isSettled, readSummaries } from './summaries';
 
 /** A team's settled games of one month. Seasons start on a month, so they are sums of these. */
-export interface TeamMonth {
+interface TeamMonth {
   key: string;
   teamId: TeamId;
   headers: GameHeader[];

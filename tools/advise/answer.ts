@@ -4,7 +4,7 @@ import { averageMatchup, averageProfile } from '../../src/baseball/tactics/match
 import type { Matchup } from '../../src/baseball/tactics/types';
 import type { Question } from './question';
 
-export function matchupOf(question: Question): Matchup {
+function matchupOf(question: Question): Matchup {
   const { innings, inning, half, outs, bases, balls, strikes, lead } = question;
   const situation = { innings, inning, half, outs, bases, balls, strikes, lead };
   const matchup: Matchup = {

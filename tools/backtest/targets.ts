@@ -4,7 +4,7 @@ import type { WinMetrics } from './win-expectancy';
 const MAX_LOG_LOSS = 0.471;
 const MAX_CALIBRATION_ERROR = 0.016;
 
-export interface TargetCheck {
+interface TargetCheck {
   target: string;
   isMet: boolean;
 }

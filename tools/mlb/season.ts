@@ -11,7 +11,7 @@ import { readTable } from './files';
 export type Club = (typeof CLUBS)[number];
 
 type Row<Columns extends readonly string[]> = Record<Columns[number], string>;
-export type GameRow = Row<typeof GAME_COLUMNS> & Row<typeof GAME_RESULT_COLUMNS>;
+type GameRow = Row<typeof GAME_COLUMNS> & Row<typeof GAME_RESULT_COLUMNS>;
 export type PlayRow = Row<typeof PLAY_COLUMNS>;
 export type SubRow = Row<typeof SUB_COLUMNS>;
 export type RulingRow = Row<typeof RULING_COLUMNS>;

@@ -7,7 +7,7 @@ import { clubOf, playerId, type Club, type RecordedGame } from './season';
 const POSITIONS_BY_CODE: readonly Position[] = [...FIELD_POSITIONS, 'DH', 'PH', 'PR'];
 export const positionOf = (code?: string) => POSITIONS_BY_CODE[Number(code) - 1] ?? null;
 
-export const otherClub = (club: Club): Club => (club === 'HOME' ? 'AWAY' : 'HOME');
+const otherClub = (club: Club): Club => (club === 'HOME' ? 'AWAY' : 'HOME');
 
 function lineupOf(game: RecordedGame, club: Club): Lineup {
   const batters = Array.from({ length: FULL_LINEUP }, (_, slot) => ({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dependencies } from '../../package.json';
 import { run } from './run';
 
-export type Platform = 'android' | 'ios';
+type Platform = 'android' | 'ios';
 
 const SOURCE_FOLDERS = { android: ['android'], ios: ['ios', 'apple'] };
 

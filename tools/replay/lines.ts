@@ -76,7 +76,7 @@ export function linesOf(gameId: string, state: GameState): Line[] {
   return rows.map(({ playerId, record }) => formatLine(gameId, playerId, record));
 }
 
-export interface Difference {
+interface Difference {
   column: string;
   text: string;
 }

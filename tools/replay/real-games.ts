@@ -78,7 +78,7 @@ export function gameScript(gameId: string, { rulings = false } = {}) {
   };
 }
 
-export interface GameChoice {
+interface GameChoice {
   seasons: readonly number[];
   /** Only this team's games, from its side. Left out, any team's, each from the home side. */
   team?: string;

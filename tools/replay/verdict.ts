@@ -6,7 +6,7 @@ const LEAST_EARNED_RUN_AGREEMENT = 0.993;
 const LEAST_RBI_AGREEMENT = 0.985;
 const MOST_TAPS_TO_FLOOR = 1.03;
 
-export interface Finding {
+interface Finding {
   name: string;
   figure: string;
   target?: { text: string; isMet: boolean };

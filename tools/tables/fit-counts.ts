@@ -1,5 +1,9 @@
-import { byEnding, sumAllEndings, type Ending } from '../../src/baseball/expectancy/endings';
-import type { CountModel, PitchChances } from '../../src/baseball/expectancy/plate-model';
+import { byEnding, type Ending } from '../../src/baseball/expectancy/endings';
+import {
+  normalizePitchChances,
+  type CountModel,
+  type PitchChances,
+} from '../../src/baseball/expectancy/plate-model';
 import {
   afterBall,
   afterStrike,
@@ -24,16 +28,7 @@ function fitPitches(appearances: readonly Appearance[]): PitchChances[] {
       else if (!failedBunt) entry(tallies, count)[kind]++;
     }
   }
-  return tallies.map(({ ball, calledStrike, miss, foul, ends }) => {
-    const total = ball + calledStrike + miss + foul + sumAllEndings(ends);
-    return {
-      ball: ball / total,
-      calledStrike: calledStrike / total,
-      miss: miss / total,
-      foul: foul / total,
-      ends: byEnding((ending) => ends[ending] / total),
-    };
-  });
+  return tallies.map(normalizePitchChances);
 }
 
 /** What each pitch does by count, and from that how an appearance ends from each count. */

@@ -1,7 +1,7 @@
 import type { Attempts } from '../../src/baseball/stats/record';
 import { sumOf } from './counting';
 
-export const HALF_WEIGHTS = [
+const HALF_WEIGHTS = [
   5, 10, 15, 20, 30, 40, 50, 60, 80, 100, 125, 150, 200, 250, 300, 400, 500, 700, 1000,
 ];
 

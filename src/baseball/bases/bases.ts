@@ -23,7 +23,6 @@ const bit = (base: Base) => 1 << (base - 1);
 export const isBase = (place: number): place is Base => place >= 1 && place < HOME;
 export const isOccupied = (bases: BaseMask, base: Base) => (bases & bit(base)) !== 0;
 export const withRunner = (bases: BaseMask, base: Base): BaseMask => bases | bit(base);
-export const withoutRunner = (bases: BaseMask, base: Base): BaseMask => bases & ~bit(base);
 export const maskOf = (occupied: readonly Base[]): BaseMask => occupied.reduce(withRunner, EMPTY);
 
 /** Lead runner first. */

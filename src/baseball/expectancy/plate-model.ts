@@ -1,4 +1,11 @@
-import { applyWeights, asChances, sumAllEndings, type ByEnding, type Weights } from './endings';
+import {
+  applyWeights,
+  asChances,
+  byEnding,
+  sumAllEndings,
+  type ByEnding,
+  type Weights,
+} from './endings';
 import { entry, type Count, type State } from './states';
 
 export interface Transition {
@@ -52,6 +59,19 @@ export function endingChances(
   const { endings } = entry(model.counts, count);
   const stateWeights = entry(model.states, state).weights;
   return asChances(applyWeights(applyWeights(endings, stateWeights), weights));
+}
+
+/** Scales the counts or weights of a pitch's results so that they sum to one. */
+export function normalizePitchChances(weights: PitchChances): PitchChances {
+  const { ball, calledStrike, miss, foul, ends } = weights;
+  const total = ball + calledStrike + miss + foul + sumAllEndings(ends);
+  return {
+    ball: ball / total,
+    calledStrike: calledStrike / total,
+    miss: miss / total,
+    foul: foul / total,
+    ends: byEnding((ending) => ends[ending] / total),
+  };
 }
 
 /** Misses per swing. A hit batter, under `ends.walk`, did not swing. */

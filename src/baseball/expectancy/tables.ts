@@ -18,7 +18,7 @@ import {
 import type { BaseOutCount } from './types';
 import { solveAfterHalf, type AfterHalf } from './win-chances';
 
-export interface RunRow extends BaseOutCount {
+interface RunRow extends BaseOutCount {
   runs: number;
 }
 

@@ -6,7 +6,7 @@ const MOST_LEAD = 30;
 const LEADS = upTo(2 * MOST_LEAD + 1).map((index) => index - MOST_LEAD);
 
 /** A team's chance of winning by its lead, from −30 to 30. */
-export type WinsByLead = readonly number[];
+type WinsByLead = readonly number[];
 
 /** The batting team's chances once its half is over, by the innings left after this one. */
 export type AfterHalf = Record<Half, readonly WinsByLead[]>;

@@ -6,7 +6,7 @@ export const RECENT_PITCHES = 15;
 /** Assumed: a fall in strike rate this large is worth a coach's look. */
 const FADING_DROP = 0.15;
 
-export interface StrikeRates {
+interface StrikeRates {
   game: Rate;
   /** Over his last `RECENT_PITCHES`. Null until he has thrown that many. */
   recent: Rate;

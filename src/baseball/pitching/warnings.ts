@@ -17,13 +17,13 @@ export interface PitchWarning {
   text: string;
 }
 
-export const CAP_NAMES: Record<Cap['rule'], string> = {
+const CAP_NAMES: Record<Cap['rule'], string> = {
   daily: 'daily limit',
   weekly: 'seven-day limit',
 };
 
 /** "no rest", "1 day's rest", "2 days' rest" */
-export function restName(days: number): string {
+function restName(days: number): string {
   if (days === 0) return 'no rest';
   return days === 1 ? "1 day's rest" : `${days} days' rest`;
 }

@@ -64,9 +64,9 @@ export const withOpponent = (draft: SetupDraft, opponentTeamId: TeamId): SetupDr
     : withCard({ ...draft, opponentTeamId }, 'them', blankCard());
 
 /** What is wrong, by the part of the draft where it is put right. */
-export type DraftProblems = Partial<Record<'opponent' | Side, string>>;
+type DraftProblems = Partial<Record<'opponent' | Side, string>>;
 
-export type DraftResult = { ok: true; setup: Setup } | { ok: false; problems: DraftProblems };
+type DraftResult = { ok: true; setup: Setup } | { ok: false; problems: DraftProblems };
 
 function ourLineupProblem(card: LineupCard, rules: Rules): string | undefined {
   const { min } = sizeRange(rules);

@@ -4,7 +4,7 @@ import type { TacticCall } from '../scoring/state';
 import { TACTIC_NAMES } from '../tactics/names';
 import { TACTICS, VALUE_BASES, type Basis, type Tactic } from '../vocabulary';
 
-export interface ShownOption {
+interface ShownOption {
   tactic: Tactic;
   share: number;
   gain: number;

@@ -69,7 +69,7 @@ export const keyPlays = <Point extends WinPoint>(flow: readonly Point[]) =>
     .slice(0, KEY_PLAYS);
 
 /** An inning's stretch of the chart: from the point before its first play to that of its last. */
-export interface InningSpan {
+interface InningSpan {
   inning: number;
   from: number;
   to: number;

@@ -15,7 +15,7 @@ import { matchupOf, type Background } from '../tactics/game-matchup';
 import { otherSide, type PlayerId, type Side, type Tactic } from '../vocabulary';
 import type { Dice } from './dice';
 
-export interface Simulation {
+interface Simulation {
   dice: Dice;
   background: Background;
   expectancy: Expectancy;

@@ -1,7 +1,7 @@
 import { OUT, type Destination } from '../bases/bases';
 
 /** Results that end a plate appearance. */
-export const BATTER_RESULTS = [
+const BATTER_RESULTS = [
   'single',
   'double',
   'triple',
@@ -39,7 +39,6 @@ export const RUNNER_RESULTS = [
   'runScored',
   'droppedFoul',
 ] as const;
-export type RunnerResult = (typeof RUNNER_RESULTS)[number];
 
 export const RESULTS = [...BATTER_RESULTS, ...RUNNER_RESULTS] as const;
 export type Result = (typeof RESULTS)[number];

@@ -12,13 +12,13 @@ export const LARGEST_RUN_RULE = 99;
 const inning = z.int().min(1).max(MOST_INNINGS);
 
 /** Exactly nine; nine or fewer; or any length, with batters joining as they arrive. */
-export const LINEUP_SIZES = ['nine', 'short', 'everyone'] as const;
+const LINEUP_SIZES = ['nine', 'short', 'everyone'] as const;
 
 /** Who may come back after leaving: nobody; a starter, once and in his own slot; or anyone. */
-export const REENTRY_RULES = ['none', 'startersOnce', 'free'] as const;
+const REENTRY_RULES = ['none', 'startersOnce', 'free'] as const;
 
 /** Whom a designated hitter may bat for. */
-export const DH_RULES = ['none', 'pitcher', 'anyFielder'] as const;
+const DH_RULES = ['none', 'pitcher', 'anyFielder'] as const;
 
 export const rulesSchema = z.object({
   innings: z.int().min(1).max(MOST_SCHEDULED_INNINGS),

@@ -30,7 +30,7 @@ export const setupSchema = z.object({
 });
 export type Setup = z.infer<typeof setupSchema>;
 
-export interface SetupError {
+interface SetupError {
   name:
     | 'sameTeam'
     | 'lineupSize'

@@ -3,7 +3,7 @@ import type { GameSummary } from '../stats/summary';
 export type GameResult = Pick<GameSummary, 'status' | 'ending' | 'score'>;
 
 /** Our side of some finished games. */
-export interface Standing {
+interface Standing {
   wins: number;
   losses: number;
   ties: number;

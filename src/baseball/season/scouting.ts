@@ -13,7 +13,7 @@ export interface ScoutedPlayer {
   record: PlayerRecord;
 }
 
-export interface KeyFigure {
+interface KeyFigure {
   label: string;
   value: string;
   note: string;

@@ -5,7 +5,7 @@ export type Rate = number | null;
 
 export const ratio = (part: number, whole: number): Rate => (whole === 0 ? null : part / whole);
 
-export const totalBases = (line: BattingLine) =>
+const totalBases = (line: BattingLine) =>
   line.hits + line.doubles + 2 * line.triples + 3 * line.homeRuns;
 
 export const battingAverage = (line: BattingLine) => ratio(line.hits, line.atBats);

@@ -54,7 +54,7 @@ export interface Attempts {
 }
 
 /** Answered calls only: a pending call is in no rate. */
-export type TacticRecord = Partial<Record<Tactic, Attempts>>;
+type TacticRecord = Partial<Record<Tactic, Attempts>>;
 
 /** What one player did, over one game or many. */
 export interface PlayerRecord {

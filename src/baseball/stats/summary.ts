@@ -6,7 +6,7 @@ import type { Appearance } from './appearances';
 import { boxScore, type TeamBox } from './box-score';
 import type { SparseRecord } from './record';
 
-export interface PlayerSummary extends SparseRecord {
+interface PlayerSummary extends SparseRecord {
   appearances?: Appearance[];
   /** Only for a pitcher who threw on a day other than the game's, after it was resumed. */
   pitchesByDay?: Record<Day, number>;

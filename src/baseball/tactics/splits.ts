@@ -38,7 +38,7 @@ export function splitOf(counts: ByEnding, { yes, no }: Split): Attempts {
 }
 
 /** A box score does not tell one out in play from another, so all stand under `groundOut`. */
-export function withOutsInPlay(known: Partial<ByEnding>, appearances: number): ByEnding {
+function withOutsInPlay(known: Partial<ByEnding>, appearances: number): ByEnding {
   const counts = byEnding((ending) => Math.max(known[ending] ?? 0, 0));
   counts.groundOut = Math.max(appearances - sumAllEndings(counts), 0);
   return counts;

@@ -48,7 +48,7 @@ export interface AvailableTactic {
   playerId: PlayerId;
 }
 
-export interface UnavailableTactic {
+interface UnavailableTactic {
   tactic: Tactic;
   isAvailable: false;
   share: 0;

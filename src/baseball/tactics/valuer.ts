@@ -36,7 +36,7 @@ import {
 /** By state: the transitions of balls in play when the runners start with the pitch. */
 const HEAD_START_TRANSITIONS: readonly Partial<ByEnding<readonly Transition[]>>[] = runnerGoing;
 
-export interface Lineup {
+interface Lineup {
   /** The level's average batter, who stands for everyone after the hitter on deck. */
   average: Weights;
   batter: Weights;

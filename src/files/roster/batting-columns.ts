@@ -3,7 +3,7 @@ import { isBlank, numberIn } from './cells';
 import { headingKey } from './headings';
 
 type Count = keyof BattingLine;
-export type BattingColumns = [Count, number][];
+type BattingColumns = [Count, number][];
 
 /** A missing one of these would count as zero, and flatter or wrong the player. */
 const REQUIRED: [Count, string][] = [

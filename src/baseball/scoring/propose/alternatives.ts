@@ -13,7 +13,7 @@ import { baseOutRefusal } from './pad-refusal';
 
 const MOST_ALTERNATIVES = 3;
 
-export interface Alternative {
+interface Alternative {
   /** What would differ: "#24 to 2nd". */
   label: string;
   gesture: Gesture;

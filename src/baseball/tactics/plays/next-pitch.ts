@@ -1,5 +1,9 @@
-import { byEnding, sumAllEndings, applyWeights, type Weights } from '../../expectancy/endings';
-import type { PitchChances, PlateModel } from '../../expectancy/plate-model';
+import { sumAllEndings, applyWeights, type Weights } from '../../expectancy/endings';
+import {
+  normalizePitchChances,
+  type PitchChances,
+  type PlateModel,
+} from '../../expectancy/plate-model';
 import { afterBall, afterStrike, entry, type Count, type State } from '../../expectancy/states';
 
 /**
@@ -25,15 +29,7 @@ export function getNextPitch(
   const miss = pitch.miss * strikeWeight;
   const foul = pitch.foul * (hasTwoStrikes(count) ? weightOf(count, 0) : strikeWeight);
   const ends = applyWeights(pitch.ends, here);
-
-  const total = ball + calledStrike + miss + foul + sumAllEndings(ends);
-  return {
-    ball: ball / total,
-    calledStrike: calledStrike / total,
-    miss: miss / total,
-    foul: foul / total,
-    ends: byEnding((ending) => ends[ending] / total),
-  };
+  return normalizePitchChances({ ball, calledStrike, miss, foul, ends });
 }
 
 export const hasTwoStrikes = (count: Count) => afterStrike(count) === null;

@@ -12,7 +12,7 @@ import type { Matchup, Profile } from '../types';
 type PlayerOverrides = Partial<Ratings & Pick<Profile, 'bats' | 'throws'>> & SparseRecord;
 
 /** The differences from average players at level `mlb` on the first pitch of a game. */
-export interface Scenario extends Partial<Situation> {
+interface Scenario extends Partial<Situation> {
   level?: Level;
   runsPerNine?: number | null;
   batter?: PlayerOverrides;
