@@ -19,59 +19,63 @@ const formatAverage = (numerator, denominator) =>
   formatRatio(numerator, denominator, 3).replace(/^0/, '');
 
 /** Every column except G, which the expected lines do not have for batters. */
-function buildBattingRow(sum) {
-  const atBats = sum('B_AB');
-  const timesOnBase = sum('B_H') + sum('B_BB') + sum('B_HP');
-  const onBaseChances = atBats + sum('B_BB') + sum('B_HP') + sum('B_SF');
-  const totalBases = sum('B_H') + sum('B_2B') + 2 * sum('B_3B') + 3 * sum('B_HR');
+function buildBattingRow(sumColumn) {
+  const atBats = sumColumn('B_AB');
+  const timesOnBase = sumColumn('B_H') + sumColumn('B_BB') + sumColumn('B_HP');
+  const onBaseChances = atBats + sumColumn('B_BB') + sumColumn('B_HP') + sumColumn('B_SF');
+  const totalBases =
+    sumColumn('B_H') + sumColumn('B_2B') + 2 * sumColumn('B_3B') + 3 * sumColumn('B_HR');
   return {
-    PA: sum('B_PA'),
+    PA: sumColumn('B_PA'),
     AB: atBats,
-    AVG: formatAverage(sum('B_H'), atBats),
+    AVG: formatAverage(sumColumn('B_H'), atBats),
     OBP: formatAverage(timesOnBase, onBaseChances),
     SLG: formatAverage(totalBases, atBats),
     OPS: formatAverage(timesOnBase * atBats + totalBases * onBaseChances, onBaseChances * atBats),
-    H: sum('B_H'),
-    '2B': sum('B_2B'),
-    '3B': sum('B_3B'),
-    HR: sum('B_HR'),
-    R: sum('B_R'),
-    RBI: sum('B_RBI'),
-    BB: sum('B_BB'),
-    K: sum('B_SO'),
-    HBP: sum('B_HP'),
-    SAC: sum('B_SH'),
-    SF: sum('B_SF'),
-    SB: sum('B_SB'),
-    CS: sum('B_CS'),
+    H: sumColumn('B_H'),
+    '2B': sumColumn('B_2B'),
+    '3B': sumColumn('B_3B'),
+    HR: sumColumn('B_HR'),
+    R: sumColumn('B_R'),
+    RBI: sumColumn('B_RBI'),
+    BB: sumColumn('B_BB'),
+    K: sumColumn('B_SO'),
+    HBP: sumColumn('B_HP'),
+    SAC: sumColumn('B_SH'),
+    SF: sumColumn('B_SF'),
+    SB: sumColumn('B_SB'),
+    CS: sumColumn('B_CS'),
   };
 }
 
 /** Every column except W, L, SV and S%, which the expected lines do not have. */
-function buildPitchingRow(sum) {
-  const outs = sum('P_OUT');
+function buildPitchingRow(sumColumn) {
+  const outs = sumColumn('P_OUT');
   return {
-    G: sum('P_G'),
+    G: sumColumn('P_G'),
     IP: `${Math.floor(outs / 3)}.${outs % 3}`,
-    ERA: formatRatio(27 * sum('P_ER'), outs, 2),
-    WHIP: formatRatio(3 * (sum('P_BB') + sum('P_H')), outs, 2),
-    BF: sum('P_TBF'),
-    H: sum('P_H'),
-    R: sum('P_R'),
-    ER: sum('P_ER'),
-    HR: sum('P_HR'),
-    BB: sum('P_BB'),
-    K: sum('P_SO'),
-    HBP: sum('P_HP'),
-    WP: sum('P_WP'),
-    BK: sum('P_BK'),
-    Pitches: sum('P_PITCH'),
+    ERA: formatRatio(27 * sumColumn('P_ER'), outs, 2),
+    WHIP: formatRatio(3 * (sumColumn('P_BB') + sumColumn('P_H')), outs, 2),
+    BF: sumColumn('P_TBF'),
+    H: sumColumn('P_H'),
+    R: sumColumn('P_R'),
+    ER: sumColumn('P_ER'),
+    HR: sumColumn('P_HR'),
+    BB: sumColumn('P_BB'),
+    K: sumColumn('P_SO'),
+    HBP: sumColumn('P_HP'),
+    WP: sumColumn('P_WP'),
+    BK: sumColumn('P_BK'),
+    Pitches: sumColumn('P_PITCH'),
   };
 }
 
 function buildExpectedRow(label, lines, buildRow) {
-  const sum = (column) => lines.reduce((total, line) => total + Number(line[column]), 0);
-  const cells = Object.entries(buildRow(sum)).map(([heading, value]) => [heading, String(value)]);
+  const sumColumn = (column) => lines.reduce((total, line) => total + Number(line[column]), 0);
+  const cells = Object.entries(buildRow(sumColumn)).map(([heading, value]) => [
+    heading,
+    String(value),
+  ]);
   return { Player: label, ...Object.fromEntries(cells) };
 }
 

@@ -74,7 +74,7 @@ export function sideOf({ ourTeamId, opponentTeamId }: GameHeader, teamId: TeamId
   return teamId === opponentTeamId ? 'them' : null;
 }
 
-const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+const compareCodeUnits = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export const oldestFirst = (a: GameHeader, b: GameHeader) =>
-  compareText(a.date, b.date) || a.createdAt - b.createdAt || compareText(a.id, b.id);
+  compareCodeUnits(a.date, b.date) || a.createdAt - b.createdAt || compareCodeUnits(a.id, b.id);

@@ -62,7 +62,7 @@ export interface Device {
   database: Database;
   /** Hands a file to the system share sheet. Cancelling the sheet is not an error. */
   share(file: TextFile, anchor?: Anchor): Promise<void>;
-  /** Hands `message` to the share sheet as text, which a chat app posts inline. */
+  /** Passes `message` to the share sheet as text, which a chat app posts inline. */
   shareMessage(message: string): Promise<void>;
   /** Creates an empty temporary file, replacing any of the same name. */
   createFileWriter(file: Omit<TextFile, 'text'>): FileWriter;

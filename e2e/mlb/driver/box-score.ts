@@ -33,8 +33,8 @@ function expectPlayerLines(reportRows, columns, { players, expected }) {
     const player = players.find(({ id }) => id === `${row.TEAM_ID}-${row.PLAYER_ID}`);
     return [`${row.TEAM_ID} ${player?.name}`, mapColumns(columns, (column) => Number(row[column]))];
   });
-  const byPlayer = ([first], [second]) => first.localeCompare(second);
-  const normalizeLines = (lines) => lines.filter(hasNonzeroCount).sort(byPlayer);
+  const compareByPlayer = ([first], [second]) => first.localeCompare(second);
+  const normalizeLines = (lines) => lines.filter(hasNonzeroCount).sort(compareByPlayer);
 
   expect(normalizeLines(expectedLines)).not.toHaveLength(0);
   expect(normalizeLines(actualLines)).toEqual(normalizeLines(expectedLines));

@@ -31,7 +31,7 @@ export function reviewCall(call: TacticCall): CallReview {
 
   const called = tactics[call.tactic];
   const rival = options.find(({ tactic }) => tactic !== call.tactic) ?? null;
-  // From the gains as displayed, so that the subtraction in the report checks out.
+  // From the gains as displayed, so that the margin equals their displayed difference.
   const edge = called && rival ? roundGain(called.gain, basis) - roundGain(rival.gain, basis) : 0;
   return { ...call, options, rival, edge, isGood: edge >= 0 || tooClose.includes(call.tactic) };
 }

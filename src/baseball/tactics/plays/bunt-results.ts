@@ -35,9 +35,9 @@ export function getBuntAdvances(
     });
   const safe = moveLeadRunner(basesOn(lead, 1));
   const out = moveLeadRunner(OUT);
-  const wild = moveRunners(bases, (from) => basesOn(from, 2));
+  const wildThrow = moveRunners(bases, (from) => basesOn(from, 2));
   return {
-    wildThrow: { bases: withRunner(wild.bases, 2), runs: wild.runs, outs: 0 },
+    wildThrow: { bases: withRunner(wildThrow.bases, 2), runs: wildThrow.runs, outs: 0 },
     buntHit: { bases: withRunner(safe.bases, 1), runs: safe.runs, outs: 0 },
     sacrifice: { bases: safe.bases, runs: safe.runs, outs: 1 },
     buntWasted: { bases, runs: 0, outs: 1 },

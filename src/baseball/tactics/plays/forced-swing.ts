@@ -14,7 +14,7 @@ import { hasTwoStrikes } from './next-pitch';
  */
 export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
   const weights = spot.weights.both;
-  const free = spot.getPitchToBatter(count);
+  const unforced = spot.getPitchToBatter(count);
   const strikeoutOdds = weights.strikeout / weights.groundOut;
 
   const missRate = withOdds(
@@ -26,19 +26,19 @@ export function getForcedSwingPitch(spot: Spot, count: Count): PitchChances {
     missRate,
     hasTwoStrikes(count) ? withTwoStrikes : beforeTwoStrikes,
   );
-  const chase = free.ball * FORCED_SWING.reachableShare;
-  const miss = free.calledStrike * missRate + chase * chaseMissRate;
-  const contact = free.calledStrike + chase - miss;
+  const chase = unforced.ball * FORCED_SWING.reachableShare;
+  const miss = unforced.calledStrike * missRate + chase * chaseMissRate;
+  const contact = unforced.calledStrike + chase - miss;
   const fair = contact * withOdds(measured.hitAndRun.fairOnContact, 1 / strikeoutOdds);
 
   const firstPitchEndings = spot.getPitchToBatter(FRESH_COUNT).ends;
   const weakEndings = { ...applyWeights(firstPitchEndings, FORCED_SWING.endings), walk: 0 };
   const scale = fair / sumAllEndings(weakEndings);
   return {
-    ball: free.ball - chase,
+    ball: unforced.ball - chase,
     calledStrike: 0,
-    miss: free.miss + miss,
-    foul: free.foul + contact - fair,
-    ends: byEnding((ending) => free.ends[ending] + weakEndings[ending] * scale),
+    miss: unforced.miss + miss,
+    foul: unforced.foul + contact - fair,
+    ends: byEnding((ending) => unforced.ends[ending] + weakEndings[ending] * scale),
   };
 }

@@ -16,19 +16,19 @@ export function getNextPitch(
   count: Count,
   weights: Weights,
 ): PitchChances {
-  const here = applyWeights(entry(model.states, state).weights, weights);
-  const weightOf = (next: Count | null, otherwise: number) =>
+  const stateWeights = applyWeights(entry(model.states, state).weights, weights);
+  const getCountWeight = (next: Count | null, endingWeight: number) =>
     next === null
-      ? otherwise
-      : sumAllEndings(applyWeights(entry(model.counts, next).endings, here));
+      ? endingWeight
+      : sumAllEndings(applyWeights(entry(model.counts, next).endings, stateWeights));
 
   const { pitch } = entry(model.counts, count);
-  const strikeWeight = weightOf(afterStrike(count), here.strikeout);
-  const ball = pitch.ball * weightOf(afterBall(count), here.walk);
+  const strikeWeight = getCountWeight(afterStrike(count), stateWeights.strikeout);
+  const ball = pitch.ball * getCountWeight(afterBall(count), stateWeights.walk);
   const calledStrike = pitch.calledStrike * strikeWeight;
   const miss = pitch.miss * strikeWeight;
-  const foul = pitch.foul * (hasTwoStrikes(count) ? weightOf(count, 0) : strikeWeight);
-  const ends = applyWeights(pitch.ends, here);
+  const foul = pitch.foul * (hasTwoStrikes(count) ? getCountWeight(count, 0) : strikeWeight);
+  const ends = applyWeights(pitch.ends, stateWeights);
   return normalizePitchChances({ ball, calledStrike, miss, foul, ends });
 }
 

@@ -30,7 +30,7 @@ export const RUNNER_ADVANCES: readonly OutcomeKind[] = [
 interface RunPlay {
   /** The throw that follows a pitch which is neither fouled nor put in play. */
   catcherThrow: Throw;
-  pitchAt(count: Count): PitchChances;
+  getPitch(count: Count): PitchChances;
   hasHeadStart: boolean;
   /** Whether the sign stays on when a foul makes it two strikes. */
   staysOn: boolean;
@@ -48,7 +48,7 @@ export function getRunnerGoingOutcomes(spot: Spot, play: RunPlay): Outcome[] {
 
   /** Adds the outcomes of the pitch at `count`, which is reached with `reachChance`. */
   function addPitch(count: Count, reachChance: number): void {
-    const pitch = play.pitchAt(count);
+    const pitch = play.getPitch(count);
     const ballCount = afterBall(count);
     const strikeCount = afterStrike(count);
     // A two-strike foul repeats the pitch, so the other results share its probability.

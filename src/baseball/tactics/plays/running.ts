@@ -23,7 +23,7 @@ const LOOKING_IN: Jump = { odds: measured.hitAndRun.jumpOdds, speed: 1 };
 const getFreeSwingOutcomes = (spot: Spot, catcherThrow: Throw, jump: Jump) =>
   getRunnerGoingOutcomes(spot, {
     catcherThrow,
-    pitchAt: spot.getPitchToBatter,
+    getPitch: spot.getPitchToBatter,
     hasHeadStart: jump !== DELAYED,
     staysOn: true,
   });
@@ -107,7 +107,7 @@ export function planHitAndRun(spot: Spot): Plan {
     player: spot.batter,
     outcomes: getRunnerGoingOutcomes(spot, {
       catcherThrow: createThrow(spot, going, getStealChance(spot, going, LOOKING_IN).chance),
-      pitchAt: (count) => getForcedSwingPitch(spot, count),
+      getPitch: (count) => getForcedSwingPitch(spot, count),
       hasHeadStart: true,
       staysOn: false,
     }),
