@@ -59,6 +59,13 @@ export async function expectBoard(page, { inning, bases, runs = {}, ...count }) 
 export const expectPitchCount = (page, pitchCount) =>
   expect(pitcher(page).getByText(new RegExp(`^${pitchCount} (pitch|pitches|P)$`))).toBeVisible();
 
+/** Waits for the parts under `DeferredGame`, which render after the scoreboard's frame. */
+export const waitForDeferredRender = (page) =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 50 }));
+  });
+
 /** From the Games list, opens the one game in progress. */
 export async function resume(page) {
   await button(page, 'Resume scoring').click();

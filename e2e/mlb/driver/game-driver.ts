@@ -11,7 +11,14 @@ import {
   endGame,
   performSubstitution,
 } from '../../support/lineup';
-import { corrections, expectBoard, expectPitchCount, lastPlay, tap } from '../../support/live';
+import {
+  corrections,
+  expectBoard,
+  expectPitchCount,
+  lastPlay,
+  tap,
+  waitForDeferredRender,
+} from '../../support/live';
 import { expect } from '../../support/test';
 import { editLastPlay } from './editor-actions';
 import { startRecordedGame } from './game-setup';
@@ -64,6 +71,7 @@ export class GameDriver {
     const { outings } = state.teams[otherSide(state.battingSide)];
     const outing = outings.find(({ pitcher }) => pitcher === state.pitcher);
     await expectPitchCount(this.page, outing?.line.pitches ?? 0);
+    await waitForDeferredRender(this.page);
   }
 
   async performStep(step) {
