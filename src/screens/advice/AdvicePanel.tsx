@@ -9,7 +9,7 @@ import { ColumnTitles } from './ColumnTitles';
 import { ReferenceValues } from './ReferenceValues';
 import { TacticList, type TacticListProps } from './TacticList';
 import { getVerdict } from './verdict';
-import { VerdictPlate } from './VerdictPlate';
+import { VerdictBanner } from './VerdictBanner';
 import { WhySheet } from './why/WhySheet';
 
 const styles = StyleSheet.create({ list: { flexGrow: 8 } });
@@ -42,7 +42,7 @@ export function AdvicePanel({
   const trailingBreakEven = getTrailingBreakEven(advice, matchup.situation, expectancy);
   return (
     <AdviceContext value={{ ...advice, trailingBreakEven }}>
-      <VerdictPlate {...getVerdict(advice, matchup, nameOf)} action={action} isLarge={isLarge} />
+      <VerdictBanner {...getVerdict(advice, matchup, nameOf)} action={action} isLarge={isLarge} />
       <ReferenceValues basis={advice.basis} isLarge={isLarge} />
       <ColumnTitles scoringLevel={scoringLevel} basis={advice.basis} />
       <View role="group" aria-label="Tactics" style={styles.list}>

@@ -5,7 +5,7 @@ import { otherSide, type Side } from '../../baseball/vocabulary';
 import { countNote } from '../../baseball/pitching/warnings';
 import { useGameSelector } from '../../state/game';
 import { lightTheme, useTheme } from '../../ui/theme';
-import { MAX_FONT_SCALE } from '../live/FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
 import { PitchScale, warningColor } from './PitchScale';
 import { useMound } from './use-mound';
 import { useGameWorkloads } from './use-workloads';
@@ -28,7 +28,7 @@ function Line({ side, workloads }: { side: Side; workloads: Record<Side, Workloa
       </View>
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
         style={[styles.note, { color: colors[warningColor(mound.warning, 'onBoardMuted')] }]}
       >
         {note}

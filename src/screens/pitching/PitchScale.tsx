@@ -6,7 +6,7 @@ import type { Mound } from './use-mound';
 
 const styles = StyleSheet.create({
   track: { height: 10, overflow: 'hidden' },
-  fill: { flex: 1, transformOrigin: 'left' },
+  fill: { flex: 1 },
 });
 
 /** On the scoreboard's green. */
@@ -34,8 +34,8 @@ export function PitchScale({ mound: { limit, allowance, warning } }: { mound: Mo
   const end = cap ? today + cap.left : Math.max(...limit.restThresholds);
   const fill = {
     backgroundColor: colors[warningColor(warning, 'ballLamp')],
-    transform: [{ scaleX: today < end ? today / end : 1 }],
-  };
+    width: `${today < end ? (100 * today) / end : 100}%`,
+  } as const;
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.boardLine }]}>
       <View style={[styles.fill, fill]} />

@@ -30,14 +30,14 @@ interface BullpenQuery {
 export const hasPitched = ({ season, readiness }: Arm) =>
   season.pitches > 0 || readiness.today > 0 || readiness.last !== null;
 
-interface ArmSources extends Pick<BullpenQuery, 'day' | 'limit'> {
+interface BullpenSources extends Pick<BullpenQuery, 'day' | 'limit'> {
   roster: readonly Player[];
   workloads: Workloads;
   seasonRecords: ReadonlyMap<PlayerId, PlayerRecord> | undefined;
 }
 
 /** The active players of `roster` with their readiness on `day`, by season pitch count, descending. */
-export function listArms({ roster, workloads, seasonRecords, limit, day }: ArmSources): Arm[] {
+export function listArms({ roster, workloads, seasonRecords, limit, day }: BullpenSources): Arm[] {
   return roster
     .filter(({ archived }) => !archived)
     .map((player) => {

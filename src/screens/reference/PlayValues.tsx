@@ -6,7 +6,7 @@ import { useLayout } from '../../ui/layout';
 import { Figures, Text } from '../../ui/Text';
 import { FIRST_PITCH, type SectionProps } from './situation';
 
-/** Excludes freak plays, but not the triple. */
+/** Excludes rare plays, but not the triple. */
 const MIN_LISTED_CHANCE = 0.001;
 
 const BAR_HEIGHT = 14;

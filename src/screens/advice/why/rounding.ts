@@ -20,7 +20,7 @@ export function roundChances(outcomes: readonly ExplainedOutcome[]): ExplainedOu
   return rounded;
 }
 
-/** `gain − swingAwayGain`, from the two values as displayed, so that the subtraction checks out. */
+/** `gain − swingAwayGain`, from the two values as displayed, so that all three agree on screen. */
 export function getMarginOverSwingAway({
   gain,
   swingAwayGain,

@@ -1,9 +1,10 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BALLS_FOR_WALK, OUTS_PER_HALF, STRIKES_FOR_OUT } from '../../../baseball/bases/bases';
 import { counted } from '../../../baseball/format';
 import { useGameSelector } from '../../../state/game';
 import { Box, Row } from '../../../ui/Box';
-import type { Color } from '../../../ui/theme';
+import { lightTheme, useTheme, type Color } from '../../../ui/theme';
 import { FittedText } from '../FittedText';
 import { useSizes } from '../live-layout';
 
@@ -13,18 +14,21 @@ const COUNTS = {
   outs: { letter: 'O', noun: 'out', lamps: OUTS_PER_HALF - 1, color: 'outLamp' },
 } as const;
 
-/** Filled when lit and hollow when not, so that it reads without its colour. */
+const styles = StyleSheet.create({
+  lamp: { borderRadius: lightTheme.borderRadii.round, borderWidth: 2 },
+});
+
+/**
+ * Filled with `light`, or hollow if that is null, so that it reads without colour. A plain `View`,
+ * because `Box` would rebuild its style sheet on each change.
+ */
 const Lamp = memo(function Lamp({ light }: { light: Color | null }) {
-  const { lamp } = useSizes();
+  const { lamp: size } = useSizes();
+  const { colors } = useTheme();
+  const borderColor = colors[light ?? 'boardLine'];
+  const backgroundColor = colors[light ?? 'clear'];
   return (
-    <Box
-      width={lamp}
-      height={lamp}
-      borderRadius="round"
-      borderWidth={2}
-      borderColor={light ?? 'boardLine'}
-      backgroundColor={light ?? 'clear'}
-    />
+    <View style={[styles.lamp, { width: size, height: size, borderColor, backgroundColor }]} />
   );
 });
 

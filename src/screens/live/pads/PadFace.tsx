@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { lightTheme, useTheme } from '../../../ui/theme';
-import { MAX_FONT_SCALE } from '../FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../FittedText';
 import type { PadLook } from './pad-looks';
 
 const styles = StyleSheet.create({
@@ -31,7 +31,7 @@ export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProp
       <Text
         style={[textVariants[variant], textStyle]}
         numberOfLines={lineCount}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {text}
@@ -40,7 +40,7 @@ export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProp
         <Text
           style={[textVariants.caption, textStyle]}
           numberOfLines={lineCount === 1 ? 1 : undefined}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
           adjustsFontSizeToFit={lineCount === 1}
         >
           {caption}

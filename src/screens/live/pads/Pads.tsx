@@ -17,6 +17,7 @@ import { useOpenSheet } from '../live-sheet';
 import { PAD_HINTS } from './pad-hints';
 import { lookOf, PAD_LOOKS } from './pad-looks';
 import { PadFace } from './PadFace';
+import { usePressHighlight } from './use-press-highlight';
 
 const MORE = 'more';
 const GRID = [...RESULT_PAD_ROWS.flat(), MORE, ...RUNNER_PADS] as const;
@@ -38,7 +39,8 @@ function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
   const { apply } = useGameCommands();
   const { isCompact, pitchPad, padCode, padWords } = useSizes();
   const isApplicable = useGameSelector(({ state }) => padRefusal(state, pad) === null);
-  const restingLook = isApplicable ? lookOf(pad) : PAD_LOOKS.idle;
+  const { isHighlighted, ...pressHandlers } = usePressHighlight();
+  const defaultLook = isApplicable ? lookOf(pad) : PAD_LOOKS.idle;
   const text = padLabel(pad);
   const isCode = text !== PAD_NAMES[pad];
   const caption = isCode ? PAD_NAMES[pad] : PAD_HINTS[pad];
@@ -49,16 +51,15 @@ function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
       aria-label={PAD_NAMES[pad]}
       onPress={() => void apply({ type: 'pad', pad })}
       style={styles.pad}
+      {...pressHandlers}
     >
-      {({ pressed }) => (
-        <PadFace
-          look={pressed ? PAD_LOOKS.pressed : restingLook}
-          text={text}
-          variant={isPitch ? pitchPad : resultVariant}
-          lineCount={isCompact && text.includes(' ') ? 2 : 1}
-          caption={isCompact ? null : caption}
-        />
-      )}
+      <PadFace
+        look={isHighlighted ? PAD_LOOKS.pressed : defaultLook}
+        text={text}
+        variant={isPitch ? pitchPad : resultVariant}
+        lineCount={isCompact && text.includes(' ') ? 2 : 1}
+        caption={isCompact ? null : caption}
+      />
     </Pressable>
   );
 }

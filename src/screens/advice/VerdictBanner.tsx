@@ -3,19 +3,19 @@ import { Box, Row } from '../../ui/Box';
 import { Text } from '../../ui/Text';
 import type { Verdict } from './verdict';
 
-interface VerdictPlateProps extends Verdict {
+interface VerdictBannerProps extends Verdict {
   /** A button at the right edge. */
   action?: ReactNode;
   isLarge?: boolean;
 }
 
-export const VerdictPlate = memo(function VerdictPlate({
+export const VerdictBanner = memo(function VerdictBanner({
   title,
   bestCall,
   detail,
   action,
   isLarge,
-}: VerdictPlateProps) {
+}: VerdictBannerProps) {
   return (
     <Row flexGrow={2} paddingLeft="m" paddingRight="s" backgroundColor="accent">
       <Box accessible role="group" aria-label={`${title}: ${bestCall} ${detail}`.trim()} flex={1}>
