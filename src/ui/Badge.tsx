@@ -15,6 +15,7 @@ export function Badge({ text, tone = 'neutral', icon }: BadgeProps) {
   return (
     <Row
       gap="xs"
+      maxWidth="100%"
       paddingHorizontal="s"
       paddingVertical="xs"
       borderRadius="s"

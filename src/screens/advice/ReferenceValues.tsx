@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { decimal, percent } from '../../baseball/format';
 import type { Basis } from '../../baseball/vocabulary';
 import { Box, Row } from '../../ui/Box';
+import { MAX_FONT_SCALE } from '../../ui/layout';
 import { Figures, Text } from '../../ui/Text';
 import type { ShownAdvice } from './advice-context';
 import { AdviceText } from './AdviceText';
@@ -24,10 +25,17 @@ interface ReadingProps {
 function Reading({ label, isLarge, children }: ReadingProps) {
   return (
     <Box role="group" aria-label={label} flexShrink={1}>
-      <Text variant="label" letterSpacing={0} textTransform="none">
+      <Text
+        variant="label"
+        letterSpacing={0}
+        textTransform="none"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
-      <Figures variant={isLarge ? 'title' : 'heading'}>{children}</Figures>
+      <Figures variant={isLarge ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {children}
+      </Figures>
     </Box>
   );
 }

@@ -71,13 +71,13 @@ export const GameRow = memo(function GameRow({ game }: { game: GameHeader }) {
                 {weekdayName(game.date)} {shortDay(game.date)}
               </Text>
               <Badge {...status} />
+              {hasStarted && (
+                <Figures variant="heading" color={result.color}>
+                  {score}
+                </Figures>
+              )}
             </Row>
-            <Row>
-              {teamNames}
-              <Figures variant="heading" color={result.color}>
-                {score}
-              </Figures>
-            </Row>
+            {teamNames}
           </>
         ) : (
           <Row gap="l">

@@ -8,6 +8,7 @@ import { useNameOf, usePlayer } from '../../state/players';
 import { Box, Row } from '../../ui/Box';
 import { Stat } from '../../ui/Stat';
 import { Figures, Text } from '../../ui/Text';
+import { WrapItem } from '../../ui/WrapItem';
 import { PitchScale } from './PitchScale';
 import type { Mound } from './use-mound';
 
@@ -15,14 +16,14 @@ const Who = memo(function Who({ title, pitcher }: { title: string; pitcher: Play
   const throws = usePlayer(pitcher)?.throws;
   const name = useNameOf(fullName)(pitcher);
   return (
-    <Box flex={1}>
+    <WrapItem basis={160}>
       <Text variant="label" color="onBoardMuted">
         {title}
       </Text>
       <Text role="heading" variant="heading" color="onBoard" numberOfLines={2}>
         {throws ? `${name} (${throws})` : name}
       </Text>
-    </Box>
+    </WrapItem>
   );
 });
 
@@ -54,7 +55,7 @@ export function PitchCountBoard({ title, mound }: { title: string; mound: Mound 
   const earlier = mound.before.today;
   return (
     <Box backgroundColor="board" paddingHorizontal="m" paddingVertical="s" gap="xs">
-      <Row>
+      <Row flexWrap="wrap" rowGap="none">
         <Who title={title} pitcher={mound.pitcher} />
         <Row accessible role="group" aria-label={`Pitches today ${today}`}>
           <Text variant="label" color="onBoardMuted" textAlign="right">

@@ -4,6 +4,7 @@ import type { Team } from '../../../baseball/team';
 import { Badge } from '../../../ui/Badge';
 import { Box, Row } from '../../../ui/Box';
 import { Icon } from '../../../ui/Icon';
+import { MAX_FONT_SCALE } from '../../../ui/layout';
 import { Stat } from '../../../ui/Stat';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
@@ -32,7 +33,7 @@ export function OwnTeamPlate({ team, season: { games, name } }: { team: Team; se
         <WrapItem basis={260} gap="l" flexDirection="row" alignItems="center">
           <Crest team={team} />
           <Box flex={1}>
-            <Text variant="title" color="onBoard">
+            <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} color="onBoard">
               {team.name}
             </Text>
             <Row flexWrap="wrap">

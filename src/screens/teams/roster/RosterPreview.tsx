@@ -8,6 +8,7 @@ import { Card } from '../../../ui/Card';
 import { Jersey } from '../../../ui/Jersey';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
+import { WrapItem } from '../../../ui/WrapItem';
 import { RowLimit } from '../RowLimit';
 import { dotted, handsText } from '../words';
 import type { RosterDraft } from './use-roster-draft';
@@ -35,11 +36,13 @@ function PreviewRow({ change: { kind, player } }: { change: RosterChange }) {
       borderColor="line"
     >
       <Jersey number={player.number} />
-      <Box flex={1}>
-        <Text variant="strong">{player.name}</Text>
-        {!!detail && <Text variant="small">{detail}</Text>}
-      </Box>
-      <Badge {...BADGES[player.archived ? 'archived' : kind]} />
+      <Row flex={1} flexWrap="wrap" rowGap="xs">
+        <WrapItem basis={150}>
+          <Text variant="strong">{player.name}</Text>
+          {!!detail && <Text variant="small">{detail}</Text>}
+        </WrapItem>
+        <Badge {...BADGES[player.archived ? 'archived' : kind]} />
+      </Row>
     </Row>
   );
 }
