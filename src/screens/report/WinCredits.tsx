@@ -44,7 +44,8 @@ interface WinCreditsProps {
 }
 
 export function WinCredits({ report: { teams }, onOpenPlayer }: WinCreditsProps) {
-  const { fontScale } = useLayout();
+  const { fontScale, isNarrow } = useLayout();
+  const hasRoomForBar = !isNarrow || fontScale <= 1;
   const sizes = [...teams.us.credits, ...teams.them.credits].map(({ total }) => Math.abs(total));
   const largest = Math.max(0, ...sizes);
   if (largest === 0) return null;
@@ -59,8 +60,8 @@ export function WinCredits({ report: { teams }, onOpenPlayer }: WinCreditsProps)
       minHeight={50}
       onPress={() => onOpenPlayer(credit.player)}
       trailing={
-        <Row width="42%">
-          <SwingBar share={credit.total / largest} />
+        <Row width={hasRoomForBar ? '42%' : undefined}>
+          {hasRoomForBar && <SwingBar share={credit.total / largest} />}
           <Figures variant="strong" width={FIGURE_WIDTH * fontScale} textAlign="right">
             {gain(credit.total, 'wins')}
           </Figures>

@@ -98,7 +98,7 @@ function TeamRuns({ side }: { side: Side }) {
       borderRadius="s"
       backgroundColor={inkOf(side)}
     >
-      <FittedText variant={score} color="onAccent" adjustsFontSizeToFit>
+      <FittedText variant={score} color="onAccent" allowFontScaling={false} adjustsFontSizeToFit>
         {runs}
       </FittedText>
     </Box>
