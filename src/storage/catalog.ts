@@ -63,12 +63,11 @@ function watchTable<Item, Value>(
 ): Source<Value> {
   const decoded = new Map<string, Item>();
   let value: Value | undefined;
-  const forget = (_store: Store, _table: string, key: string) => {
+  const invalidateRow = (_store: Store, _table: string, key: string) => {
     decoded.delete(key);
     value = undefined;
   };
-  // As a mutator, this listener is called before any subscriber.
-  store.addRowListener(table, null, forget, true);
+  let rowListenerId: string | undefined;
 
   function itemAt(key: string): Item {
     const item = decoded.get(key) ?? decode([key, jsonAt(store, table, key)]);
@@ -76,7 +75,12 @@ function watchTable<Item, Value>(
     return item;
   }
   return {
-    get: () => (value ??= collect(store.getRowIds(table).map(itemAt))),
+    get() {
+      // Added on the first read, so that it does not run for every row loaded at start-up. As a
+      // mutator, it is called before any subscriber.
+      rowListenerId ??= store.addRowListener(table, null, invalidateRow, true);
+      return (value ??= collect(store.getRowIds(table).map(itemAt)));
+    },
     subscribe(listener) {
       const id = store.addTableListener(table, () => listener());
       return () => void store.delListener(id);

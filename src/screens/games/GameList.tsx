@@ -13,7 +13,8 @@ import { SampleNotice } from './SampleNotice';
 
 /** More games than this no longer fit a few swipes, and get a search field. */
 const SEARCH_FROM = 20;
-const ROWS_IN_VIEW = 10;
+/** The rows that fit under the list's header on a tablet. The rest follow in the next batch. */
+const INITIAL_ROW_COUNT = 6;
 
 const monthOf = (game: GameHeader | undefined) => game && monthName(game.date);
 
@@ -34,7 +35,7 @@ export function GameList({ games }: { games: readonly GameHeader[] }) {
     <FlatList
       data={shown}
       keyExtractor={({ id }) => id}
-      initialNumToRender={ROWS_IN_VIEW}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={pageStyle}
