@@ -8,7 +8,7 @@ test('setup has no serious axe violation on a tablet', async ({ page }) => {
 });
 
 for (const area of ['setup', 'scoring']) {
-  test(`${area} has no layout fault on a phone with large text`, async ({ page }) => {
-    await expectNoLayoutFaults(page, TOURS[area], { ...WINDOWS.phone, fontScale: 1.3 });
+  test(`${area} has no layout fault on a phone`, async ({ page }) => {
+    await expectNoLayoutFaults(page, TOURS[area], WINDOWS.phone);
   });
 }

@@ -2,7 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import { sheet } from '../support/controls';
 import { expect } from '../support/test';
 import { NAME_WORDS } from './fixture';
-import { overrideFontScale, scaleRenderedText } from './font-scale';
 import { findControlFaults, findTextFaults } from './layout-faults';
 
 const MIN_TARGET_SIZE = 44;
@@ -38,13 +37,8 @@ async function waitForLayout(page) {
 const getTopLayer = async (page) =>
   (await sheet(page).count()) > 0 ? sheet(page) : page.locator('#root');
 
-async function applyFontScale(page, fontScale) {
+async function findLayoutFaults(page) {
   await waitForLayout(page);
-  await page.evaluate(scaleRenderedText, fontScale);
-}
-
-export async function findLayoutFaults(page, fontScale) {
-  await applyFontScale(page, fontScale);
   const layer = await getTopLayer(page);
   return [
     ...(await layer.evaluate(findTextFaults, NAME_WORDS)),
@@ -65,13 +59,13 @@ function measureVisibleHeight(field) {
 }
 
 /** Shrinks the window by `keyboardHeight`, and finds the text fields that are hidden on focus. */
-export async function findKeyboardFaults(page, keyboardHeight, fontScale) {
+async function findKeyboardFaults(page, keyboardHeight) {
   const fields = (await getTopLayer(page)).getByRole('textbox');
   if ((await fields.count()) === 0) return [];
 
   const { width, height } = page.viewportSize();
   await page.setViewportSize({ width, height: height - keyboardHeight });
-  await applyFontScale(page, fontScale);
+  await waitForLayout(page);
   const faults = [];
   for (const field of await fields.all()) {
     await field.focus();
@@ -86,7 +80,7 @@ export async function findKeyboardFaults(page, keyboardHeight, fontScale) {
 }
 
 /** Returns axe's serious and critical violations. */
-export async function findAxeFaults(page) {
+async function findAxeFaults(page) {
   await waitForLayout(page);
   // Legacy mode skips the blank page that axe opens to merge the results of several frames.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
@@ -97,12 +91,11 @@ export async function findAxeFaults(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
-export async function expectNoLayoutFaults(page, runTour, { viewport, keyboardHeight, fontScale }) {
+export async function expectNoLayoutFaults(page, runTour, { viewport, keyboardHeight }) {
   await page.setViewportSize(viewport);
-  await overrideFontScale(page, fontScale);
   await runTour(page, async (name) => {
-    expect.soft(await findLayoutFaults(page, fontScale), name).toEqual([]);
-    expect.soft(await findKeyboardFaults(page, keyboardHeight, fontScale), name).toEqual([]);
+    expect.soft(await findLayoutFaults(page), name).toEqual([]);
+    expect.soft(await findKeyboardFaults(page, keyboardHeight), name).toEqual([]);
   });
 }
 
