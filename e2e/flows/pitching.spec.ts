@@ -1,12 +1,12 @@
-import { PITCH_LIMIT_PRESETS } from '../src/baseball/pitching/pitch-limit';
-import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
-import { coachPane, expectShares, getStat } from './support/advice';
-import { importBackup } from './support/backup';
-import { button, sheet } from './support/controls';
-import { playFinalGame, resumeWithHistory } from './support/game-history';
-import { tap } from './support/live';
-import { withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { PITCH_LIMIT_PRESETS } from '../../src/baseball/pitching/pitch-limit';
+import { carryOn, play, testLineup } from '../../src/baseball/scoring/testing/play';
+import { coachPane, expectShares, getStat } from '../support/advice';
+import { importBackup } from '../support/backup';
+import { button, sheet } from '../support/controls';
+import { playFinalGame, resumeWithHistory } from '../support/game-history';
+import { tap } from '../support/live';
+import { withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 // Unless a test overrides them, games are on 2027-04-17 under Pitch Smart 17–18: a daily limit of
 // 105, and rest thresholds of 30, 45, 60 and 80. At home, we field first.

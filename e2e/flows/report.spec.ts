@@ -1,16 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
-import { call } from '../src/baseball/report/testing/call';
-import { unknownLineup } from '../src/baseball/scoring/placeholders';
-import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
-import { openTab } from './support/backup';
-import { button, choose, sheet } from './support/controls';
-import { toast } from './support/device';
-import { fillNewPlayer } from './support/lineup';
-import { expectBoard, fromGameMenu, tap } from './support/live';
-import { exportPdf, exportReport, exportText, openReport } from './support/report';
-import { withItsTeams } from './support/scored-game';
-import { readTable } from './support/teams';
-import { expect, test } from './support/test';
+import { call } from '../../src/baseball/report/testing/call';
+import { unknownLineup } from '../../src/baseball/scoring/placeholders';
+import { carryOn, play, testLineup } from '../../src/baseball/scoring/testing/play';
+import { openTab } from '../support/backup';
+import { button, choose, sheet } from '../support/controls';
+import { toast } from '../support/device';
+import { fillNewPlayer } from '../support/lineup';
+import { expectBoard, fromGameMenu, tap } from '../support/live';
+import { exportPdf, exportReport, exportText, openReport } from '../support/report';
+import { withItsTeams } from '../support/scored-game';
+import { readTable } from '../support/teams';
+import { expect, test } from '../support/test';
 
 /** Two innings, which the Hawks win 2–1 away with a steal, a sacrifice and a reliever. */
 const WON = carryOn(

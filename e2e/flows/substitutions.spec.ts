@@ -1,5 +1,5 @@
-import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
+import { carryOn, play, testLineup } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
 import {
   fillNewPlayer,
   getPitcherRow,
@@ -12,10 +12,10 @@ import {
   setSlotPlayer,
   setSlotPosition,
   expectSlot,
-} from './support/lineup';
-import { batter, expectBoard, pitcher, runnerOn, undoButton } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+} from '../support/lineup';
+import { batter, expectBoard, pitcher, runnerOn, undoButton } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 test('a pinch hitter takes two taps and inherits the count', async ({ page }) => {
   await resumeGame(page, withItsTeams(play('b s s')));

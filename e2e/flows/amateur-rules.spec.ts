@@ -1,6 +1,6 @@
-import { RULE_PRESETS } from '../src/baseball/scoring/rules';
-import { carryOn, play, testLineup } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
+import { RULE_PRESETS } from '../../src/baseball/scoring/rules';
+import { carryOn, play, testLineup } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
 import {
   chooseTiebreakRunners,
   expectSlot,
@@ -9,10 +9,10 @@ import {
   performSubstitution,
   saveLineup,
   setSlotPlayer,
-} from './support/lineup';
-import { batter, expectBoard, runnerOn, tap } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+} from '../support/lineup';
+import { batter, expectBoard, runnerOn, tap } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 const HIGH_SCHOOL = { rules: RULE_PRESETS.usHighSchool.rules };
 const RECREATIONAL = { rules: RULE_PRESETS.recreational.rules };

@@ -1,8 +1,8 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { button } from './support/controls';
-import { tap } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { button } from '../support/controls';
+import { tap } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 /** Runs in the page. Headless Chromium refuses wake locks, so this stub counts those held. */
 function stubWakeLock() {

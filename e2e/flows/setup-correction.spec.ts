@@ -1,8 +1,8 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { button, choose, sheet, stepTo } from './support/controls';
-import { expectBoard, fromGameMenu, pitcher, runnerOn } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { button, choose, sheet, stepTo } from '../support/controls';
+import { expectBoard, fromGameMenu, pitcher, runnerOn } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 async function openSetupAfter(page, script) {
   await resumeGame(page, withItsTeams(play(script)));

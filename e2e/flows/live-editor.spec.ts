@@ -1,5 +1,5 @@
-import { carryOn, play } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
+import { carryOn, play } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
 import {
   changeResult,
   getCheckbox,
@@ -10,11 +10,11 @@ import {
   selectErrorCount,
   selectFielder,
   selectRunnerOption,
-} from './support/editor';
-import { expectBoard, fromGameMenu, lastPlay } from './support/live';
-import { exportReport } from './support/report';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+} from '../support/editor';
+import { expectBoard, fromGameMenu, lastPlay } from '../support/live';
+import { exportReport } from '../support/report';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 async function openLastPlay(page, game) {
   await resumeGame(page, withItsTeams(game));

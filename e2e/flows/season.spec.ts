@@ -1,9 +1,9 @@
-import { createShortSeason } from '../src/baseball/season/testing/short-season';
-import { importBackup } from './support/backup';
-import { button, choose, sheet } from './support/controls';
-import { sharedFile, toast } from './support/device';
-import { getRadio, openPlayer, openTeam, readColumns, readTable } from './support/teams';
-import { expect, test } from './support/test';
+import { createShortSeason } from '../../src/baseball/season/testing/short-season';
+import { importBackup } from '../support/backup';
+import { button, choose, sheet } from '../support/controls';
+import { sharedFile, toast } from '../support/device';
+import { getRadio, openPlayer, openTeam, readColumns, readTable } from '../support/teams';
+import { expect, test } from '../support/test';
 
 const exportCsv = (page) => sharedFile(page, () => button(page, 'Export CSV').click());
 

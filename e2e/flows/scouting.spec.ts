@@ -1,9 +1,9 @@
-import { createShortSeason } from '../src/baseball/season/testing/short-season';
-import { importBackup } from './support/backup';
-import { button } from './support/controls';
-import { printedPage, toast } from './support/device';
-import { getRadio, getTextbox, openPlayer, openTeam, readColumns } from './support/teams';
-import { expect, test } from './support/test';
+import { createShortSeason } from '../../src/baseball/season/testing/short-season';
+import { importBackup } from '../support/backup';
+import { button } from '../support/controls';
+import { printedPage, toast } from '../support/device';
+import { getRadio, getTextbox, openPlayer, openTeam, readColumns } from '../support/teams';
+import { expect, test } from '../support/test';
 
 const printScoutingSheet = (page) => printedPage(page, () => button(page, 'Share PDF').click());
 const countPages = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;

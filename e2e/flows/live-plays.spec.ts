@@ -1,8 +1,8 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
-import { expectBoard, expectPitchCount, lastPlay, tap, undoButton } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
+import { expectBoard, expectPitchCount, lastPlay, tap, undoButton } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 /** Abe is on 3rd and Lund on 2nd with no outs. Park has an 0–2 count. Four pitches are recorded. */
 const INITIAL_SCRIPT = '1B 2B(1-3 B-2) s s';

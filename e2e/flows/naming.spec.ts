@@ -1,11 +1,11 @@
-import { unknownLineup } from '../src/baseball/scoring/placeholders';
-import { play, testLineup } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
-import { endGame, fillNewPlayer, getPlayerTile, openSubstitutions } from './support/lineup';
-import { batter, pitcher, tap } from './support/live';
-import { exportReport } from './support/report';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { unknownLineup } from '../../src/baseball/scoring/placeholders';
+import { play, testLineup } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
+import { endGame, fillNewPlayer, getPlayerTile, openSubstitutions } from '../support/lineup';
+import { batter, pitcher, tap } from '../support/live';
+import { exportReport } from '../support/report';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page }) => {
   const lineups = { us: testLineup('us'), them: unknownLineup() };

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { openWhy, readShares, readStatValue } from './support/advice';
-import { importBackup, openTab } from './support/backup';
-import { button, choose, sheet, stepTo } from './support/controls';
-import { playFinalGame } from './support/game-history';
-import { withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { openWhy, readShares, readStatValue } from '../support/advice';
+import { importBackup, openTab } from '../support/backup';
+import { button, choose, sheet, stepTo } from '../support/controls';
+import { playFinalGame } from '../support/game-history';
+import { withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 const RUN_TABLE = JSON.parse(
   readFileSync('src/baseball/expectancy/data/run-expectancy.json', 'utf8'),

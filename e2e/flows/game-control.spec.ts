@@ -1,9 +1,9 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { button } from './support/controls';
-import { correctState, endGame, suspendGame } from './support/lineup';
-import { batter, expectBoard, pitcher, runnerOn, tap } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { button } from '../support/controls';
+import { correctState, endGame, suspendGame } from '../support/lineup';
+import { batter, expectBoard, pitcher, runnerOn, tap } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 const ENDINGS = [
   { reason: 'ended', script: 'HR K*6', headline: 'Hawks beat Millers 1–0' },

@@ -1,6 +1,6 @@
-import { button, sheet } from './support/controls';
-import { createTeam, getRadio, getTextbox, openTeam, openTeams } from './support/teams';
-import { expect, test } from './support/test';
+import { button, sheet } from '../support/controls';
+import { createTeam, getRadio, getTextbox, openTeam, openTeams } from '../support/teams';
+import { expect, test } from '../support/test';
 
 test.beforeEach(({ page }) => page.goto('/'));
 

@@ -1,11 +1,11 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { importBackup, openTab } from './support/backup';
-import { button, choose, sheet } from './support/controls';
-import { setUpGame, startGame } from './support/games';
-import { batter, expectBoard, resume } from './support/live';
-import { withItsTeams } from './support/scored-game';
-import { TEN_PLAYERS } from './support/teams';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { importBackup, openTab } from '../support/backup';
+import { button, choose, sheet } from '../support/controls';
+import { setUpGame, startGame } from '../support/games';
+import { batter, expectBoard, resume } from '../support/live';
+import { withItsTeams } from '../support/scored-game';
+import { TEN_PLAYERS } from '../support/teams';
+import { expect, test } from '../support/test';
 
 const BATTER_NAMES = ['Abe', 'Lund', 'Park', 'Roth', 'Ito', 'Hale', 'Cole', 'Diaz', 'Frey'];
 

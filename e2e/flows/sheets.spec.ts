@@ -1,6 +1,6 @@
-import { button, sheet } from './support/controls';
-import { createTeam, getTextbox } from './support/teams';
-import { expect, test } from './support/test';
+import { button, sheet } from '../support/controls';
+import { createTeam, getTextbox } from '../support/teams';
+import { expect, test } from '../support/test';
 
 // react-native-web calls `onRequestClose` on Escape, as Android does on its back button.
 const pressBack = (page) => page.keyboard.press('Escape');

@@ -1,10 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import { call } from '../src/baseball/report/testing/call';
-import { carryOn, play } from '../src/baseball/scoring/testing/play';
-import { button, choose, sheet } from './support/controls';
-import { savePlay } from './support/editor';
-import { getPlayerTile, getTab } from './support/lineup';
-import { expectBoard, pitcher } from './support/live';
+import { call } from '../../src/baseball/report/testing/call';
+import { carryOn, play } from '../../src/baseball/scoring/testing/play';
+import { button, choose, sheet } from '../support/controls';
+import { savePlay } from '../support/editor';
+import { getPlayerTile, getTab } from '../support/lineup';
+import { expectBoard, pitcher } from '../support/live';
 import {
   changeListedResult,
   closeAppearance,
@@ -16,11 +16,11 @@ import {
   openPlayEditor,
   openPlays,
   pressEventAction,
-} from './support/plays';
-import { openReport } from './support/report';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { readTable } from './support/teams';
-import { expect, test } from './support/test';
+} from '../support/plays';
+import { openReport } from '../support/report';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { readTable } from '../support/teams';
+import { expect, test } from '../support/test';
 
 const ONE_INNING = { rules: { innings: 1 } };
 const RELIEVER = { type: 'changePitcher', side: 'them', player: 'them10' };

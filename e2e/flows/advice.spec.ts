@@ -1,5 +1,5 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { DEFAULT_SETTINGS } from '../src/storage/settings';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { DEFAULT_SETTINGS } from '../../src/storage/settings';
 import {
   callTactic,
   coachPane,
@@ -8,11 +8,11 @@ import {
   openWhy,
   readStatValue,
   tactic,
-} from './support/advice';
-import { button, sheet } from './support/controls';
-import { playFinalGame, resumeWithHistory } from './support/game-history';
-import { batter, tap } from './support/live';
-import { expect, test } from './support/test';
+} from '../support/advice';
+import { button, sheet } from '../support/controls';
+import { playFinalGame, resumeWithHistory } from '../support/game-history';
+import { batter, tap } from '../support/live';
+import { expect, test } from '../support/test';
 
 const parseNumber = (text) => parseFloat(text.replace('−', '-'));
 const sumValues = (values) => values.reduce((total, value) => total + value, 0);

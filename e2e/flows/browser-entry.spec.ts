@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from './support/test';
+import { expect, test } from '../support/test';
 
 const BLANK = '<link rel="icon" href="data:,">';
 const HELD_FOR_MS = 1000;

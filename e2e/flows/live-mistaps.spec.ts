@@ -1,9 +1,9 @@
-import { play } from '../src/baseball/scoring/testing/play';
-import { button, sheet } from './support/controls';
-import { openEditor, savePlay, selectRunnerOption } from './support/editor';
-import { expectBoard, expectPitchCount, lastPlay, tap } from './support/live';
-import { resumeGame, withItsTeams } from './support/scored-game';
-import { expect, test } from './support/test';
+import { play } from '../../src/baseball/scoring/testing/play';
+import { button, sheet } from '../support/controls';
+import { openEditor, savePlay, selectRunnerOption } from '../support/editor';
+import { expectBoard, expectPitchCount, lastPlay, tap } from '../support/live';
+import { resumeGame, withItsTeams } from '../support/scored-game';
+import { expect, test } from '../support/test';
 
 const TAP_INTERVAL_MS = 150;
 
