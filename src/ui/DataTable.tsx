@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
 import { Box } from './Box';
+import { LongList } from './LongList';
 import { sortRows } from './table-sort';
 import { getNameColumnWidth } from './table-width';
 import { HeaderRow, TableRow, type Sort, type TableColumn } from './TableRow';
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
-export interface DataTableProps<Item> {
+interface DataTableProps<Item> {
   label: string;
   /** The first names its row, and stays in view while the rest scroll sideways. */
   columns: readonly TableColumn<Item>[];
@@ -16,8 +17,8 @@ export interface DataTableProps<Item> {
   /** A last row in bold, which sorting leaves in place. */
   totals?: Item;
   initialSort?: Sort;
-  /** Applied after sorting. */
-  maxRowCount?: number;
+  /** Virtualises the rows. The screen must set `hasLongLists`. */
+  isLong?: boolean;
   onPressRow?: (row: Item) => void;
 }
 
@@ -28,15 +29,17 @@ export function DataTable<Item>({
   keyOf,
   totals,
   initialSort,
-  maxRowCount,
+  isLong,
   onPressRow,
 }: DataTableProps<Item>) {
   const [sort, setSort] = useState(initialSort);
   const [scrolled] = useState(() => new Animated.Value(0));
   const sortKey = columns.find((column) => column.title === sort?.title)?.sortKey;
   const sorted = sort && sortKey ? sortRows(rows, sortKey, sort.isDescending) : rows;
-  const visibleRows = sorted.slice(0, maxRowCount);
-  const shared = { columns, scrolled, nameWidth: getNameColumnWidth(columns[0], visibleRows) };
+  const shared = { columns, scrolled, nameWidth: getNameColumnWidth(columns[0], rows) };
+  const renderRow = (row: Item) => (
+    <TableRow key={keyOf(row)} {...shared} row={row} onPress={onPressRow} />
+  );
 
   return (
     <Animated.ScrollView
@@ -51,9 +54,16 @@ export function DataTable<Item>({
     >
       <Box role="table" aria-label={label} flexGrow={1}>
         <HeaderRow {...shared} sort={sort} onSort={setSort} />
-        {visibleRows.map((row) => (
-          <TableRow key={keyOf(row)} {...shared} row={row} onPress={onPressRow} />
-        ))}
+        {isLong ? (
+          <LongList
+            role="rowgroup"
+            data={sorted}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => renderRow(item)}
+          />
+        ) : (
+          sorted.map(renderRow)
+        )}
         {totals && <TableRow {...shared} row={totals} isTotal />}
       </Box>
     </Animated.ScrollView>

@@ -4,6 +4,7 @@ import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
 import { Box } from './Box';
 import { Header, type HeaderProps } from './Header';
+import { LongListScrollView } from './LongList';
 import { lightTheme } from './theme';
 import { useHeaderVisibility } from './use-header-visibility';
 
@@ -24,6 +25,8 @@ export const pageStyle = styles.page;
 interface ScreenProps extends HeaderProps {
   /** False for a screen that fits the window, or brings its own list. */
   scrolls?: boolean;
+  /** True if `children` can contain a `LongList`. */
+  hasLongLists?: boolean;
   /** True where no tab bar keeps the content off the home bar. */
   isFullScreen?: boolean;
   /** Buttons that stay in reach below the content. */
@@ -32,8 +35,16 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** Owns the header, the insets and the keyboard, so that no screen has to. */
-export function Screen({ scrolls = true, isFullScreen, footer, children, ...header }: ScreenProps) {
+export function Screen({
+  scrolls = true,
+  hasLongLists,
+  isFullScreen,
+  footer,
+  children,
+  ...header
+}: ScreenProps) {
   const { isHeaderVisible, onLayout } = useHeaderVisibility();
+  const PageScrollView = hasLongLists ? LongListScrollView : ScrollView;
   const edges: Edge[] = ['left', 'right'];
   if (isFullScreen) edges.push('bottom');
   if (!isHeaderVisible) edges.push('top');
@@ -45,7 +56,7 @@ export function Screen({ scrolls = true, isFullScreen, footer, children, ...head
           {isHeaderVisible && <Header {...header} />}
           <SafeAreaView edges={edges} style={styles.fill}>
             {scrolls ? (
-              <ScrollView
+              <PageScrollView
                 tabIndex={0}
                 contentContainerStyle={styles.page}
                 keyboardShouldPersistTaps="handled"
@@ -53,7 +64,7 @@ export function Screen({ scrolls = true, isFullScreen, footer, children, ...head
                 <Box flexGrow={1} gap="l">
                   {children}
                 </Box>
-              </ScrollView>
+              </PageScrollView>
             ) : (
               children
             )}

@@ -37,6 +37,7 @@ export function ImportRosterScreen({ route }: ScreenProps<'ImportRoster'>) {
     <Screen
       title="Import roster"
       subtitle={team.name}
+      hasLongLists
       footer={
         <SaveRosterButton
           label={count > 0 ? `Import ${counted(count, 'player')}` : 'Nothing to import'}

@@ -6,10 +6,10 @@ import { Badge } from '../../../ui/Badge';
 import { Box, Row } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
 import { Jersey } from '../../../ui/Jersey';
+import { LongList } from '../../../ui/LongList';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { WrapItem } from '../../../ui/WrapItem';
-import { RowLimit } from '../RowLimit';
 import { dotted, handsText } from '../words';
 import type { RosterDraft } from './use-roster-draft';
 
@@ -47,18 +47,20 @@ function PreviewRow({ change: { kind, player } }: { change: RosterChange }) {
   );
 }
 
+const NoticeGap = () => <Box paddingTop="s" />;
+
 function Faults({ roster: { refusal, skipped } }: { roster: Roster }) {
   if (!refusal && skipped.length === 0) return null;
   return (
     <Box gap="s" paddingHorizontal="l" paddingBottom="m">
       {refusal !== null && <Notice tone="bad" text={refusal} />}
-      <RowLimit rowCount={skipped.length}>
-        {(maxRowCount) =>
-          skipped
-            .slice(0, maxRowCount)
-            .map((row, index) => <Notice key={index} tone="warning" text={describeSkipped(row)} />)
-        }
-      </RowLimit>
+      {skipped.length > 0 && (
+        <LongList
+          data={skipped}
+          ItemSeparatorComponent={NoticeGap}
+          renderItem={({ item }) => <Notice tone="warning" text={describeSkipped(item)} />}
+        />
+      )}
     </Box>
   );
 }
@@ -82,15 +84,12 @@ export function RosterPreview({ draft: { isEmpty, roster, changes } }: { draft: 
   return (
     <Card title="Preview" note={note} isFlush>
       <Faults roster={roster} />
-      <RowLimit rowCount={changes.length}>
-        {(maxRowCount) => (
-          <Box role="list" aria-label="Preview">
-            {changes.slice(0, maxRowCount).map((change, index) => (
-              <PreviewRow key={index} change={change} />
-            ))}
-          </Box>
-        )}
-      </RowLimit>
+      <LongList
+        role="list"
+        aria-label="Preview"
+        data={changes}
+        renderItem={({ item }) => <PreviewRow change={item} />}
+      />
     </Card>
   );
 }

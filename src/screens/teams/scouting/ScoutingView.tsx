@@ -14,10 +14,10 @@ import { useSettings } from '../../../state/settings';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Column, Columns } from '../../../ui/Columns';
+import { DataTable } from '../../../ui/DataTable';
 import { useStack } from '../../navigation/routes';
 import { useShare } from '../../sharing/use-share';
 import { Board } from '../Board';
-import { BoundedTable } from '../season/BoundedTable';
 import { fitColumns } from '../season/table-columns';
 import type { TeamSeason } from '../season/team-season';
 import { MeetingsCard } from './MeetingsCard';
@@ -36,7 +36,8 @@ function ScoutedTable({ title, note, whenEmpty, columns, rows, onOpen }: Scouted
   return (
     <Card title={title} note={rows.length > 0 ? note : whenEmpty} isFlush>
       {rows.length > 0 && (
-        <BoundedTable
+        <DataTable
+          isLong
           label={title}
           columns={fitColumns(columns, rows)}
           rows={rows}

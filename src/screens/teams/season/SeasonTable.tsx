@@ -11,12 +11,12 @@ import { linesIn, type PlayerLine } from '../../../baseball/season/team-table';
 import { seasonCsv } from '../../../files/season/season-csv';
 import { useSettings } from '../../../state/settings';
 import { Card } from '../../../ui/Card';
+import { DataTable } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useLayout } from '../../../ui/layout';
 import { useStack } from '../../navigation/routes';
 import { Board } from '../Board';
 import { DISCIPLINE_NAMES, dotted } from '../words';
-import { BoundedTable } from './BoundedTable';
 import { ExportButton } from './ExportButton';
 import { figureColumn, fitColumns, PLAYER_COLUMN } from './table-columns';
 import type { TeamSeason } from './team-season';
@@ -86,7 +86,8 @@ export function SeasonTable({ discipline, season }: SeasonTableProps) {
         action={<ExportButton season={season} subject={discipline} csv={csv} />}
         isFlush
       >
-        <BoundedTable
+        <DataTable
+          isLong
           label={title}
           columns={columns}
           rows={lines}

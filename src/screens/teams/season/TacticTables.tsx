@@ -9,11 +9,11 @@ import { tacticsCsv } from '../../../files/season/season-csv';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Column, Columns } from '../../../ui/Columns';
+import { DataTable } from '../../../ui/DataTable';
 import { EmptyState } from '../../../ui/EmptyState';
 import type { TableColumn } from '../../../ui/TableRow';
 import { useStack } from '../../navigation/routes';
 import { NO_CALLS } from '../words';
-import { BoundedTable } from './BoundedTable';
 import { ExportButton } from './ExportButton';
 import { PLAYER_COLUMN } from './table-columns';
 import type { TeamSeason } from './team-season';
@@ -58,7 +58,7 @@ export function TacticTables({ season }: { season: TeamSeason }) {
           action={<ExportButton season={season} subject="tactics" csv={() => tacticsCsv(table)} />}
           isFlush
         >
-          <BoundedTable<TacticRow>
+          <DataTable<TacticRow>
             label="Tactics"
             columns={[TACTIC_COLUMN, ...CALL_COLUMNS]}
             rows={called}
@@ -76,7 +76,8 @@ export function TacticTables({ season }: { season: TeamSeason }) {
           action={tactic && <Button label="Show all tactics" onPress={() => setTactic(null)} />}
           isFlush
         >
-          <BoundedTable<PlayerLine & Attempts>
+          <DataTable<PlayerLine & Attempts>
+            isLong
             label="Calls by player"
             columns={[{ ...PLAYER_COLUMN, width: undefined }, ...CALL_COLUMNS]}
             rows={table.lines.map(withCalls).filter(({ attempts }) => attempts > 0)}

@@ -43,6 +43,7 @@ export function NewTeamScreen({ navigation, route }: ScreenProps<'NewTeam'>) {
   return (
     <Screen
       title="New team"
+      hasLongLists
       footer={<SaveRosterButton label="Save team" draft={draft} onSave={handleSubmit(save)} />}
     >
       <Columns>

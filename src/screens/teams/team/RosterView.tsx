@@ -10,9 +10,9 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useLayout } from '../../../ui/layout';
+import { LongList } from '../../../ui/LongList';
 import { useStack } from '../../navigation/routes';
 import { PlayerSheet } from '../player/PlayerSheet';
-import { RowLimit } from '../RowLimit';
 import { PlayerRow } from './PlayerRow';
 
 interface RosterViewProps {
@@ -24,7 +24,7 @@ interface RosterViewProps {
 
 export function RosterView({ team, table, period }: RosterViewProps) {
   const stack = useStack();
-  const { isWide } = useLayout();
+  const columnCount = useLayout().isWide ? 2 : 1;
   const [isAdding, setAdding] = useState(false);
   const players = usePlayers(team.id);
   const active = players.filter((player) => !player.archived);
@@ -41,27 +41,29 @@ export function RosterView({ team, table, period }: RosterViewProps) {
     </Row>
   );
   const renderPlayers = (listed: readonly Player[]) => (
-    <RowLimit rowCount={listed.length}>
-      {(maxRowCount) => (
-        <Box flexDirection="row" flexWrap="wrap">
-          {listed.slice(0, maxRowCount).map((player, index) => (
-            <Box
-              key={player.id}
-              width={isWide ? '50%' : '100%'}
-              borderRightWidth={isWide && index % 2 === 0 ? 1 : 0}
-              borderColor="line"
-            >
-              <PlayerRow
-                player={player}
-                record={table?.lines.find(({ playerId }) => playerId === player.id)?.record}
-                onPress={() => stack.navigate('Player', { playerId: player.id, period })}
-              />
-            </Box>
-          ))}
-          <Box flexGrow={1} borderTopWidth={1} borderColor="line" />
-        </Box>
+    <LongList
+      key={columnCount}
+      data={listed}
+      numColumns={columnCount}
+      renderItem={({ item: player, index }) => (
+        <>
+          <Box
+            width={`${100 / columnCount}%`}
+            borderRightWidth={index % columnCount < columnCount - 1 ? 1 : 0}
+            borderColor="line"
+          >
+            <PlayerRow
+              player={player}
+              record={table?.lines.find(({ playerId }) => playerId === player.id)?.record}
+              onPress={() => stack.navigate('Player', { playerId: player.id, period })}
+            />
+          </Box>
+          {index === listed.length - 1 && (
+            <Box flexGrow={1} borderTopWidth={1} borderColor="line" />
+          )}
+        </>
       )}
-    </RowLimit>
+    />
   );
 
   return (

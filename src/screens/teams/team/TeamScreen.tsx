@@ -50,6 +50,7 @@ function TeamDetail({ team }: { team: Team }) {
   return (
     <Screen
       title={team.name}
+      hasLongLists
       subtitle={dotted(kindOfTeam(team), team.isSample && 'Sample')}
       actions={<HeaderButton label="Edit team" icon="edit" onPress={() => setEditing(true)} />}
     >
