@@ -20,7 +20,7 @@ export function createFileWriter(file: Omit<TextFile, 'text'>): FileWriter {
       chunks.push(new Blob([bytes]));
       return Promise.resolve();
     },
-    shareFile: () => downloadParts(file, chunks),
+    shareFile: () => downloadParts(file, chunks).then(() => 'saved'),
   };
 }
 

@@ -36,11 +36,14 @@ export interface RangeReader {
   readRange(start: number, end: number): Promise<Uint8Array>;
 }
 
+/** `unknown` if the system does not report whether the user cancelled. */
+export type ShareResult = 'saved' | 'unknown';
+
 /** A temporary file that is written in chunks, because it may be too large to hold in memory. */
 export interface FileWriter {
   appendBytes(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Opens the system share sheet on the finished file. Cancelling the sheet is not an error. */
-  shareFile(anchor?: Anchor): Promise<void>;
+  shareFile(anchor?: Anchor): Promise<ShareResult>;
 }
 
 export interface Toast {

@@ -29,7 +29,10 @@ export function createFileWriter({ name, type }: Omit<TextFile, 'text'>): FileWr
         handle.close();
       }
     },
-    shareFile: (anchor) => shareAsync(file.uri, { ...FILE_TYPES[type], anchor }),
+    async shareFile(anchor) {
+      await shareAsync(file.uri, { ...FILE_TYPES[type], anchor });
+      return 'unknown';
+    },
   };
 }
 

@@ -38,7 +38,8 @@ it('reads each of 10,000 mutated backups as valid data, or refuses it with its c
     async (file) => {
       const outcome = await app.importBackup(file);
       if (outcome.ok) {
-        expect(await succeed(app.exportBackup()), 'games too damaged to export').toEqual([]);
+        const { damagedGames } = await succeed(app.exportBackup());
+        expect(damagedGames, 'games too damaged to export').toEqual([]);
         before = contents();
         imported += 1;
       } else {

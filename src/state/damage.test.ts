@@ -15,7 +15,7 @@ async function appAfter(...damage: string[]) {
 async function expectOnlyHurtIsLost(app) {
   expect((await app.showGame('hurt')).get().status).toBe('damaged');
   expect((await app.showGame('sound')).get().status).toBe('ready');
-  expect((await succeed(app.exportBackup())).map(({ id }) => id)).toEqual(['hurt']);
+  expect((await succeed(app.exportBackup())).damagedGames.map(({ id }) => id)).toEqual(['hurt']);
 
   const restored = await openApp();
   await succeed(restored.importBackup(app.temporaryFiles[0].text));

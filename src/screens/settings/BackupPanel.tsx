@@ -11,7 +11,8 @@ import { TakeBack } from './TakeBack';
 import { useBackup } from './use-backup';
 
 export function BackupPanel() {
-  const { step, backUp, pickBackup, finishImport, cancelImport } = useBackup();
+  const { step, needsConfirmation, backUp, confirmSaved, pickBackup, finishImport, cancelImport } =
+    useBackup();
   const isWorking = step.name === 'working';
 
   return (
@@ -43,6 +44,12 @@ export function BackupPanel() {
         <Card>
           <GameProgress label={step.label} progress={step.progress} />
         </Card>
+      )}
+      {needsConfirmation && !isWorking && (
+        <Notice tone="warning" text="Did you save or send the backup file?">
+          <Button label="No, I cancelled" onPress={() => confirmSaved(false)} />
+          <Button label="Yes, it is saved" kind="primary" onPress={() => confirmSaved(true)} />
+        </Notice>
       )}
       {step.name === 'problem' && <Notice tone="bad" text={step.text} />}
       {step.name === 'confirming' && (

@@ -34,13 +34,22 @@ export function useBackup() {
   const commands = useCommands();
   const withToast = useSuccessToast();
   const [step, setStep] = useState(IDLE);
+  /** The time of an export that the coach has yet to confirm as saved. */
+  const [unconfirmedAt, setUnconfirmedAt] = useState<string | null>(null);
   const showing = (label: string) => (progress: Progress) =>
     setStep({ name: 'working', label, progress });
 
   async function backUp(anchor?: Anchor) {
     const outcome = await commands.exportBackup(showing('Making the backup'), anchor);
-    if (!outcome.ok) setStep(failed(outcome));
-    else setStep(outcome.value.length > 0 ? incomplete(outcome.value) : IDLE);
+    if (!outcome.ok) return setStep(failed(outcome));
+    const { exportedAt, isRecorded, damagedGames } = outcome.value;
+    setStep(damagedGames.length > 0 ? incomplete(damagedGames) : IDLE);
+    setUnconfirmedAt(isRecorded ? null : exportedAt);
+  }
+
+  async function confirmSaved(isSaved: boolean) {
+    if (isSaved && !(await commands.updateSettings({ lastBackupAt: unconfirmedAt })).ok) return;
+    setUnconfirmedAt(null);
   }
 
   async function pickBackup() {
@@ -51,6 +60,7 @@ export function useBackup() {
 
   async function finishImport() {
     setStep({ name: 'working', label: 'Importing the backup', progress: COMPLETE });
+    setUnconfirmedAt(null);
     await withToast(commands.finishImport(), 'Backup imported');
     setStep(IDLE);
   }
@@ -60,5 +70,6 @@ export function useBackup() {
     void commands.cancelImport();
   }
 
-  return { step, backUp, pickBackup, finishImport, cancelImport };
+  const needsConfirmation = unconfirmedAt !== null;
+  return { step, needsConfirmation, backUp, confirmSaved, pickBackup, finishImport, cancelImport };
 }

@@ -142,9 +142,19 @@ it('does not record a backup whose file could not be written', async () => {
   const app = await appWith(mine());
   app.device.createFileWriter = () => ({
     appendBytes: () => Promise.reject(new Error('No space left on device')),
-    shareFile: () => Promise.resolve(),
+    shareFile: () => Promise.resolve('saved'),
   });
   await app.exportBackup();
   expect(app.toasts).toEqual(['The backup was not made. Try again.']);
+  expect(app.catalog.settings.get().lastBackupAt).toBeNull();
+});
+
+it('does not record a backup whose share sheet may have been cancelled', async () => {
+  const app = await appWith(mine());
+  app.device.createFileWriter = () => ({
+    appendBytes: () => Promise.resolve(),
+    shareFile: () => Promise.resolve('unknown'),
+  });
+  expect(await succeed(app.exportBackup())).toMatchObject({ isRecorded: false });
   expect(app.catalog.settings.get().lastBackupAt).toBeNull();
 });

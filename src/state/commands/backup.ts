@@ -1,4 +1,5 @@
 import { dayOf } from '../../baseball/day';
+import type { GameHeader } from '../../baseball/game-header';
 import type { Anchor } from '../../device/device';
 import { exportBook } from '../../storage/backup/export';
 import { checkImportSize } from '../../storage/backup/format';
@@ -23,16 +24,29 @@ export interface PreparedImport {
 
 const NOT_COUNTED = { done: 0, total: 0 };
 
-/** Resolves to the damaged games that it left out. The queue does not wait for the share sheet. */
-export async function exportBackup(scorebook: Scorebook, onProgress?: OnProgress, anchor?: Anchor) {
+export interface ExportedBackup {
+  exportedAt: string;
+  /** False if the share sheet may have been cancelled. `lastBackupAt` is then unchanged. */
+  isRecorded: boolean;
+  /** The games that the file omits. */
+  damagedGames: GameHeader[];
+}
+
+/** The queue does not wait for the share sheet. */
+export async function exportBackup(
+  scorebook: Scorebook,
+  onProgress?: OnProgress,
+  anchor?: Anchor,
+): Promise<ExportedBackup> {
   const { device, storage, queue } = scorebook;
   const now = device.now();
   const name = `scorebook-backup-${dayOf(now)}.json`;
   const writer = device.createFileWriter({ name, type: 'backup' });
   const damagedGames = await queue(() => exportBook(storage, writer, now, onProgress));
-  await writer.shareFile(anchor);
-  await queue(() => updateSettings(scorebook, { lastBackupAt: now.toISOString() }));
-  return damagedGames;
+  const exportedAt = now.toISOString();
+  const isRecorded = (await writer.shareFile(anchor)) === 'saved';
+  if (isRecorded) await queue(() => updateSettings(scorebook, { lastBackupAt: exportedAt }));
+  return { exportedAt, isRecorded, damagedGames };
 }
 
 /**

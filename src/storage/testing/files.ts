@@ -19,6 +19,9 @@ export function createMemoryWriter(onShare: (text: string) => void): FileWriter 
       chunks.push(bytes);
       return Promise.resolve();
     },
-    shareFile: async () => onShare(await new Blob(chunks).text()),
+    async shareFile() {
+      onShare(await new Blob(chunks).text());
+      return 'saved';
+    },
   };
 }
