@@ -1,9 +1,6 @@
 import { wrap } from 'comlink';
-import { createCustomPersister } from 'tinybase/persisters';
 import type { Connection, Database } from '../../src/device/database';
 import type { SqliteWorker } from './worker';
-
-const neverChanges = () => undefined;
 
 /** Real SQLite in a worker, on a file in the origin's private file system. */
 export function createDatabase(): Database {
@@ -14,15 +11,10 @@ export function createDatabase(): Database {
   const connection: Connection = {
     query: (sql, params) => worker.query(sql, params),
     // The SQLite persister runs beside SQLite, so a commit's five statements cost one round trip.
-    createPersister: (store, config, onIgnoredError) =>
-      createCustomPersister(
-        store,
-        () => worker.load(config),
-        () => worker.save(config, store.getContent()),
-        neverChanges,
-        neverChanges,
-        onIgnoredError,
-      ),
+    createPersister: (store, config, onIgnoredError) => ({
+      save: () => worker.save(config, store.getContent()).catch(onIgnoredError),
+      destroy: () => Promise.resolve(),
+    }),
   };
 
   return {

@@ -1,7 +1,7 @@
 import type { Database } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import type { DpcTabular } from 'tinybase/persisters';
-import { createStore, type Content, type Store } from 'tinybase/store';
+import { createStore, type Content } from 'tinybase/store';
 import type { Connection } from '../../src/device/database';
 import { connect } from './connect';
 import { openNewestFile, startNewFile } from './files';
@@ -20,10 +20,11 @@ function close() {
   database = undefined;
 }
 
-async function persist(action: 'load' | 'save', store: Store, config: DpcTabular) {
+async function save(config: DpcTabular, content: Content) {
+  const store = createStore().setContent(content);
   const failures: unknown[] = [];
   const persister = connection().createPersister(store, config, (error) => failures.push(error));
-  await persister[action]();
+  await persister.save();
   await persister.destroy();
   if (failures.length > 0) throw failures[0];
 }
@@ -34,13 +35,7 @@ const sqliteWorker = {
     database ??= openNewestFile(pool, capi);
   },
   query: (...statement: Parameters<Connection['query']>) => connection().query(...statement),
-  async load(config: DpcTabular) {
-    const store = createStore();
-    await persist('load', store, config);
-    return store.getContent();
-  },
-  save: (config: DpcTabular, content: Content) =>
-    persist('save', createStore().setContent(content), config),
+  save,
   async setAside() {
     close();
     await startNewFile((await sqlite).pool);

@@ -1,5 +1,5 @@
 import type { Store } from 'tinybase';
-import type { DpcTabular, Persister } from 'tinybase/persisters';
+import type { DpcTabular } from 'tinybase/persisters';
 
 /** An open SQLite database. */
 export interface Connection {
@@ -7,7 +7,7 @@ export interface Connection {
     store: Store,
     config: DpcTabular,
     onIgnoredError: (error: unknown) => void,
-  ): Pick<Persister, 'load' | 'save' | 'destroy'>;
+  ): { save(): Promise<unknown>; destroy(): Promise<unknown> };
   /** Runs one statement, a read or a migration. Rejects with SQLite's own message. */
   query(sql: string, params?: (string | number)[]): Promise<Record<string, unknown>[]>;
 }

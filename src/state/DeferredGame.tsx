@@ -1,8 +1,10 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { createVariable } from '../storage/source';
-import { GameContext, useHeldGame } from './game';
+import { GameContext, useHeldGame, type HeldGame } from './game';
 
 const IDLE_TIMEOUT_MS = 30;
+
+const ImmediateGameContext = createContext<HeldGame | null>(null);
 
 /**
  * Passes each change of the open game to `children` after the next paint, so that rendering them
@@ -20,5 +22,14 @@ export function DeferredGame({ children }: { children: ReactNode }) {
     return game.subscribe(() => requestAnimationFrame(publishWhenIdle));
   }, [game, deferredGame]);
 
-  return <GameContext value={deferredGame}>{children}</GameContext>;
+  return (
+    <ImmediateGameContext value={game}>
+      <GameContext value={deferredGame}>{children}</GameContext>
+    </ImmediateGameContext>
+  );
+}
+
+/** Inside a `DeferredGame`, passes each change to `children` without the delay. */
+export function ImmediateGame({ children }: { children: ReactNode }) {
+  return <GameContext value={use(ImmediateGameContext)}>{children}</GameContext>;
 }

@@ -1,4 +1,5 @@
 import { createContext, use, useMemo } from 'react';
+import type { Gesture } from '../baseball/scoring/gestures';
 import type { GameId } from '../baseball/vocabulary';
 import { createVariable, type Source } from '../storage/source';
 import { useCommands } from './commands';
@@ -17,7 +18,7 @@ function useSlot(id: GameId | undefined): Source<GameSlot> {
 /** Loads a game, and holds it for as long as the caller is mounted. */
 export const useGame = (id: GameId | undefined) => useSource(useWhileFocused(useSlot(id)));
 
-type HeldGame = Source<OpenGame> & { id: GameId };
+export type HeldGame = Source<OpenGame> & { id: GameId };
 
 /** Keeps the last game once it is deleted, for the moment until its readers unmount. */
 function holdGame(id: GameId, { get, subscribe }: Source<GameSlot>): HeldGame {
@@ -36,7 +37,8 @@ export const GameContext = createContext<HeldGame | null>(null);
 /** For whoever provides `GameContext`, once the status is ready. A tap does not render it again. */
 export function useGameLoader(id: GameId) {
   const slot = useSlot(id);
-  const game = useMemo(() => holdGame(id, slot), [id, slot]);
+  const { get, subscribe } = useWhileFocused(slot);
+  const game = useMemo(() => holdGame(id, { get, subscribe }), [id, get, subscribe]);
   return { status: useSelection(slot, ({ status }) => status), game };
 }
 
@@ -50,18 +52,19 @@ export const useGameId = () => useHeldGame().id;
 
 /** Renders again only when the part changes. `select` must not build a new object. */
 export const useGameSelector = <Part>(select: (game: OpenGame) => Part) =>
-  useSelection(useWhileFocused(useHeldGame()), select);
+  useSelection(useHeldGame(), select);
 
-export const useOpenGame = () => useSource(useWhileFocused(useHeldGame()));
+export const useOpenGame = () => useSource(useHeldGame());
 
 export function useGameCommands() {
   const id = useGameId();
-  const { applyGesture, undo } = useCommands();
+  const { prepareGesture, applyGesture, undo } = useCommands();
   return useMemo(
     () => ({
+      prepare: (gesture: Gesture) => prepareGesture(id, gesture),
       apply: (gesture: GestureInput) => applyGesture(id, gesture),
       undo: () => undo(id),
     }),
-    [id, applyGesture, undo],
+    [id, prepareGesture, applyGesture, undo],
   );
 }

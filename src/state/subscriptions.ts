@@ -18,12 +18,20 @@ export function useWhileFocused<Value>({ subscribe, get }: Source<Value>): Sourc
   const subscribeWhileFocused = useCallback(
     (listener: () => void) => {
       if (!navigation) return subscribe(listener);
-      const stopWatchingFocus = navigation.addListener('focus', listener);
+      let isFocused = navigation.isFocused();
+      const removeBlurListener = navigation.addListener('blur', () => {
+        isFocused = false;
+      });
+      const removeFocusListener = navigation.addListener('focus', () => {
+        isFocused = true;
+        listener();
+      });
       const unsubscribe = subscribe(() => {
-        if (navigation.isFocused()) listener();
+        if (isFocused) listener();
       });
       return () => {
-        stopWatchingFocus();
+        removeBlurListener();
+        removeFocusListener();
         unsubscribe();
       };
     },

@@ -60,7 +60,7 @@ function watchTable<Item, Value>(
   table: string,
   decode: (row: Row) => Item,
   collect: (items: Item[]) => Value,
-): Source<Value> {
+): Source<Value> & { getItem(key: string): Item } {
   const decoded = new Map<string, Item>();
   let value: Value | undefined;
   const invalidateRow = (_store: Store, _table: string, key: string) => {
@@ -69,17 +69,22 @@ function watchTable<Item, Value>(
   };
   let rowListenerId: string | undefined;
 
-  function itemAt(key: string): Item {
+  function addRowListenerOnce() {
+    // Added on the first read, so that it does not run for every row loaded at start-up. As a
+    // mutator, it is called before any subscriber.
+    rowListenerId ??= store.addRowListener(table, null, invalidateRow, true);
+  }
+  function getItem(key: string): Item {
+    addRowListenerOnce();
     const item = decoded.get(key) ?? decode([key, jsonAt(store, table, key)]);
     decoded.set(key, item);
     return item;
   }
   return {
+    getItem,
     get() {
-      // Added on the first read, so that it does not run for every row loaded at start-up. As a
-      // mutator, it is called before any subscriber.
-      rowListenerId ??= store.addRowListener(table, null, invalidateRow, true);
-      return (value ??= collect(store.getRowIds(table).map(itemAt)));
+      addRowListenerOnce();
+      return (value ??= collect(store.getRowIds(table).map(getItem)));
     },
     subscribe(listener) {
       const id = store.addTableListener(table, () => listener());
@@ -103,6 +108,8 @@ export function createCatalog(): Catalog {
     if (table) store.setCell(table, key, 'json', json.startsWith('{') ? json : '');
   }
   function apply({ put = [], drop = [] }: Change) {
+    // Most taps write only a page of the log, which the catalog does not hold.
+    if (drop.length === 0 && !put.some(([key]) => tableOf(key))) return;
     store.transaction(() => {
       drop.forEach(dropRows);
       put.forEach(putRow);
@@ -119,7 +126,7 @@ export function createCatalog(): Catalog {
     teams: watchTable(store, keys.teams, decodeTeam, byId),
     players: watchTable(store, keys.players, decodePlayer, byId),
     headers,
-    header: (id) => parseRow(gameHeaderSchema, jsonAt(store, keys.headers, keys.header(id))),
+    header: (id) => headers.getItem(keys.header(id)),
     hasDamagedHeader: () => headers.get().size < store.getRowCount(keys.headers),
     apply,
     replace: (rows) => apply({ drop: TABLES, put: rows }),

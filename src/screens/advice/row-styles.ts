@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { PRESSED_OPACITY } from '../../ui/Tappable';
 import { darkTheme, FONTS, lightTheme, TAP_SIZE, type Color, type Theme } from '../../ui/theme';
 
 /** How a tactic's row stands out, or stands back. */
@@ -67,7 +68,7 @@ function createRowStyles(
       borderWidth: WHY_GLYPH_BORDER,
       borderRadius: WHY_GLYPH_SIZE / 2,
     },
-    pressed: { opacity: 0.6 },
+    pressed: { opacity: PRESSED_OPACITY },
     words: { flex: 1 },
     name: {
       ...textVariants.strong,

@@ -1,6 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DeferredGame } from '../../state/DeferredGame';
 import { Box, type BoxProps } from '../../ui/Box';
 import { CoachPane } from '../advice/CoachPane';
 import { CoachStrip } from '../advice/CoachStrip';
@@ -52,9 +51,7 @@ function Landscape() {
           <Scorer />
         </Box>
         <Box width="37%" padding="s" paddingLeft="none" paddingTop="xs">
-          <DeferredGame>
-            <CoachPane />
-          </DeferredGame>
+          <CoachPane />
         </Box>
       </Box>
     </Ballpark>
@@ -68,9 +65,7 @@ function Portrait() {
       <Box flex={1} flexDirection="row">
         <Scorer isNarrow padsPerRow={3} />
         <Box width="47%" padding="s" paddingLeft="none">
-          <DeferredGame>
-            <CoachPane />
-          </DeferredGame>
+          <CoachPane />
         </Box>
       </Box>
     </Ballpark>
@@ -82,9 +77,7 @@ function Column() {
     <Ballpark>
       <Board />
       <Box padding="s" paddingBottom="none">
-        <DeferredGame>
-          <CoachStrip />
-        </DeferredGame>
+        <CoachStrip />
       </Box>
       <Scorer isNarrow />
     </Ballpark>
@@ -95,18 +88,10 @@ function Sideways() {
   return (
     <Ballpark wall={{ width: '50%', height: '100%', borderBottomWidth: 0 }}>
       <Box flex={1} flexDirection="row">
-        <Box
-          width="50%"
-
-          backgroundColor="board"
-          borderColor="accent"
-          borderRightWidth={WALL_LINE}
-        >
+        <Box width="50%" backgroundColor="board" borderColor="accent" borderRightWidth={WALL_LINE}>
           <Board flex={1} />
           <Box padding="s">
-            <DeferredGame>
-              <CoachStrip />
-            </DeferredGame>
+            <CoachStrip />
           </Box>
         </Box>
         <Scorer isNarrow />

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '../../ui/Box';
 import { Text } from '../../ui/Text';
@@ -19,17 +20,25 @@ export function Lozenge({ across, isLit = false }: { across: number; isLit?: boo
   );
 }
 
-/** A base with a runner's mark on it. */
-export function OccupiedBag({ across, mark }: { across: number; mark: string }) {
+export const isLongMark = (mark: string) => mark.length > 2;
+
+interface OccupiedBagProps {
+  across: number;
+  hasLongMark: boolean;
+  /** The runner's mark. */
+  children: ReactNode;
+}
+
+export function OccupiedBag({ across, hasLongMark, children }: OccupiedBagProps) {
   return (
     <>
       <Lozenge across={across} isLit />
       <Text
-        variant={mark.length > 2 ? 'smallStrong' : 'heading'}
+        variant={hasLongMark ? 'smallStrong' : 'heading'}
         color="onAccent"
         allowFontScaling={false}
       >
-        {mark}
+        {children}
       </Text>
     </>
   );

@@ -2,7 +2,12 @@ import { Text, type TextProps } from '../../ui/Text';
 
 export const MAX_LIVE_FONT_SCALE = 1.1;
 
-/** Text in a place of fixed size. It is cut short rather than push a pad out of its place. */
+/** A letter or a number, which fits its box without being truncated. */
+export function ShortText(props: TextProps) {
+  return <Text maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE} {...props} />;
+}
+
+/** Text in a box of fixed size. It is truncated, so that it cannot move a pad. */
 export function FittedText(props: TextProps) {
   return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE} {...props} />;
 }

@@ -1,3 +1,4 @@
+import { DeferredGame } from '../../state/DeferredGame';
 import { useLayout } from '../../ui/layout';
 import type { ScreenProps } from '../navigation/routes';
 import { GameGate } from '../recovery/GameGate';
@@ -17,7 +18,9 @@ export function LiveScreen({ route }: ScreenProps<'Live'>) {
       <WakeLock />
       <SizesContext value={sizes}>
         <LiveSheets>
-          <Arranged />
+          <DeferredGame>
+            <Arranged />
+          </DeferredGame>
         </LiveSheets>
       </SizesContext>
     </GameGate>

@@ -1,4 +1,3 @@
-import { DeferredGame } from '../../state/DeferredGame';
 import { useGameSelector } from '../../state/game';
 import { Box } from '../../ui/Box';
 import { LastPlay } from './last-play/LastPlay';
@@ -16,13 +15,7 @@ export function Scorer({ isNarrow = false, padsPerRow = 6 }: ScorerProps) {
   return (
     <Box flex={1} padding="s" paddingTop="xs" gap="s">
       <LastPlay isNarrow={isNarrow} />
-      {status === 'live' ? (
-        <DeferredGame>
-          <Pads perRow={padsPerRow} />
-        </DeferredGame>
-      ) : (
-        <Stoppage status={status} />
-      )}
+      {status === 'live' ? <Pads perRow={padsPerRow} /> : <Stoppage status={status} />}
     </Box>
   );
 }

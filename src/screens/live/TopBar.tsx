@@ -1,3 +1,4 @@
+import { canUndo } from '../../baseball/scoring/game';
 import { undoLabel } from '../../baseball/scoring/words/undo-label';
 import { useDevice } from '../../device/context';
 import { useGameCommands, useGameId, useGameSelector } from '../../state/game';
@@ -8,28 +9,24 @@ import type { IconName } from '../../ui/icons';
 import { Tappable, type TappableProps } from '../../ui/Tappable';
 import { useStack } from '../navigation/routes';
 import { FittedText } from './FittedText';
+import { GameText } from './GameText';
 import { TOP_BAR_HEIGHT, useSizes } from './live-layout';
 import { useOpenSheet } from './live-sheet';
 
-function BarPlate(props: TappableProps) {
-  return (
-    <Tappable
-      flexDirection="row"
-      alignItems="center"
-      borderRadius="m"
-      borderWidth={1}
-      borderColor="boardLine"
-      backgroundColor="boardRaised"
-      {...props}
-    />
-  );
-}
+const PLATE_PROPS = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  borderRadius: 'm',
+  borderWidth: 1,
+  borderColor: 'boardLine',
+  backgroundColor: 'boardRaised',
+} as const;
 
 /** Its word where there is room, and otherwise its icon. */
 function BarButton({ icon, ...props }: TappableProps & { icon: IconName }) {
   const { isCompact } = useSizes();
   return (
-    <BarPlate paddingHorizontal={isCompact ? 'none' : 'm'} {...props}>
+    <Tappable {...PLATE_PROPS} paddingHorizontal={isCompact ? 'none' : 'm'} {...props}>
       {isCompact ? (
         <Icon name={icon} color="onBoard" />
       ) : (
@@ -37,7 +34,7 @@ function BarButton({ icon, ...props }: TappableProps & { icon: IconName }) {
           {props.label}
         </FittedText>
       )}
-    </BarPlate>
+    </Tappable>
   );
 }
 
@@ -46,16 +43,17 @@ function UndoButton() {
   const device = useDevice();
   const { undo } = useGameCommands();
   const sizes = useSizes();
-  const label = useGameSelector(undoLabel);
+  const isEnabled = useGameSelector(canUndo);
 
   async function undoAndSay() {
     if ((await undo()).ok) device.toast({ kind: 'done', title: 'Undone' });
   }
 
   return (
-    <BarPlate
-      label={label ?? 'Undo'}
-      disabled={!label}
+    <Tappable
+      {...PLATE_PROPS}
+      label={null}
+      disabled={!isEnabled}
       onPress={() => void undoAndSay()}
       flex={1}
       justifyContent="flex-start"
@@ -64,9 +62,9 @@ function UndoButton() {
     >
       <Icon name="undo" color="accent" />
       <FittedText variant={sizes.undo} color="onBoard" numberOfLines={2} lineHeight={18} flex={1}>
-        {label ?? 'Undo'}
+        <GameText format={(game) => undoLabel(game) ?? 'Undo'} />
       </FittedText>
-    </BarPlate>
+    </Tappable>
   );
 }
 

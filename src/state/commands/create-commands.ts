@@ -1,3 +1,5 @@
+import type { Gesture } from '../../baseball/scoring/gestures';
+import type { GameId } from '../../baseball/vocabulary';
 import { NOT_IMPORTED } from '../../storage/backup/format';
 import type { Scorebook } from '../scorebook';
 import { cancelImport, erase, exportBackup, finishImport, prepareImport, swapBack } from './backup';
@@ -6,7 +8,7 @@ import { createGame, deleteGame, reloadGame, salvageGame } from './games';
 import { failureOf, type Outcome } from './outcome';
 import { deletePlayer, deleteTeam, restorePlayer, savePlayers, saveTeam } from './rosters';
 import { addSample } from './sample';
-import { applyGesture, undo } from './scoring';
+import { applyGesture, prepareGesture, undo } from './scoring';
 import { updateSettings } from './settings';
 
 type Task<Args extends unknown[], Value> = (scorebook: Scorebook, ...args: Args) => Promise<Value>;
@@ -38,6 +40,8 @@ export function createCommands(scorebook: Scorebook) {
     restorePlayer: command(queued(restorePlayer)),
 
     createGame: command(queued(createGame)),
+    prepareGesture: (id: GameId, gesture: Gesture) =>
+      queued(prepareGesture)(scorebook, id, gesture).catch(() => undefined),
     applyGesture: command(queued(applyGesture)),
     undo: command(queued(undo)),
     deleteGame: command(queued(deleteGame)),

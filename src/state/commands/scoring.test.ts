@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { play, testSetup } from '../../baseball/scoring/testing/play';
 import { league, player, recorded } from '../../storage/testing/data';
 import { appWith, openApp, succeed } from '../testing/app';
@@ -92,4 +92,48 @@ it('hands a game from screen to screen, and releases it after the last', async (
   second.close();
   await app.queue(() => undefined);
   expect(second.get()).toEqual({ status: 'loading' });
+});
+
+describe('a prepared gesture', () => {
+  const BALL = { type: 'pad', pad: 'ball' } as const;
+
+  async function prepareBall() {
+    const app = await appWith(league(recorded('g')));
+    const screen = await app.showGame('g');
+    const rowsBefore = app.database.rows();
+    await app.prepareGesture('g', BALL);
+    return { app, rowsBefore, getShownEvents: () => screen.get().game.events };
+  }
+
+  it('is neither saved nor shown until it is applied', async () => {
+    const { app, rowsBefore, getShownEvents } = await prepareBall();
+    expect(app.database.rows()).toEqual(rowsBefore);
+    expect(getShownEvents()).toEqual(play('').events);
+  });
+
+  it('is saved when it is applied', async () => {
+    const { app } = await prepareBall();
+    await app.applyGesture('g', BALL);
+    const reopened = await (await openApp(app.database)).showGame('g');
+    expect(reopened.get().game.events).toEqual(play('b').events);
+  });
+
+  it('does not replace another gesture', async () => {
+    const { app, getShownEvents } = await prepareBall();
+    await app.tap('g', 'strike');
+    expect(getShownEvents()).toEqual(play('s').events);
+  });
+
+  it('is computed again if the game has changed since', async () => {
+    const { app, getShownEvents } = await prepareBall();
+    await app.tap('g', 'single');
+    await app.applyGesture('g', BALL);
+    expect(getShownEvents()).toEqual(play('1B b').events);
+  });
+
+  it('shows no toast if it would be refused', async () => {
+    const { app } = await prepareBall();
+    await app.prepareGesture('g', { type: 'pad', pad: 'steal' });
+    expect(app.toasts).toEqual([]);
+  });
 });

@@ -12,7 +12,7 @@ import type { GameId } from '../../baseball/vocabulary';
 import { lastPageChange } from '../../storage/log';
 import { Refusal } from '../../storage/refusal';
 import type { OpenGame } from '../open-games';
-import type { Scorebook } from '../scorebook';
+import type { GestureResult, Scorebook } from '../scorebook';
 import { checkReferences, commitGames } from './commit-games';
 import { valid } from './outcome';
 
@@ -37,6 +37,26 @@ export async function readyGame({ games }: Scorebook, id: GameId): Promise<OpenG
 const namesNobody = (entry: JournalEntry) =>
   !entry.replace && playersInJournal([entry]).length === 0;
 
+function computeGesture({ device }: Scorebook, before: OpenGame, gesture: Gesture): GestureResult {
+  const entry = entryFor(before, gesture, device.now());
+  const game = { ...appendEntry(before, entry), id: before.id };
+  return {
+    gesture,
+    entry,
+    game,
+    change: lastPageChange(game.id, game.journal, before.journal.length),
+  };
+}
+
+/**
+ * Computes `gesture` while its control is held down, so that an `applyGesture` with the same object
+ * has only the commit left to do. It saves and shows nothing, and leaves a refusal to `applyGesture`.
+ */
+export async function prepareGesture(scorebook: Scorebook, id: GameId, gesture: Gesture) {
+  const before = await readyGame(scorebook, id);
+  scorebook.preparedGestures.set(before, computeGesture(scorebook, before, gesture));
+}
+
 export async function applyGesture(
   scorebook: Scorebook,
   id: GameId,
@@ -44,15 +64,15 @@ export async function applyGesture(
 ): Promise<OpenGame> {
   const before = await readyGame(scorebook, id);
   const gesture = typeof input === 'function' ? input(before.state) : input;
-  const entry = entryFor(before, gesture, scorebook.device.now());
-  const game = { ...appendEntry(before, entry), id };
+  const prepared = scorebook.preparedGestures.get(before);
+  const { entry, game, change } =
+    prepared?.gesture === gesture ? prepared : computeGesture(scorebook, before, gesture);
   if (!namesNobody(entry)) {
     const { teams, players } = scorebook.storage.catalog;
     checkReferences(game.journal, { teams: teams.get(), players: players.get() });
   }
 
-  const page = lastPageChange(id, game.journal, before.journal.length);
-  await commitGames(scorebook, [{ id, game }], [page]);
+  await commitGames(scorebook, [{ id, game }], [change]);
   return game;
 }
 

@@ -1,56 +1,55 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { BALLS_FOR_WALK, OUTS_PER_HALF, STRIKES_FOR_OUT } from '../../../baseball/bases/bases';
 import { counted } from '../../../baseball/format';
 import { useGameSelector } from '../../../state/game';
-import { Box, Row } from '../../../ui/Box';
-import { lightTheme, useTheme, type Color } from '../../../ui/theme';
-import { FittedText } from '../FittedText';
+import { Box } from '../../../ui/Box';
+import { lightTheme } from '../../../ui/theme';
+import { ShortText } from '../FittedText';
 import { useSizes } from '../live-layout';
 
 const COUNTS = {
-  balls: { letter: 'B', noun: 'ball', lamps: BALLS_FOR_WALK - 1, color: 'ballLamp' },
-  strikes: { letter: 'S', noun: 'strike', lamps: STRIKES_FOR_OUT - 1, color: 'accent' },
-  outs: { letter: 'O', noun: 'out', lamps: OUTS_PER_HALF - 1, color: 'outLamp' },
+  balls: { letter: 'B', noun: 'ball', lampCount: BALLS_FOR_WALK - 1 },
+  strikes: { letter: 'S', noun: 'strike', lampCount: STRIKES_FOR_OUT - 1 },
+  outs: { letter: 'O', noun: 'out', lampCount: OUTS_PER_HALF - 1 },
 } as const;
 
+// The scoreboard has the same colours in both themes.
+const { colors, spacing, borderRadii } = lightTheme;
+
+/** A lit lamp is filled and an unlit one hollow, so that the count reads without colour. */
 const styles = StyleSheet.create({
-  lamp: { borderRadius: lightTheme.borderRadii.round, borderWidth: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  lamp: { borderRadius: borderRadii.round, borderWidth: 2, borderColor: colors.boardLine },
+  balls: { borderColor: colors.ballLamp, backgroundColor: colors.ballLamp },
+  strikes: { borderColor: colors.accent, backgroundColor: colors.accent },
+  outs: { borderColor: colors.outLamp, backgroundColor: colors.outLamp },
 });
 
-/**
- * Filled with `light`, or hollow if that is null, so that it reads without colour. A plain `View`,
- * because `Box` would rebuild its style sheet on each change.
- */
-const Lamp = memo(function Lamp({ light }: { light: Color | null }) {
+const Lamp = memo(function Lamp({ litStyle }: { litStyle: ViewStyle | null }) {
   const { lamp: size } = useSizes();
-  const { colors } = useTheme();
-  const borderColor = colors[light ?? 'boardLine'];
-  const backgroundColor = colors[light ?? 'clear'];
-  return (
-    <View style={[styles.lamp, { width: size, height: size, borderColor, backgroundColor }]} />
-  );
+  return <View style={[styles.lamp, litStyle, { width: size, height: size }]} />;
 });
 
 const Letter = memo(function Letter({ text }: { text: string }) {
   const { lamp, name } = useSizes();
   return (
-    <FittedText variant={name} color="onBoard" width={lamp * 0.7}>
+    <ShortText variant={name} color="onBoard" width={lamp * 0.7}>
       {text}
-    </FittedText>
+    </ShortText>
   );
 });
 
 function LampRow({ count }: { count: keyof typeof COUNTS }) {
-  const { letter, noun, lamps, color } = COUNTS[count];
-  const lit = useGameSelector(({ state }) => state.situation[count]);
+  const { letter, noun, lampCount } = COUNTS[count];
+  const litCount = useGameSelector(({ state }) => state.situation[count]);
   return (
-    <Row accessible role="img" aria-label={counted(lit, noun)} gap="xs">
+    <View accessible role="img" aria-label={counted(litCount, noun)} style={styles.row}>
       <Letter text={letter} />
-      {Array.from({ length: lamps }, (_, index) => (
-        <Lamp key={index} light={index < lit ? color : null} />
+      {Array.from({ length: lampCount }, (_, index) => (
+        <Lamp key={index} litStyle={index < litCount ? styles[count] : null} />
       ))}
-    </Row>
+    </View>
   );
 }
 

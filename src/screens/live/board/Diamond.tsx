@@ -1,41 +1,16 @@
 import Svg, { Path } from 'react-native-svg';
-import { baseName } from '../../../baseball/bases/names';
-import { runnerOn } from '../../../baseball/scoring/runners';
-import { BASES, type Base } from '../../../baseball/vocabulary';
-import { useGameSelector } from '../../../state/game';
-import { useNameOf } from '../../../state/players';
+import { BASES } from '../../../baseball/vocabulary';
 import { Box } from '../../../ui/Box';
-import { Tappable } from '../../../ui/Tappable';
 import { TAP_SIZE, useTheme } from '../../../ui/theme';
-import { Lozenge, OccupiedBag } from '../Bag';
+import { Lozenge } from '../Bag';
 import { useSizes } from '../live-layout';
-import { useOpenSheet } from '../live-sheet';
-import { useMarkOf } from '../runner-names';
+import { RunnerButton } from './RunnerButton';
 
 const CORNERS = { 1: { right: 0 }, 2: { top: 0 }, 3: { left: 0 } } as const;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 /** Of the diamond's width. */
 const BAG_SHARE = 0.36;
-
-function RunnerOnBase({ base, size }: { base: Base; size: number }) {
-  const openSheet = useOpenSheet();
-  const nameOf = useNameOf();
-  const markOf = useMarkOf();
-  const runner = useGameSelector(({ state }) => runnerOn(state.runners, base));
-  if (!runner) return null;
-  return (
-    <Tappable
-      label={`${nameOf(runner.player)} on ${baseName(base)}`}
-      onPress={() => openSheet({ name: 'runner', runner: runner.id })}
-      width={size}
-      height={size}
-      alignItems="center"
-    >
-      <OccupiedBag across={size} mark={markOf(runner.player)} />
-    </Tappable>
-  );
-}
 
 function HomePlate({ size }: { size: number }) {
   const { colors } = useTheme();
@@ -59,7 +34,7 @@ export function Diamond() {
       {BASES.map((base) => (
         <Box key={base} {...CORNERS[base]} {...corner}>
           <Lozenge across={bag / 2} />
-          <RunnerOnBase base={base} size={bag} />
+          <RunnerButton base={base} size={bag} />
         </Box>
       ))}
     </Box>

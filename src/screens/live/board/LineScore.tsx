@@ -2,10 +2,12 @@ import { memo } from 'react';
 import type { GameState } from '../../../baseball/scoring/state';
 import type { Side } from '../../../baseball/vocabulary';
 import { useGameSelector } from '../../../state/game';
-import { Box, Row } from '../../../ui/Box';
-import { FittedText } from '../FittedText';
+import { Row } from '../../../ui/Box';
+import { ShortText } from '../FittedText';
+import { GameText } from '../GameText';
 import { useSizes } from '../live-layout';
-import { ColumnHeading, Runs, ScoreColumn, Teams } from './Score';
+import { Runs, Teams } from './Score';
+import { ColumnHeading, ScoreCell, ScoreColumn } from './ScoreColumn';
 
 /** In a longer game the first innings slide off the board, as they do at a ballpark. */
 const MOST_INNINGS_SHOWN = 9;
@@ -16,29 +18,29 @@ function halfOf({ halves, setup }: GameState, inning: number, side: Side) {
   return halves[2 * (inning - 1) + Number(batsLast)];
 }
 
+/** Null for a half-inning that has not been played. */
+function getInningRuns(state: GameState, inning: number, side: Side) {
+  const half = halfOf(state, inning, side);
+  return half && (half.begun || state.status === 'live') ? half.runs : null;
+}
+
 function InningPlate({ inning, side }: { inning: number; side: Side }) {
   const { name } = useSizes();
   const isBatting = useGameSelector(
     ({ state }) => state.status === 'live' && halfOf(state, inning, side) === state.halves.at(-1),
   );
-  const runs = useGameSelector(({ state }) => {
-    const half = halfOf(state, inning, side);
-    return half && (half.begun || state.status === 'live') ? half.runs : null;
-  });
   return (
-    <Box
-      flex={1}
+    <ScoreCell
       alignItems="center"
-      justifyContent="center"
       borderRadius="s"
       borderWidth={1.5}
       borderColor={isBatting ? 'accent' : 'boardRaised'}
       backgroundColor="boardRaised"
     >
-      <FittedText variant={name} color="onBoard">
-        {runs}
-      </FittedText>
-    </Box>
+      <ShortText variant={name} color="onBoard">
+        <GameText format={({ state }) => getInningRuns(state, inning, side)} />
+      </ShortText>
+    </ScoreCell>
   );
 }
 
@@ -54,9 +56,11 @@ const InningColumn = memo(function InningColumn({ inning }: { inning: number }) 
 function Total({ side, count }: { side: Side; count: 'hits' | 'errors' }) {
   const { name } = useSizes();
   return (
-    <FittedText variant={name} color="onBoardMuted" textAlign="center">
-      {useGameSelector(({ state }) => state.teams[side][count])}
-    </FittedText>
+    <ScoreCell>
+      <ShortText variant={name} color="onBoardMuted" textAlign="center">
+        <GameText format={({ state }) => state.teams[side][count]} />
+      </ShortText>
+    </ScoreCell>
   );
 }
 
@@ -75,7 +79,13 @@ export function LineScore() {
   return (
     <Row gap="xxs">
       <Teams />
-      <Row role="group" aria-label="Runs by inning" gap="xxs" marginHorizontal="s">
+      <Row
+        role="group"
+        aria-label="Runs by inning"
+        alignSelf="flex-end"
+        gap="xxs"
+        marginHorizontal="s"
+      >
         <Innings />
       </Row>
       <Runs />

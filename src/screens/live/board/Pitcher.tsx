@@ -1,40 +1,43 @@
 import { counted, inningsPitched } from '../../../baseball/format';
 import type { GameState } from '../../../baseball/scoring/state';
 import { otherSide } from '../../../baseball/vocabulary';
-import { useGameSelector } from '../../../state/game';
 import { Box } from '../../../ui/Box';
 import { PitchLimitMeter } from '../../pitching/PitchLimitMeter';
-import { FittedText } from '../FittedText';
+import { ShortText } from '../FittedText';
+import { GameText } from '../GameText';
 import { useSizes } from '../live-layout';
 import { PlayerPlate } from './PlayerPlate';
 
 const METER_HEIGHT = 19;
 
-const lineOf = ({ teams, battingSide, pitcher }: GameState) =>
+const findPitchingLine = ({ teams, battingSide, pitcher }: GameState) =>
   teams[otherSide(battingSide)].outings.find((outing) => outing.pitcher === pitcher)?.line;
 
-function caption(state: GameState, isBrief: boolean): string {
-  const { outs = 0, runs = 0, strikeouts = 0, walks = 0 } = lineOf(state) ?? {};
-  const rest = isBrief ? '' : `, ${runs} R, ${strikeouts} K, ${walks} BB`;
-  return `Pitching · ${inningsPitched(outs)} IP${rest}`;
+function formatPitchingLine(state: GameState, isBrief: boolean): string {
+  const { outs = 0, runs = 0, strikeouts = 0, walks = 0 } = findPitchingLine(state) ?? {};
+  const details = isBrief ? '' : `, ${runs} R, ${strikeouts} K, ${walks} BB`;
+  return `Pitching · ${inningsPitched(outs)} IP${details}`;
+}
+
+function formatPitchCount(state: GameState, isBrief: boolean): string {
+  const pitchCount = findPitchingLine(state)?.pitches ?? 0;
+  return isBrief ? `${pitchCount} P` : counted(pitchCount, 'pitch', 'pitches');
 }
 
 function PitchCount() {
   const { isCompact, name } = useSizes();
-  const pitches = useGameSelector(({ state }) => lineOf(state)?.pitches ?? 0);
   return (
-    <FittedText variant={name} color="onBoard" flexGrow={1} flexShrink={0} textAlign="right">
-      {isCompact ? `${pitches} P` : counted(pitches, 'pitch', 'pitches')}
-    </FittedText>
+    <ShortText variant={name} color="onBoard" flexGrow={1} flexShrink={0} textAlign="right">
+      <GameText format={({ state }) => formatPitchCount(state, isCompact)} />
+    </ShortText>
   );
 }
 
 export function Pitcher() {
   const { isCompact } = useSizes();
-  const pitcher = useGameSelector(({ state }) => state.pitcher);
-  const words = useGameSelector(({ state }) => caption(state, isCompact));
+  const caption = <GameText format={({ state }) => formatPitchingLine(state, isCompact)} />;
   return (
-    <PlayerPlate role="Pitcher" playerId={pitcher} caption={words} figure={<PitchCount />}>
+    <PlayerPlate role="pitcher" caption={caption} figure={<PitchCount />}>
       <Box height={METER_HEIGHT}>
         <PitchLimitMeter />
       </Box>

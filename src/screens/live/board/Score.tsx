@@ -1,49 +1,20 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { counted, halfInningName } from '../../../baseball/format';
 import type { GameState } from '../../../baseball/scoring/state';
 import type { Side } from '../../../baseball/vocabulary';
 import { useGameSelector } from '../../../state/game';
-import { Box, Row, type BoxProps } from '../../../ui/Box';
+import { Row } from '../../../ui/Box';
 import { Icon } from '../../../ui/Icon';
 import { FittedText } from '../FittedText';
+import { GameText } from '../GameText';
 import { useSizes } from '../live-layout';
 import { useTeamName } from '../team-names';
+import { ColumnHeading, ScoreCell, ScoreColumn } from './ScoreColumn';
 
 const HEADING_HEIGHT = 27;
 
 const inkOf = (side: Side) => (side === 'us' ? 'accent' : 'onBoard');
-
-type ScoreColumnProps = Omit<BoxProps, 'children'> & {
-  heading: ReactNode;
-  children: (side: Side) => ReactNode;
-};
-
-/** A column of the scoreboard: its heading, the visitors' cell, and the home team's. */
-export function ScoreColumn({ heading, children, ...props }: ScoreColumnProps) {
-  const { scoreRow } = useSizes();
-  const isHome = useGameSelector(({ state }) => state.setup.isHome);
-  const sides: Side[] = isHome ? ['them', 'us'] : ['us', 'them'];
-  return (
-    <Box gap="xxs" {...props}>
-      <Box height={HEADING_HEIGHT} justifyContent="flex-end">
-        {heading}
-      </Box>
-      {sides.map((side) => (
-        <Box key={side} height={scoreRow} justifyContent="center">
-          {children(side)}
-        </Box>
-      ))}
-    </Box>
-  );
-}
-
-export function ColumnHeading({ text }: { text: string | number }) {
-  return (
-    <FittedText variant="label" color="onBoardMuted" textAlign="center">
-      {text}
-    </FittedText>
-  );
-}
 
 const inningWords = ({ status, situation }: GameState) =>
   status === 'final' ? 'Final' : halfInningName(situation);
@@ -53,7 +24,7 @@ function Inning() {
   const words = useGameSelector(({ state }) => inningWords(state));
   const half = useGameSelector(({ state }) => state.status !== 'final' && state.situation.half);
   return (
-    <Row gap="xxs">
+    <Row gap="xxs" height={HEADING_HEIGHT}>
       {half && <Icon name={half === 'top' ? 'up' : 'down'} color="accent" />}
       <FittedText
         role="heading"
@@ -70,9 +41,11 @@ function Inning() {
 function TeamName({ side }: { side: Side }) {
   const { name } = useSizes();
   return (
-    <FittedText variant={name} color={inkOf(side)}>
-      {useTeamName(side)}
-    </FittedText>
+    <ScoreCell>
+      <FittedText variant={name} color={inkOf(side)}>
+        {useTeamName(side)}
+      </FittedText>
+    </ScoreCell>
   );
 }
 
@@ -84,24 +57,27 @@ export function Teams() {
   );
 }
 
-function TeamRuns({ side }: { side: Side }) {
-  const { score } = useSizes();
+/** Reads out `children` as the team's name and runs. */
+function RunsLabel({ side, children }: { side: Side; children: ReactNode }) {
+  const teamName = useTeamName(side);
   const runs = useGameSelector(({ state }) => state.score[side]);
   return (
-    <Box
-      accessible
-      role="img"
-      aria-label={`${useTeamName(side)}: ${counted(runs, 'run')}`}
-      flex={1}
-      alignItems="center"
-      justifyContent="center"
-      borderRadius="s"
-      backgroundColor={inkOf(side)}
-    >
-      <FittedText variant={score} color="onAccent" allowFontScaling={false} adjustsFontSizeToFit>
-        {runs}
-      </FittedText>
-    </Box>
+    <View accessible role="img" aria-label={`${teamName}: ${counted(runs, 'run')}`}>
+      {children}
+    </View>
+  );
+}
+
+function TeamRuns({ side }: { side: Side }) {
+  const { score } = useSizes();
+  return (
+    <RunsLabel side={side}>
+      <ScoreCell alignItems="center" borderRadius="s" backgroundColor={inkOf(side)}>
+        <FittedText variant={score} color="onAccent" allowFontScaling={false} adjustsFontSizeToFit>
+          <GameText format={({ state }) => state.score[side]} />
+        </FittedText>
+      </ScoreCell>
+    </RunsLabel>
   );
 }
 

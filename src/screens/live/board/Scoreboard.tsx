@@ -1,3 +1,4 @@
+import { ImmediateGame } from '../../../state/DeferredGame';
 import { Box, Row } from '../../../ui/Box';
 import { useSizes } from '../live-layout';
 import { Batter } from './Batter';
@@ -59,7 +60,7 @@ export function Scoreboard() {
       paddingTop="xxs"
       paddingBottom="s"
     >
-      {isCompact ? <CompactBoard /> : <FullBoard />}
+      <ImmediateGame>{isCompact ? <CompactBoard /> : <FullBoard />}</ImmediateGame>
     </Box>
   );
 }

@@ -14,7 +14,7 @@ import { Box } from '../../../ui/Box';
 import { Tappable } from '../../../ui/Tappable';
 import { Text } from '../../../ui/Text';
 import { TAP_SIZE, useTheme } from '../../../ui/theme';
-import { Lozenge, OccupiedBag } from '../Bag';
+import { isLongMark, Lozenge, OccupiedBag } from '../Bag';
 import { FittedText } from '../FittedText';
 import { useMarkOf } from '../runner-names';
 
@@ -62,7 +62,12 @@ function BasePaths({ row }: { row: DraftRow }) {
 function PlaceFace({ place, marks }: { place: Destination; marks: string[] }) {
   const [mark] = marks;
   if (mark && place !== OUT) {
-    return <OccupiedBag across={BAG} mark={marks.length > 1 ? `×${marks.length}` : mark} />;
+    const text = marks.length > 1 ? `×${marks.length}` : mark;
+    return (
+      <OccupiedBag across={BAG} hasLongMark={isLongMark(text)}>
+        {text}
+      </OccupiedBag>
+    );
   }
   return (
     <>

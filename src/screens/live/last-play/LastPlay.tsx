@@ -1,6 +1,5 @@
 import { entryOf } from '../../../baseball/scoring/log';
 import { describeEntry } from '../../../baseball/scoring/words/describe';
-import { DeferredGame } from '../../../state/DeferredGame';
 import { useGameSelector } from '../../../state/game';
 import { useNameOf } from '../../../state/players';
 import { Box, Row } from '../../../ui/Box';
@@ -14,13 +13,17 @@ import { promptFor } from './Prompts';
 
 const PROMPT_WIDTH = 372;
 
-function PlayWords({ isCramped }: { isCramped: boolean }) {
+function LastPlayText() {
   const nameOf = useNameOf();
   const entry = useGameSelector(({ state }) => entryOf(state, state.lastPlay));
+  return entry ? describeEntry(entry, nameOf) : 'Play ball! Tap each pitch, or its result.';
+}
+
+function PlayWords({ isCramped }: { isCramped: boolean }) {
   return (
     <Box role="status" aria-label="Last play" flex={1} paddingLeft="xs">
       <FittedText variant={isCramped ? 'smallStrong' : 'strong'} numberOfLines={2}>
-        {entry ? describeEntry(entry, nameOf) : 'Play ball! Tap each pitch, or its result.'}
+        <LastPlayText />
       </FittedText>
     </Box>
   );
@@ -68,9 +71,7 @@ export function LastPlay({ isNarrow }: { isNarrow: boolean }) {
     <Box gap="xs">
       <SummaryRow isNarrow={isNarrow} />
       <Row height={promptHeight} gap="xs">
-        <DeferredGame>
-          <CorrectionsOrPitches isNarrow={isNarrow} />
-        </DeferredGame>
+        <CorrectionsOrPitches isNarrow={isNarrow} />
         <EditButton isNarrow={isNarrow} />
       </Row>
     </Box>

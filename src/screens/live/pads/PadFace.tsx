@@ -3,6 +3,9 @@ import { lightTheme, useTheme } from '../../../ui/theme';
 import { MAX_LIVE_FONT_SCALE } from '../FittedText';
 import type { PadLook } from './pad-looks';
 
+/** Text up to this length, such as "HBP", fits every pad without shrinking. */
+const SHORT_TEXT_LENGTH = 4;
+
 const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
@@ -12,7 +15,12 @@ const styles = StyleSheet.create({
   },
 });
 
-interface PadFaceProps {
+export function usePadFaceStyle(look: PadLook) {
+  const { colors } = useTheme();
+  return [styles.face, { borderColor: colors[look.border], backgroundColor: colors[look.ground] }];
+}
+
+interface PadTextProps {
   look: PadLook;
   text: string;
   variant: 'strong' | 'tight' | 'heading' | 'title' | 'display';
@@ -21,18 +29,18 @@ interface PadFaceProps {
   caption?: string | null;
 }
 
-/** Uses React Native's primitives, not the kit: one play can restyle twelve pads at once. */
-export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProps) {
+/** Uses React Native's primitives, not restyle: one play can recolour twelve pads at once. */
+export function PadText({ look, text, variant, lineCount, caption }: PadTextProps) {
   const { colors, textVariants } = useTheme();
-  const faceColors = { borderColor: colors[look.border], backgroundColor: colors[look.ground] };
   const textStyle = { color: colors[look.ink], textAlign: 'center' } as const;
+  const canOverflow = text.length > SHORT_TEXT_LENGTH;
   return (
-    <View style={[styles.face, faceColors]}>
+    <>
       <Text
         style={[textVariants[variant], textStyle]}
-        numberOfLines={lineCount}
+        numberOfLines={canOverflow ? lineCount : undefined}
         maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
-        adjustsFontSizeToFit
+        adjustsFontSizeToFit={canOverflow}
       >
         {text}
       </Text>
@@ -46,6 +54,14 @@ export function PadFace({ look, text, variant, lineCount, caption }: PadFaceProp
           {caption}
         </Text>
       )}
+    </>
+  );
+}
+
+export function PadFace(props: PadTextProps) {
+  return (
+    <View style={usePadFaceStyle(props.look)}>
+      <PadText {...props} />
     </View>
   );
 }

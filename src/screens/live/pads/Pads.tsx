@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import {
   PAD_NAMES,
@@ -10,13 +11,13 @@ import {
 import { padRefusal } from '../../../baseball/scoring/propose/pad-refusal';
 import { useGameCommands, useGameSelector } from '../../../state/game';
 import { Box } from '../../../ui/Box';
-import { Tappable } from '../../../ui/Tappable';
+import { PRESSED_OPACITY } from '../../../ui/Tappable';
 import { TAP_SIZE, useTheme } from '../../../ui/theme';
 import { useSizes } from '../live-layout';
 import { useOpenSheet } from '../live-sheet';
 import { PAD_HINTS } from './pad-hints';
 import { lookOf, PAD_LOOKS } from './pad-looks';
-import { PadFace } from './PadFace';
+import { PadText, usePadFaceStyle } from './PadFace';
 import { usePressHighlight } from './use-press-highlight';
 
 const MORE = 'more';
@@ -28,6 +29,7 @@ const PITCH_ROW_SHARE = 3;
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   pad: { flex: 1, minWidth: TAP_SIZE, minHeight: TAP_SIZE },
+  pressed: { opacity: PRESSED_OPACITY },
 });
 
 /**
@@ -36,11 +38,14 @@ const styles = StyleSheet.create({
  * sunlight and cheaper to paint than the opacity of `Tappable`.
  */
 function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
-  const { apply } = useGameCommands();
+  const { prepare, apply } = useGameCommands();
+  const gesture = useMemo(() => ({ type: 'pad', pad }) as const, [pad]);
   const { isCompact, pitchPad, padCode, padWords } = useSizes();
   const isApplicable = useGameSelector(({ state }) => padRefusal(state, pad) === null);
-  const { isHighlighted, ...pressHandlers } = usePressHighlight();
+  const { isHighlighted, startHighlight, scheduleHighlightEnd } = usePressHighlight();
   const defaultLook = isApplicable ? lookOf(pad) : PAD_LOOKS.idle;
+  const look = isHighlighted ? PAD_LOOKS.pressed : defaultLook;
+  const faceStyle = usePadFaceStyle(look);
   const text = padLabel(pad);
   const isCode = text !== PAD_NAMES[pad];
   const caption = isCode ? PAD_NAMES[pad] : PAD_HINTS[pad];
@@ -49,12 +54,16 @@ function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
     <Pressable
       role="button"
       aria-label={PAD_NAMES[pad]}
-      onPress={() => void apply({ type: 'pad', pad })}
-      style={styles.pad}
-      {...pressHandlers}
+      onPressIn={() => {
+        startHighlight();
+        void prepare(gesture);
+      }}
+      onPressOut={scheduleHighlightEnd}
+      onPress={() => void apply(gesture)}
+      style={[faceStyle, styles.pad]}
     >
-      <PadFace
-        look={isHighlighted ? PAD_LOOKS.pressed : defaultLook}
+      <PadText
+        look={look}
         text={text}
         variant={isPitch ? pitchPad : resultVariant}
         lineCount={isCompact && text.includes(' ') ? 2 : 1}
@@ -67,10 +76,16 @@ function ScoringPad({ pad, isPitch = false }: { pad: Pad; isPitch?: boolean }) {
 function MorePad() {
   const openSheet = useOpenSheet();
   const { padWords } = useSizes();
+  const faceStyle = usePadFaceStyle(PAD_LOOKS.plain);
   return (
-    <Tappable label="More" onPress={() => openSheet({ name: 'more' })} flex={1}>
-      <PadFace look={PAD_LOOKS.plain} text="More…" variant={padWords} lineCount={1} />
-    </Tappable>
+    <Pressable
+      role="button"
+      aria-label="More"
+      onPress={() => openSheet({ name: 'more' })}
+      style={({ pressed }) => [faceStyle, styles.pad, pressed && styles.pressed]}
+    >
+      <PadText look={PAD_LOOKS.plain} text="More…" variant={padWords} lineCount={1} />
+    </Pressable>
   );
 }
 

@@ -15,8 +15,8 @@ export const PAD_LOOKS = {
   safe: { ground: 'primarySoft', border: 'primaryBar', ink: 'primaryInk' },
   out: { ground: 'dangerSoft', border: 'dangerLine', ink: 'dangerInk' },
   plain: { ground: 'surface', border: 'outline', ink: 'ink' },
-  /** A play that cannot happen now. It keeps its place, and stays readable. */
   pressed: { ground: 'accent', border: 'accent', ink: 'onAccent' },
+  /** A play that cannot happen now. It keeps its position, and stays readable. */
   idle: { ground: 'ground', border: 'line', ink: 'muted' },
 } as const satisfies Record<string, PadLook>;
 

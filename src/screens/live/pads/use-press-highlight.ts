@@ -19,5 +19,5 @@ export function usePressHighlight() {
     timer.current = setTimeout(() => setHighlighted(false), HIGHLIGHT_TIMEOUT_MS);
   }
 
-  return { isHighlighted, onPressIn: startHighlight, onPressOut: scheduleHighlightEnd };
+  return { isHighlighted, startHighlight, scheduleHighlightEnd };
 }
