@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { ActionBar } from './ActionBar';
@@ -27,26 +28,18 @@ interface ScreenProps extends HeaderProps {
   scrolls?: boolean;
   /** True if `children` can contain a `LongList`. */
   hasLongLists?: boolean;
-  /** True where no tab bar keeps the content off the home bar. */
-  isFullScreen?: boolean;
   /** Buttons that stay in reach below the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Owns the header, the insets and the keyboard, so that no screen has to. */
-export function Screen({
-  scrolls = true,
-  hasLongLists,
-  isFullScreen,
-  footer,
-  children,
-  ...header
-}: ScreenProps) {
+export function Screen({ scrolls = true, hasLongLists, footer, children, ...header }: ScreenProps) {
   const { isHeaderVisible, onLayout } = useHeaderVisibility();
   const PageScrollView = hasLongLists ? LongListScrollView : ScrollView;
   const edges: Edge[] = ['left', 'right'];
-  if (isFullScreen) edges.push('bottom');
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  if (!hasTabBar) edges.push('bottom');
   if (!isHeaderVisible) edges.push('top');
 
   return (

@@ -11,7 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Figures, Text } from '../../ui/Text';
 import { useRecordGesture } from '../lineup/use-record-gesture';
 import { useTeamName } from '../live/team-names';
-import { useStack } from '../navigation/routes';
+import { useReturnToTab } from '../navigation/use-return';
 import { getDefaultEnding, listEndingOptions } from './ending-options';
 import { EndingPicker } from './EndingPicker';
 
@@ -33,14 +33,14 @@ function TeamScore({ side, runs }: { side: Side; runs: number }) {
 }
 
 export function EndGameSheet({ onClose }: { onClose: () => void }) {
-  const stack = useStack();
+  const returnToTab = useReturnToTab();
   const { isShort } = useLayout();
   const { id: gameId, state } = useOpenGame();
   const { apply } = useGameCommands();
   const [reason, setReason] = useState(getDefaultEnding(state).reason);
   const recordGesture = useRecordGesture<FieldGesture>(apply, () => {
     onClose();
-    if (reason !== 'suspend') stack.replace('Report', { gameId });
+    if (reason !== 'suspend') returnToTab('Report', { gameId });
   });
 
   function renderActions() {

@@ -10,6 +10,7 @@ import { Box, Row } from '../../ui/Box';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { useStack } from '../navigation/routes';
+import { useReturnToTab } from '../navigation/use-return';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { useSizes } from './live-layout';
 import { useTeamName } from './team-names';
@@ -47,9 +48,9 @@ function Plate({ badge, title, hint, children }: PlateProps) {
 }
 
 function ReportButton({ kind }: Pick<ButtonProps, 'kind'>) {
-  const stack = useStack();
+  const returnToTab = useReturnToTab();
   const gameId = useGameId();
-  const open = () => stack.replace('Report', { gameId });
+  const open = () => returnToTab('Report', { gameId });
   return <Button label="View report" icon="chart" kind={kind} onPress={open} />;
 }
 

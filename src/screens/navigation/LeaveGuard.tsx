@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Confirm } from '../../ui/Confirm';
 
-/** Back, the back gesture, and a tap on the open tab. A form that has saved leaves by other actions. */
-const WAYS_BACK = ['GO_BACK', 'POP', 'POP_TO_TOP'];
+/** Back and the back gesture. A form that has saved leaves by other actions. */
+const WAYS_BACK = ['GO_BACK', 'POP'];
 
 /** Asks before the coach backs out of a screen that holds unsaved changes. */
 export function LeaveGuard({ when }: { when: boolean }) {

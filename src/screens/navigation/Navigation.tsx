@@ -1,32 +1,21 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DefaultTheme,
-  getFocusedRouteNameFromRoute,
-  NavigationContainer,
-} from '@react-navigation/native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../../ui/Icon';
-import { useLayout } from '../../ui/layout';
-import { FONTS, useScheme, useTheme } from '../../ui/theme';
-import { TabStack } from './TabStack';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useScheme, useTheme } from '../../ui/theme';
+import { LiveScreen } from '../live/LiveScreen';
+import { PlaysScreen } from '../plays/PlaysScreen';
+import { ReportScreen } from '../report/ReportScreen';
+import { GameSetupScreen } from '../setup/GameSetupScreen';
+import { PlayerScreen } from '../teams/player/PlayerScreen';
+import { ImportRosterScreen } from '../teams/roster/ImportRosterScreen';
+import { NewTeamScreen } from '../teams/team/NewTeamScreen';
+import type { RootRoutes } from './routes';
+import { STACK_SCREEN_OPTIONS, wrapInCrashBoundary } from './stack-options';
+import { Tabs } from './Tabs';
 
-const TABS = [
-  { root: 'Games', icon: 'ball' },
-  { root: 'Teams', icon: 'teams' },
-  { root: 'Reference', icon: 'reference' },
-  { root: 'Settings', icon: 'settings' },
-] as const;
-
-const TAB_BAR_HEIGHT = 58;
-const SHORT_TAB_BAR_HEIGHT = 46;
-
-const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function Navigation() {
   const { colors } = useTheme();
-  const { isNarrow, isShort } = useLayout();
-  const tabBarHeight = isShort && !isNarrow ? SHORT_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
-  const insets = useSafeAreaInsets();
   const theme = {
     ...DefaultTheme,
     dark: useScheme() === 'dark',
@@ -42,42 +31,20 @@ export function Navigation() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Tabs.Navigator
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          tabBarInactiveTintColor: colors.muted,
-          tabBarActiveBackgroundColor: colors.primarySoft,
-          tabBarLabelPosition: isNarrow ? 'below-icon' : 'beside-icon',
-          // The bar has a fixed height, which a scaled label would overflow.
-          tabBarAllowFontScaling: false,
-          tabBarLabelStyle: {
-            fontFamily: FONTS.strong,
-            fontWeight: 'normal',
-            fontSize: isNarrow ? 13 : 17,
-          },
-          // The live screen takes the whole window: its lowest pads would sit a mis-tap from a tab.
-          tabBarStyle:
-            getFocusedRouteNameFromRoute(route) === 'Live'
-              ? { display: 'none' }
-              : { height: tabBarHeight + insets.bottom },
-        })}
-      >
-        {TABS.map(({ root, icon }) => (
-          <Tabs.Screen
-            key={root}
-            name={`${root}Tab`}
-            options={{
-              title: root,
-              tabBarAccessibilityLabel: root,
-              tabBarIcon: ({ focused }) => (
-                <Icon name={icon} size={22} color={focused ? 'primaryInk' : 'muted'} />
-              ),
-            }}
-          >
-            {() => <TabStack root={root} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group screenLayout={wrapInCrashBoundary}>
+          <Stack.Screen name="GameSetup" component={GameSetupScreen} />
+          {/* The pads reach the left edge, where a tap that slides would start the back gesture. */}
+          <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Plays" component={PlaysScreen} />
+          <Stack.Screen name="NewTeam" component={NewTeamScreen} />
+          <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
+          {/* Also here, so that Back from a live game's box score returns to the game. */}
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

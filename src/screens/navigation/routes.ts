@@ -6,24 +6,33 @@ import type {
 import type { Period } from '../../baseball/season/period';
 import type { GameId, PlayerId, TeamId } from '../../baseball/vocabulary';
 
-/** Every tab has its own stack of the same screens, so Back always retraces the coach's steps. */
-export type Routes = {
+export const INITIAL_TAB_NAME = 'GamesTab';
+
+/** Every tab has its own stack of these screens, so Back always retraces the coach's steps. */
+export type TabRoutes = {
   Games: undefined;
   Teams: undefined;
   Reference: undefined;
   Settings: undefined;
+  Report: { gameId: GameId };
+  Team: { teamId: TeamId };
+  Player: { playerId: PlayerId; period?: Period };
+};
 
+/** The tabs, and the data-entry screens that cover them. */
+export type RootRoutes = {
+  Tabs: undefined;
   /** A new game without an id; otherwise a scheduled game, or a started one to correct. */
   GameSetup: { gameId?: GameId };
   Live: { gameId: GameId };
   Plays: { gameId: GameId };
-  Report: { gameId: GameId };
-
-  NewTeam: { isOwn: boolean };
-  Team: { teamId: TeamId };
+  /** With `opensTeam`, saving opens the new team instead of returning. */
+  NewTeam: { isOwn: boolean; opensTeam?: boolean };
   ImportRoster: { teamId: TeamId };
-  Player: { playerId: PlayerId; period?: Period };
 };
+
+/** A tab's screen can navigate to any of these. A root screen opens `Team` by `useReturnToTab`. */
+export type Routes = TabRoutes & RootRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -8,8 +8,9 @@ const SCREENS = {
   final: 'Report',
 } as const;
 
-/** Opens a game where it stands. */
+/** Opens a game where it stands. A live screen that is already open is reused. */
 export function useGoToGame() {
   const stack = useStack();
-  return ({ id, status }: GameHeader) => stack.navigate(SCREENS[status], { gameId: id });
+  return ({ id, status }: GameHeader) =>
+    stack.navigate(SCREENS[status], { gameId: id }, { pop: SCREENS[status] === 'Live' });
 }

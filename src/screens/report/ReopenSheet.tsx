@@ -23,7 +23,7 @@ export function ReopenSheet({ onClose }: { onClose: () => void }) {
   async function reopenBy(command: Promise<{ ok: boolean }>) {
     if (!(await command).ok) return;
     onClose();
-    stack.popTo('Live', { gameId: game.id });
+    stack.navigate('Live', { gameId: game.id }, { pop: true });
   }
   // Undo takes the latest gesture, which may by now be an answer or a correction worth keeping.
   const takeBack = () =>

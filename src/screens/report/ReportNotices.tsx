@@ -20,7 +20,10 @@ export function ReportNotices({ onOpenPlays }: { onOpenPlays: () => void }) {
       )}
       {state.status !== 'final' && (
         <Notice text="This game is not over. The report shows it so far.">
-          <Button label="Go to the game" onPress={() => stack.popTo('Live', { gameId })} />
+          <Button
+            label="Go to the game"
+            onPress={() => stack.navigate('Live', { gameId }, { pop: true })}
+          />
         </Notice>
       )}
     </>

@@ -21,7 +21,7 @@ function AddTeamButton({ isOwn, isMain }: { isOwn: boolean; isMain?: boolean }) 
       label={isOwn ? 'Add our team' : 'Add opponent'}
       icon="add"
       kind={isMain ? 'primary' : 'secondary'}
-      onPress={() => stack.navigate('NewTeam', { isOwn })}
+      onPress={() => stack.navigate('NewTeam', { isOwn, opensTeam: true })}
     />
   );
 }

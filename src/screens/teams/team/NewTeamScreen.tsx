@@ -1,4 +1,3 @@
-import type { TeamId } from '../../../baseball/vocabulary';
 import { useDevice } from '../../../device/context';
 import { playersToSave } from '../../../files/roster/merge';
 import { useCommands } from '../../../state/commands';
@@ -7,26 +6,20 @@ import { Column, Columns } from '../../../ui/Columns';
 import { Screen } from '../../../ui/Screen';
 import { LeaveGuard } from '../../navigation/LeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
-import { useReturn } from '../../navigation/use-return';
+import { useReturn, useReturnToTab } from '../../navigation/use-return';
 import { RosterPreview } from '../roster/RosterPreview';
 import { RosterSource } from '../roster/RosterSource';
 import { SaveRosterButton } from '../roster/SaveRosterButton';
 import { useRosterDraft } from '../roster/use-roster-draft';
 import { TeamFields, useTeamForm, type TeamValues } from './TeamFields';
 
-export function NewTeamScreen({ navigation, route }: ScreenProps<'NewTeam'>) {
+export function NewTeamScreen({ route }: ScreenProps<'NewTeam'>) {
   const device = useDevice();
   const goBack = useReturn();
+  const returnToTab = useReturnToTab();
   const { saveTeam } = useCommands();
   const { control, formState, handleSubmit } = useTeamForm({ name: '', isOwn: route.params.isOwn });
   const draft = useRosterDraft([]);
-
-  /** From the Teams list, on to the new team. From anywhere else, back to the job in hand. */
-  function leave(teamId: TeamId) {
-    const origin = navigation.getState().routes.at(-2);
-    if (origin?.name === 'Teams') navigation.replace('Team', { teamId });
-    else goBack();
-  }
 
   async function save(values: TeamValues) {
     const id = device.newId();
@@ -37,7 +30,8 @@ export function NewTeamScreen({ navigation, route }: ScreenProps<'NewTeam'>) {
     );
     if (!saved.ok) return;
     device.toast({ kind: 'done', title: 'Team saved' });
-    leave(id);
+    if (route.params.opensTeam) returnToTab('Team', { teamId: id });
+    else goBack();
   }
 
   return (
