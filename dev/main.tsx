@@ -3,6 +3,7 @@ import { App } from '../src/App';
 import { createBrowserDevice } from './device';
 import { Notice } from './Notice';
 import { becomeOnlyTab } from './only-tab';
+import { followBrowserFontSize } from './text-size';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no #root.');
@@ -11,6 +12,7 @@ const root = createRoot(container);
 if (window.isSecureContext) {
   // As on a device, every font is there from the start, so nothing needs the network later.
   document.fonts.forEach((font) => void font.load());
+  followBrowserFontSize();
   await becomeOnlyTab(() =>
     root.render(
       <Notice title="The scorebook is open in another tab">

@@ -36,6 +36,11 @@ body {
   flex-direction: column;
 }
 
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 #printed-page {
   position: fixed;
   top: 0;

@@ -1,18 +1,19 @@
 import { league, recorded, shortWin } from '../src/storage/testing/data';
+import { breakAdviceRendering } from './support/advice';
 import { importBackup } from './support/backup';
 import { button } from './support/controls';
-import { corruptDatabaseHeader, exposeDatabase, findInRawFiles, runSql } from './support/database';
+import {
+  corruptDatabaseHeader,
+  corruptLiveGame,
+  exposeDatabase,
+  findInRawFiles,
+  runSql,
+} from './support/database';
 import { toast } from './support/device';
 import { expectBoard, pitcher, reloadAndResume, resume, tap } from './support/live';
 import { expect, test } from './support/test';
 
 const getHeading = (page, name) => page.getByRole('heading', { name });
-
-/** Truncates the JSON of the live game's second log page, which starts at its 31st pitch. */
-async function corruptLiveGame(page) {
-  await runSql(page, `UPDATE records SET json = '[{"add":' WHERE key LIKE '%/log/live/0001/'`);
-  await page.reload();
-}
 
 test.beforeEach(async ({ context, page }) => {
   await exposeDatabase(context);
@@ -75,19 +76,11 @@ test('a damaged game can be truncated to its readable plays', async ({ page }) =
 test('a screen that crashes leads back to the saved game', async ({ page, faults }) => {
   await resume(page);
   await expect(button(page, /Swing away/).first()).toBeVisible();
-  // Rendering the advice calls Math.exp. Saving a tap does not.
-  const originalExp = await page.evaluateHandle(() => Math.exp);
-  await page.evaluate(() => {
-    Math.exp = () => {
-      throw new Error('Injected render error');
-    };
-  });
+  const restoreRendering = await breakAdviceRendering(page);
   await tap(page, 'Single');
   await expect(getHeading(page, 'Something went wrong')).toBeVisible();
 
-  await originalExp.evaluate((exp) => {
-    Math.exp = exp;
-  });
+  await restoreRendering();
   await button(page, 'Back to the game').click();
   await expectBoard(page, { bases: ['1st'] });
   for (const fault of faults.splice(0)) expect(fault).toContain('Injected render error');

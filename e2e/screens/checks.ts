@@ -5,6 +5,7 @@ import { NAME_WORDS } from './fixture';
 import { findControlFaults, findTextFaults } from './layout-faults';
 
 const MIN_TARGET_SIZE = 44;
+const STANDARD_FONT_SIZE = 16;
 
 /** `keyboardHeight` approximates the iOS keyboard with its suggestion bar. */
 export const WINDOWS = {
@@ -37,11 +38,11 @@ async function waitForLayout(page) {
 const getTopLayer = async (page) =>
   (await sheet(page).count()) > 0 ? sheet(page) : page.locator('#root');
 
-async function findLayoutFaults(page) {
+async function findLayoutFaults(page, allowsSplitWords) {
   await waitForLayout(page);
   const layer = await getTopLayer(page);
   return [
-    ...(await layer.evaluate(findTextFaults, NAME_WORDS)),
+    ...(await layer.evaluate(findTextFaults, { nameWords: NAME_WORDS, allowsSplitWords })),
     ...(await layer.evaluate(findControlFaults, MIN_TARGET_SIZE)),
   ];
 }
@@ -91,10 +92,21 @@ async function findAxeFaults(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
-export async function expectNoLayoutFaults(page, runTour, { viewport, keyboardHeight }) {
+/** Sets the browser's font size, which stands in for the system's text size. */
+export async function setFontScale(page, fontScale) {
+  const devTools = await page.context().newCDPSession(page);
+  const standard = Math.round(STANDARD_FONT_SIZE * fontScale);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard } });
+}
+
+export async function expectNoLayoutFaults(
+  page,
+  runTour,
+  { viewport, keyboardHeight, allowsSplitWords = false },
+) {
   await page.setViewportSize(viewport);
   await runTour(page, async (name) => {
-    expect.soft(await findLayoutFaults(page), name).toEqual([]);
+    expect.soft(await findLayoutFaults(page, allowsSplitWords), name).toEqual([]);
     expect.soft(await findKeyboardFaults(page, keyboardHeight), name).toEqual([]);
   });
 }

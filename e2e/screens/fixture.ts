@@ -1,6 +1,14 @@
 import { BLANK_PLAYER } from '../../src/baseball/player';
 import { newJournal } from '../../src/baseball/scoring/journal';
-import { carryOn, play, TEST_ADVICE, testSetup } from '../../src/baseball/scoring/testing/play';
+import { unknownLineup } from '../../src/baseball/scoring/placeholders';
+import { RULE_PRESETS } from '../../src/baseball/scoring/rules';
+import {
+  carryOn,
+  play,
+  TEST_ADVICE,
+  testLineup,
+  testSetup,
+} from '../../src/baseball/scoring/testing/play';
 import { withItsTeams } from '../support/scored-game';
 
 export const OUR_TEAM_NAME = 'Westmoreland Preparatory Thunderhawks';
@@ -38,12 +46,21 @@ const createRoster = (side, teamId) =>
 
 const createCall = (tactic, player) => ({ type: 'call', tactic, player, shown: TEST_ADVICE });
 
+/** In the 15th, with the bases loaded and a call to confirm. */
+const createLongGame = () => carryOn(play('K*84 BB*3'), createCall('hitAndRun', 'us9'), '1B');
+
+/** At the start of a 10th inning with tiebreak runners, against an unknown lineup. */
+export const createTiebreakGame = () =>
+  play('K*54', {
+    rules: RULE_PRESETS.japaneseHighSchool.rules,
+    lineups: { us: testLineup('us'), them: unknownLineup() },
+  });
+
 /**
  * Returns a data set with long names and 25-player rosters, and three games: a 15-inning final, a
- * scheduled game, and a live game in the 15th with the bases loaded and a call to confirm.
+ * scheduled game, and `liveGame`.
  */
-export function createDataSet() {
-  const liveGame = carryOn(play('K*84 BB*3'), createCall('hitAndRun', 'us9'), '1B');
+export function createDataSet(liveGame = createLongGame()) {
   const finalGame = carryOn(
     play('b s 1B', { date: '2027-04-10' }),
     createCall('steal', 'us1'),

@@ -4,7 +4,7 @@
  * Finds text that is truncated, split inside a word, outside an ancestor's bounds or over other
  * text. Text that contains one of `nameWords` may end in an ellipsis.
  */
-export function findTextFaults(root, nameWords) {
+export function findTextFaults(root, { nameWords, allowsSplitWords }) {
   // A line box is taller than its glyphs by at least this much at each edge.
   const TOLERANCE = 3;
   const AXES = [
@@ -70,7 +70,8 @@ export function findTextFaults(root, nameWords) {
   for (const [index, { element, content, rect, container }] of texts.entries()) {
     const hasName = nameWords.some((word) => content.includes(word));
     if (isTruncated(element) && !hasName) faults.push(`Truncated: "${content}"`);
-    if (hasSplitWord(element)) faults.push(`Word split across lines: "${content}"`);
+    if (!allowsSplitWords && hasSplitWord(element))
+      faults.push(`Word split across lines: "${content}"`);
     if (AXES.some((axis) => overflowsAncestor(element, axis)))
       faults.push(`Overflow: "${content}"`);
     const overlapped = texts

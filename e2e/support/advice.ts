@@ -55,3 +55,18 @@ export async function readStatValue(scope, label) {
   const text = await getStat(scope, label).innerText();
   return Number(text.slice(label.length).match(/[\d.]+/)[0]);
 }
+
+/** Makes the next render of the advice throw. Returns a function that restores it. */
+export async function breakAdviceRendering(page) {
+  // Rendering the advice calls Math.exp. Saving a tap does not.
+  const originalExp = await page.evaluateHandle(() => Math.exp);
+  await page.evaluate(() => {
+    Math.exp = () => {
+      throw new Error('Injected render error');
+    };
+  });
+  return () =>
+    originalExp.evaluate((exp) => {
+      Math.exp = exp;
+    });
+}

@@ -17,6 +17,12 @@ export async function exposeDatabase(context: BrowserContext) {
 export const runSql = (page: Page, sql: string) =>
   page.evaluate(`sqlite.query(${JSON.stringify(sql)})`);
 
+/** Truncates the JSON of the live game's second log page, which starts at its 31st pitch. */
+export async function corruptLiveGame(page: Page) {
+  await runSql(page, `UPDATE records SET json = '[{"add":' WHERE key LIKE '%/log/live/0001/'`);
+  await page.reload();
+}
+
 /** Navigates to an empty page of the same origin, which stops the SQLite worker. */
 async function closeApp(page: Page) {
   await page.route('/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));

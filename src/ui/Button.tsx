@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { PixelRatio, type GestureResponderEvent } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { MAX_BODY_FONT_SCALE } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import type { Color } from './theme';
@@ -24,6 +25,7 @@ export type ButtonProps = Omit<TappableProps, 'children' | 'onPress'> & {
   icon?: IconName;
   /** What is written on it, where that is shorter than the label. Null leaves the icon alone. */
   text?: string | null;
+  maxFontScale?: number;
   /** While a promise that it returns is pending, further taps are ignored. */
   onPress: (event: GestureResponderEvent) => unknown;
 };
@@ -33,6 +35,7 @@ export function Button({
   kind = 'secondary',
   icon,
   text = label,
+  maxFontScale = MAX_BODY_FONT_SCALE,
   onPress,
   ...props
 }: ButtonProps) {
@@ -67,7 +70,13 @@ export function Button({
     >
       {icon && <Icon name={icon} color={ink} />}
       {text !== null && (
-        <Text variant="strong" color={ink} textAlign="center" flexShrink={1}>
+        <Text
+          variant="strong"
+          color={ink}
+          textAlign="center"
+          flexShrink={1}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {text}
         </Text>
       )}

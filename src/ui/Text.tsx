@@ -1,10 +1,15 @@
 import { createText } from '@shopify/restyle';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
+import { MAX_BODY_FONT_SCALE } from './layout';
 import type { Theme } from './theme';
 
-export const Text = createText<Theme>();
-export type TextProps = ComponentProps<typeof Text>;
+const ThemedText = createText<Theme>();
+export type TextProps = ComponentProps<typeof ThemedText>;
+
+export function Text(props: TextProps) {
+  return <ThemedText maxFontSizeMultiplier={MAX_BODY_FONT_SCALE} {...props} />;
+}
 
 const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
 

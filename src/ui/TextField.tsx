@@ -6,6 +6,7 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
+import { MAX_BODY_FONT_SCALE } from './layout';
 import { FONTS, lightTheme, TAP_SIZE, useTheme } from './theme';
 
 const styles = StyleSheet.create({
@@ -30,6 +31,7 @@ export function TextField({ label, hint, error, ...input }: TextFieldProps) {
         aria-label={label}
         autoCorrect={false}
         disableFullscreenUI
+        maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}
         placeholderTextColor={colors.outline}
         {...input}
         style={[

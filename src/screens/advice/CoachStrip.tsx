@@ -5,9 +5,9 @@ import { useGameSelector } from '../../state/game';
 import { useNameOf } from '../../state/players';
 import { Icon } from '../../ui/Icon';
 import { Tappable } from '../../ui/Tappable';
-import { Text } from '../../ui/Text';
 import { Box } from '../../ui/Box';
 import { TAP_SIZE, TONES, type Tone } from '../../ui/theme';
+import { FittedText } from '../live/FittedText';
 import { useMound } from '../pitching/use-mound';
 import { paneSubject } from './pane-subject';
 import { PaneContent } from './PaneContent';
@@ -40,18 +40,17 @@ const Strip = memo(function Strip({ title, text, tone, onOpen }: StripProps) {
       backgroundColor={ground}
     >
       <Box flex={1}>
-        <Text variant="label" color={ink} numberOfLines={1}>
+        <FittedText variant="label" color={ink}>
           {title}
-        </Text>
-        <Text
+        </FittedText>
+        <FittedText
           variant="strong"
           color={tone === 'neutral' ? 'ink' : ink}
-          numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.7}
         >
           {text}
-        </Text>
+        </FittedText>
       </Box>
       <Icon name="up" color={ink} />
     </Tappable>

@@ -60,7 +60,11 @@ export const ReferenceValues = memo(function ReferenceValues({
       </Reading>
       <Reading label={`Steal break-even (${basis})`} isLarge={isLarge}>
         <AdviceText format={({ breakEven }) => percent(breakEven?.chance ?? null)} />
-        <Text variant={isLarge ? 'small' : 'caption'} color="muted">
+        <Text
+          variant={isLarge ? 'small' : 'caption'}
+          color="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           <AdviceText format={formatBreakEvenNote} />
         </Text>
       </Reading>

@@ -4,6 +4,7 @@ import { gain } from '../../baseball/format';
 import { TACTIC_NAMES } from '../../baseball/tactics/names';
 import type { Advice } from '../../baseball/tactics/types';
 import type { Tactic } from '../../baseball/vocabulary';
+import { MAX_FONT_SCALE } from '../../ui/layout';
 import { AdviceText } from './AdviceText';
 import type { RowStyles, Standing } from './row-styles';
 import { ShareBar } from './ShareBar';
@@ -79,12 +80,14 @@ export const TacticRow = memo(function TacticRow({
         style={({ pressed }) => [styles.call, pressed && styles.pressed]}
       >
         <View style={styles.words}>
-          <Text style={styles.name} numberOfLines={1}>
+          <Text style={styles.name} maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
             {TACTIC_NAMES[tactic]}
             {!!mark && <Text style={styles.mark}>{`  ${mark}`}</Text>}
           </Text>
           {remark ? (
-            <Text style={styles.reason}>{remark}</Text>
+            <Text style={styles.reason} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {remark}
+            </Text>
           ) : (
             <View style={styles.track}>
               <ShareBar tactic={tactic} style={styles.bar} />
@@ -93,10 +96,10 @@ export const TacticRow = memo(function TacticRow({
         </View>
         {!action && (
           <>
-            <Text style={styles.share}>
+            <Text style={styles.share} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               <AdviceText format={({ tactics }) => `${tactics[tactic].share}%`} />
             </Text>
-            <Text style={styles.gain}>
+            <Text style={styles.gain} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               <AdviceText format={(advice) => formatGain(advice, tactic)} />
             </Text>
           </>

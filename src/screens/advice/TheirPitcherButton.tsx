@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
+import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
 import { PITCHER_TITLES, PitcherFigures } from '../pitching/PitcherFigures';
 import { PitcherScouting } from '../pitching/PitcherScouting';
 import { PaneSheet } from './PaneSheet';
@@ -14,6 +15,7 @@ export function TheirPitcherButton({ briefing }: { briefing: Briefing }) {
         text="Pitcher"
         kind="board"
         paddingHorizontal="s"
+        maxFontScale={MAX_LIVE_FONT_SCALE}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -28,9 +28,10 @@ export const VerdictBanner = memo(function VerdictBanner({
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.8}
+          allowFontScaling={false}
         >
           {bestCall}
-          <Text variant={isLarge ? 'heading' : 'tight'} color="onAccent">
+          <Text variant={isLarge ? 'heading' : 'tight'} color="onAccent" allowFontScaling={false}>
             {detail && `  ${detail}`}
           </Text>
         </Text>

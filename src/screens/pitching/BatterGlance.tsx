@@ -26,10 +26,10 @@ function BatterSummary({ batterId, career }: BatterGlanceProps & { batterId: Pla
         <Text variant="strong" numberOfLines={1}>
           {name}
         </Text>
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small">
           Today: {gameLine?.plateAppearances ? battingNote(gameLine) : 'first time up'}
         </Text>
-        <Text variant="small" numberOfLines={1}>
+        <Text variant="small">
           Against us before: {earlierLine ? battingNote(earlierLine) : 'no record'}
         </Text>
         {!!notes && (

@@ -10,11 +10,11 @@ interface PaneLinkProps {
   children: ReactNode;
 }
 
-/** A part of the pane that gives the gist, and opens the whole on a tap. */
+/** A summary in the pane that opens its details on a tap. */
 export function PaneLink({ title, onPress, children }: PaneLinkProps) {
   return (
     <Tappable
-      label={title}
+      label={null}
       onPress={onPress}
       flexDirection="row"
       alignItems="center"

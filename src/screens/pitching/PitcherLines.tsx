@@ -5,6 +5,7 @@ import { earnedRunAverage } from '../../baseball/stats/rates';
 import { sumRecords, type PitchingLine } from '../../baseball/stats/record';
 import { useSettings } from '../../state/settings';
 import { lightTheme, useTheme } from '../../ui/theme';
+import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
 
 const { spacing, textVariants } = lightTheme;
 
@@ -33,6 +34,7 @@ function LineRow({ cells, isHeader }: { cells: readonly (string | number)[]; isH
           key={index}
           role={isHeader ? 'columnheader' : 'cell'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
           adjustsFontSizeToFit
           style={[textStyle, COLUMN_STYLES[index]]}
         >

@@ -30,8 +30,9 @@ function getPitchName(event: GameEvent): string | null {
 export const formatPitchSequence = ({ entries }: AppearanceGroup) =>
   entries.flatMap(({ event }) => getPitchName(event) ?? []).join(', ');
 
-/** Joins each jersey number to its name with a no-break space. */
-export const joinJerseyNumbers = (text: string) => text.replace(/(#\d+) /g, '$1\u00a0');
+/** Joins a jersey number to its name with a no-break space, unless the name may need a whole line. */
+export const joinJerseyNumbers = (text: string) =>
+  text.replace(/(#\d+) (?!\p{L}{13})/gu, '$1\u00a0');
 
 export const formatConflictCount = (count: number) =>
   `${counted(count, 'play no longer fits', 'plays no longer fit')}.`;

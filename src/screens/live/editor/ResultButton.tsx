@@ -19,8 +19,8 @@ interface ResultButtonProps {
 export function ResultButton({ result, situation, onEdit }: ResultButtonProps) {
   const [isPicking, setPicking] = useState(false);
   return (
-    <Row>
-      <Text variant="title" flex={1}>
+    <Row flexWrap="wrap">
+      <Text variant="title" flexGrow={1} maxWidth="100%">
         {PAD_NAMES[result]}
       </Text>
       <Button label="Change result" onPress={() => setPicking(true)} />

@@ -13,7 +13,11 @@ const styles = StyleSheet.create({
     borderRadius: lightTheme.borderRadii.m,
     borderWidth: 1,
   },
+  text: { textAlign: 'center' },
 });
+
+const { caption, strong, tight, heading, title, display } = lightTheme.textVariants;
+const textStyles = StyleSheet.create({ caption, strong, tight, heading, title, display });
 
 export function usePadFaceStyle(look: PadLook) {
   const { colors } = useTheme();
@@ -31,24 +35,25 @@ interface PadTextProps {
 
 /** Uses React Native's primitives, not restyle: one play can recolour twelve pads at once. */
 export function PadText({ look, text, variant, lineCount, caption }: PadTextProps) {
-  const { colors, textVariants } = useTheme();
-  const textStyle = { color: colors[look.ink], textAlign: 'center' } as const;
+  const { colors } = useTheme();
+  const textColor = { color: colors[look.ink] };
   const canOverflow = text.length > SHORT_TEXT_LENGTH;
   return (
     <>
       <Text
-        style={[textVariants[variant], textStyle]}
+        style={[textStyles[variant], styles.text, textColor]}
         numberOfLines={canOverflow ? lineCount : undefined}
-        maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
+        // A word in the `tight` variant already fills the width of a phone's pad.
+        maxFontSizeMultiplier={variant === 'tight' ? 1 : MAX_LIVE_FONT_SCALE}
         adjustsFontSizeToFit={canOverflow}
       >
         {text}
       </Text>
       {!!caption && (
         <Text
-          style={[textVariants.caption, textStyle]}
+          style={[textStyles.caption, styles.text, textColor]}
           numberOfLines={lineCount === 1 ? 1 : undefined}
-          maxFontSizeMultiplier={MAX_LIVE_FONT_SCALE}
+          allowFontScaling={false}
           adjustsFontSizeToFit={lineCount === 1}
         >
           {caption}
