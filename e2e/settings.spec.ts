@@ -1,7 +1,7 @@
 import { league, recorded, shortWin, team } from '../src/storage/testing/data';
 import { exportBackup, importBackup, openTab, pickBackup } from './support/backup';
 import { button, choose, sheet } from './support/controls';
-import { findInRawFiles } from './support/database';
+import { findInRawFiles, stallDatabase } from './support/database';
 import { toast } from './support/device';
 import { expect, test } from './support/test';
 
@@ -103,4 +103,12 @@ test('erasing removes the current and the replaced data from every file', async 
   await expectContents(page, '0 games, 0 teams and 0 players');
   await expect(button(page, 'Take back the import')).toBeHidden();
   expect(await findInRawFiles(page, teamNames)).toEqual([]);
+});
+
+test('a button shows a spinner while its work is slow', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await stallDatabase(page);
+  await button(page, 'Erase all data').click();
+  await button(page, 'Erase everything').click();
+  await expect(button(page, 'Erase all data').getByLabel('Working')).toBeVisible();
 });

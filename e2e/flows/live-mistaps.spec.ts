@@ -64,3 +64,15 @@ test('a tap outside the editor does not discard unsaved changes', async ({ page 
   await savePlay(page);
   await expect(lastPlay(page)).toContainText('#1 Abe to 3rd');
 });
+
+test('a press that slides off its pad records nothing', async ({ page }) => {
+  await resumeGame(page, withItsTeams(play('b')));
+  const homeRunPad = button(page, 'Home run');
+  await homeRunPad.hover();
+  await page.mouse.down();
+  await expect(homeRunPad).toHaveCSS('background-color', 'rgb(255, 197, 61)');
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await tap(page, 'Ball');
+  await expectBoard(page, { balls: 2, runs: { Hawks: 0 } });
+});

@@ -17,6 +17,12 @@ export async function exposeDatabase(context: BrowserContext) {
 export const runSql = (page: Page, sql: string) =>
   page.evaluate(`sqlite.query(${JSON.stringify(sql)})`);
 
+/** Drops every later message to the SQLite worker, so that the app's next command never ends. */
+export const stallDatabase = (page: Page) =>
+  page.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+
 /** Truncates the JSON of the live game's second log page, which starts at its 31st pitch. */
 export async function corruptLiveGame(page: Page) {
   await runSql(page, `UPDATE records SET json = '[{"add":' WHERE key LIKE '%/log/live/0001/'`);

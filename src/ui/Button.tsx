@@ -1,11 +1,16 @@
-import { useRef } from 'react';
-import { PixelRatio, type GestureResponderEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  PixelRatio,
+  StyleSheet,
+  type GestureResponderEvent,
+} from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { MAX_BODY_FONT_SCALE } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
-import type { Color } from './theme';
+import { useTheme, type Color } from './theme';
+import { useExclusiveTask } from './use-exclusive-task';
 
 const KINDS = {
   primary: { ground: 'primary', border: 'primary', ink: 'onPrimary' },
@@ -26,7 +31,9 @@ export type ButtonProps = Omit<TappableProps, 'children' | 'onPress'> & {
   /** What is written on it, where that is shorter than the label. Null leaves the icon alone. */
   text?: string | null;
   maxFontScale?: number;
-  /** While a promise that it returns is pending, further taps are ignored. */
+  /** Shows the spinner for work that `onPress` does not return. */
+  isBusy?: boolean;
+  /** While a promise that it returns is pending, taps are ignored and a spinner shows. */
   onPress: (event: GestureResponderEvent) => unknown;
 };
 
@@ -36,27 +43,22 @@ export function Button({
   icon,
   text = label,
   maxFontScale = MAX_BODY_FONT_SCALE,
+  isBusy = false,
   onPress,
   ...props
 }: ButtonProps) {
   const { ground, border, ink } = KINDS[kind];
-  const isBusy = useRef(false);
+  const { isSlow, runTask } = useExclusiveTask();
+  const { colors } = useTheme();
+  const hasSpinner = isSlow || isBusy;
+  // The content stays under the spinner, so that the button keeps its size.
+  const contentColor = hasSpinner ? 'clear' : ink;
   const textPadding = PixelRatio.getFontScale() > 1 ? 'm' : 'l';
-
-  async function pressOnce(event: GestureResponderEvent) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    try {
-      await onPress(event);
-    } finally {
-      isBusy.current = false;
-    }
-  }
 
   return (
     <Tappable
       label={label}
-      onPress={(event) => void pressOnce(event)}
+      onPress={(event) => void runTask(() => onPress(event))}
       flexDirection="row"
       alignItems="center"
       gap="s"
@@ -68,17 +70,24 @@ export function Button({
       backgroundColor={ground}
       {...props}
     >
-      {icon && <Icon name={icon} color={ink} />}
+      {icon && <Icon name={icon} color={contentColor} />}
       {text !== null && (
         <Text
           variant="strong"
-          color={ink}
+          color={contentColor}
           textAlign="center"
           flexShrink={1}
           maxFontSizeMultiplier={maxFontScale}
         >
           {text}
         </Text>
+      )}
+      {hasSpinner && (
+        <ActivityIndicator
+          aria-label="Working"
+          color={colors[ink]}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </Tappable>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useExclusiveTask } from './use-exclusive-task';
 
 interface Question {
   title: string;
@@ -51,16 +52,17 @@ type ConfirmButtonProps = Omit<ButtonProps, 'onPress'> & {
 /** A button that asks its question before it acts. */
 export function ConfirmButton({ question, onConfirm, ...button }: ConfirmButtonProps) {
   const [isAsking, setAsking] = useState(false);
+  const { isSlow, runTask } = useExclusiveTask();
   return (
     <>
-      <Button kind="caution" {...button} onPress={() => setAsking(true)} />
+      <Button kind="caution" {...button} isBusy={isSlow} onPress={() => setAsking(true)} />
       {isAsking && (
         <Confirm
           {...question}
           onCancel={() => setAsking(false)}
           onConfirm={() => {
             setAsking(false);
-            return onConfirm();
+            return runTask(onConfirm);
           }}
         />
       )}

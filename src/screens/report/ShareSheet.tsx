@@ -48,7 +48,6 @@ export function ShareSheet({ report, onClose }: { report: Report; onClose: () =>
         />
         <Button
           label="Share as text"
-
           icon="file"
           onPress={(press) =>
             shareFile({ name: named('txt'), type: 'text', text: reportText(report) }, press)
