@@ -18,7 +18,12 @@ interface GameGateProps {
 /** Loads a game for its children, which read it with the hooks of `state/game`. */
 export function GameGate({ gameId, title, children }: GameGateProps) {
   const { status, game } = useGameLoader(gameId);
-  if (status === 'ready') return <GameContext value={game}>{children}</GameContext>;
+  if (status === 'ready')
+    return (
+      <GameContext key={gameId} value={game}>
+        {children}
+      </GameContext>
+    );
   return (
     <Screen title={title}>
       {status === 'loading' && <Loading label="Opening the game" />}
