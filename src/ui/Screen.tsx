@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
@@ -38,7 +38,7 @@ export function Screen({ scrolls = true, hasLongLists, footer, children, ...head
   const { isHeaderVisible, onLayout } = useHeaderVisibility();
   const PageScrollView = hasLongLists ? LongListScrollView : ScrollView;
   const edges: Edge[] = ['left', 'right'];
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
   if (!hasTabBar) edges.push('bottom');
   if (!isHeaderVisible) edges.push('top');
 

@@ -4,6 +4,9 @@ const NARROW_BELOW = 600;
 const WIDE_FROM = 900;
 const SHORT_BELOW = 500;
 
+/** The `maxFontSizeMultiplier` of the live screen's fixed-size parts. */
+export const MAX_LIVE_FONT_SCALE = 1.1;
+
 /** The `maxFontSizeMultiplier` of text that cannot reflow: headers, tabs, tables and grids. */
 export const MAX_FONT_SCALE = 1.3;
 

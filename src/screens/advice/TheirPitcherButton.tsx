@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
-import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../../ui/layout';
 import { PITCHER_TITLES, PitcherFigures } from '../pitching/PitcherFigures';
 import { PitcherScouting } from '../pitching/PitcherScouting';
 import { PaneSheet } from './PaneSheet';

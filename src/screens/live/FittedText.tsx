@@ -1,6 +1,5 @@
+import { MAX_LIVE_FONT_SCALE } from '../../ui/layout';
 import { Text, type TextProps } from '../../ui/Text';
-
-export const MAX_LIVE_FONT_SCALE = 1.1;
 
 /** A letter or a number, which fits its box without being truncated. */
 export function ShortText(props: TextProps) {

@@ -20,7 +20,7 @@ export type TabRoutes = {
 };
 
 /** The tabs, and the data-entry screens that cover them. */
-export type RootRoutes = {
+export type RootRoutes = Pick<TabRoutes, 'Report' | 'Player'> & {
   Tabs: undefined;
   /** A new game without an id; otherwise a scheduled game, or a started one to correct. */
   GameSetup: { gameId?: GameId };

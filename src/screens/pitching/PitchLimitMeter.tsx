@@ -5,7 +5,7 @@ import { otherSide, type Side } from '../../baseball/vocabulary';
 import { countNote } from '../../baseball/pitching/warnings';
 import { useGameSelector } from '../../state/game';
 import { lightTheme, useTheme } from '../../ui/theme';
-import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../../ui/layout';
 import { PitchScale, warningColor } from './PitchScale';
 import { useMound } from './use-mound';
 import { useGameWorkloads } from './use-workloads';

@@ -5,7 +5,7 @@ import { earnedRunAverage } from '../../baseball/stats/rates';
 import { sumRecords, type PitchingLine } from '../../baseball/stats/record';
 import { useSettings } from '../../state/settings';
 import { lightTheme, useTheme } from '../../ui/theme';
-import { MAX_LIVE_FONT_SCALE } from '../live/FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../../ui/layout';
 
 const { spacing, textVariants } = lightTheme;
 

@@ -41,7 +41,10 @@ export function useBackup() {
 
   async function backUp(anchor?: Anchor) {
     const outcome = await commands.exportBackup(showing('Making the backup'), anchor);
-    if (!outcome.ok) return setStep(failed(outcome));
+    if (!outcome.ok) {
+      setStep(failed(outcome));
+      return;
+    }
     const { exportedAt, isRecorded, damagedGames } = outcome.value;
     setStep(damagedGames.length > 0 ? incomplete(damagedGames) : IDLE);
     setUnconfirmedAt(isRecorded ? null : exportedAt);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isPlaceholder, placeholderName } from '../../../baseball/scoring/placeholders';
+import { isPlaceholder } from '../../../baseball/scoring/placeholders';
 import { useGameSelector } from '../../../state/game';
 import { useNameOf, usePlayer } from '../../../state/players';
 import { Box, Row } from '../../../ui/Box';
@@ -37,6 +37,7 @@ interface PlayerPlateProps {
 export function PlayerPlate({ role, caption, figure, children }: PlayerPlateProps) {
   const sizes = useSizes();
   const openSheet = useOpenSheet();
+  const nameOf = useNameOf();
   const placeholder = useGameSelector(({ state }) => {
     const playerId = state[role];
     return playerId && isPlaceholder(playerId) ? playerId : null;
@@ -57,7 +58,7 @@ export function PlayerPlate({ role, caption, figure, children }: PlayerPlateProp
       {children}
       {placeholder && (
         <Tappable
-          label={`Name ${placeholderName(placeholder)}`}
+          label={`Name ${nameOf(placeholder)}`}
           onPress={() => openSheet({ name: 'naming', placeholder })}
           position="absolute"
           width="100%"

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { lightTheme, useTheme } from '../../../ui/theme';
-import { MAX_LIVE_FONT_SCALE } from '../FittedText';
+import { MAX_LIVE_FONT_SCALE } from '../../../ui/layout';
 import type { PadLook } from './pad-looks';
 
 /** Text up to this length, such as "HBP", fits every pad without shrinking. */
@@ -14,10 +14,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { textAlign: 'center' },
+  caption: lightTheme.textVariants.caption,
 });
 
-const { caption, strong, tight, heading, title, display } = lightTheme.textVariants;
-const textStyles = StyleSheet.create({ caption, strong, tight, heading, title, display });
+const { strong, tight, heading, title, display } = lightTheme.textVariants;
+const textStyles = StyleSheet.create({ strong, tight, heading, title, display });
 
 export function usePadFaceStyle(look: PadLook) {
   const { colors } = useTheme();
@@ -51,7 +52,7 @@ export function PadText({ look, text, variant, lineCount, caption }: PadTextProp
       </Text>
       {!!caption && (
         <Text
-          style={[textStyles.caption, styles.text, textColor]}
+          style={[styles.caption, styles.text, textColor]}
           numberOfLines={lineCount === 1 ? 1 : undefined}
           allowFontScaling={false}
           adjustsFontSizeToFit={lineCount === 1}
