@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useDevice } from '../../device/context';
 import { ScorebookContext } from '../../state/context';
 import { useOpening } from '../../state/opening';
+import { Box } from '../../ui/Box';
+import { Loading } from '../../ui/Loading';
 import { DatabaseProblem } from './DatabaseProblem';
 import { FullPage } from './FullPage';
 import { GameProgress } from './GameProgress';
@@ -16,11 +18,16 @@ export function ScorebookGate({ children }: { children: ReactNode }) {
   if (opening.status !== 'opening') {
     return <DatabaseProblem failure={opening} onTryAgain={tryAgain} onStartEmpty={startEmpty} />;
   }
-  return (
-    opening.rebuild && (
+  if (opening.rebuild) {
+    return (
       <FullPage>
         <GameProgress label="Updating your statistics" progress={opening.rebuild} />
       </FullPage>
-    )
+    );
+  }
+  return (
+    <Box flex={1} backgroundColor="board">
+      <Loading label="Opening the scorebook" color="accent" />
+    </Box>
   );
 }
