@@ -70,7 +70,7 @@ test('the bullpen says who is rested, who is not until when, and who is out', as
   const earlierGames = [playOuting('2027-04-15', 70, 'us10'), playOuting('2027-04-15', 31, 'us11')];
   const game = carryOn(play('K', HOME), { type: 'changePitcher', side: 'us', player: 'us5' });
   await resumeWithHistory(page, game, { earlierGames });
-  await button(coachPane(page), 'Bullpen').click();
+  await button(coachPane(page), /^Bullpen/).click();
   await expect(sheet(page).getByRole('listitem')).toHaveText([
     /^#11 MoriNeeds rest until Apr 1970 pitches on Apr 15/,
     /^#12 OkaforRested31 pitches on Apr 15/,
@@ -92,7 +92,7 @@ test('a resting pitcher is not listed as rested in the first render after a thir
   });
 
   await tap(page, 'Strikeout');
-  await expect(button(page, 'Bullpen')).toBeVisible();
+  await expect(button(page, /^Bullpen/)).toBeVisible();
   const firstRender = (await renderedTexts.jsonValue()).find((text) => text.includes('Bullpen'));
   expect(firstRender).toContain('Not until Apr 19: #11 Mori');
 });
@@ -102,8 +102,8 @@ test("the pane shows the batter's scouting note and earlier results", async ({ p
     earlierGames: [playFinalGame('HR', { ...HOME, date: '2027-04-01' })],
     playerOverrides: { them1: { notes: 'Pulls everything.' } },
   });
-  await expect(button(page, 'Their batter')).toContainText('Pulls everything.');
-  await button(page, 'Their batter').click();
+  await expect(button(page, /^Their batter/)).toContainText('Pulls everything.');
+  await button(page, /^Their batter/).click();
   await expect(sheet(page)).toContainText('1 for 1, HR');
 });
 
