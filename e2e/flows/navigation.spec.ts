@@ -1,11 +1,10 @@
 import { play } from '../../src/baseball/scoring/testing/play';
+import { openTab } from '../support/backup';
 import { button } from '../support/controls';
 import { endGame } from '../support/lineup';
 import { expectBoard, fromGameMenu, tap } from '../support/live';
 import { resumeGame, withItsTeams } from '../support/scored-game';
 import { expect, test } from '../support/test';
-
-const getTab = (page, name) => page.getByRole('tab', { name });
 
 test.beforeEach(({ page }) => resumeGame(page, withItsTeams(play('HR b'))));
 
@@ -26,7 +25,7 @@ test('the box score leads to the live screen that is already open', async ({ pag
 test('a report that was closed stays closed after a change of tab', async ({ page }) => {
   await endGame(page);
   await button(page, 'Back').click();
-  await getTab(page, 'Teams').click();
-  await getTab(page, 'Games').click();
+  await openTab(page, 'Teams');
+  await openTab(page, 'Games');
   await expect(button(page, /Millers.*Final/)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { outingOf } from '../pitching/outings';
 import type { Correction } from '../scoring/events';
 import { appendEntry, type Game } from '../scoring/game';
 import { propose } from '../scoring/propose/propose';
@@ -33,8 +34,7 @@ export function createCorrectionDraft(state: GameState, initial: Correction = {}
 export function getPitchCount(game: Game, { balls, strikes, slot }: CorrectionDraft): number {
   const proposal = propose(game, { type: 'correct', correction: { balls, strikes, slot } });
   const { state } = proposal.ok ? appendEntry(game, proposal.entry) : game;
-  const { outings } = state.teams[otherSide(state.battingSide)];
-  return outings.find(({ pitcher }) => pitcher === state.pitcher)?.line.pitches ?? 0;
+  return outingOf(state, otherSide(state.battingSide), state.pitcher).line.pitches;
 }
 
 /** Contains only the changed fields, so that the others still follow an edit of an earlier play. */

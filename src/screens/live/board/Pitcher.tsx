@@ -1,4 +1,5 @@
 import { counted, inningsPitched } from '../../../baseball/format';
+import { outingOf } from '../../../baseball/pitching/outings';
 import type { GameState } from '../../../baseball/scoring/state';
 import { otherSide } from '../../../baseball/vocabulary';
 import { Box } from '../../../ui/Box';
@@ -10,17 +11,17 @@ import { PlayerPlate } from './PlayerPlate';
 
 const METER_HEIGHT = 19;
 
-const findPitchingLine = ({ teams, battingSide, pitcher }: GameState) =>
-  teams[otherSide(battingSide)].outings.find((outing) => outing.pitcher === pitcher)?.line;
+const getPitchingLine = (state: GameState) =>
+  outingOf(state, otherSide(state.battingSide), state.pitcher).line;
 
 function formatPitchingLine(state: GameState, isBrief: boolean): string {
-  const { outs = 0, runs = 0, strikeouts = 0, walks = 0 } = findPitchingLine(state) ?? {};
+  const { outs, runs, strikeouts, walks } = getPitchingLine(state);
   const details = isBrief ? '' : `, ${runs} R, ${strikeouts} K, ${walks} BB`;
   return `Pitching · ${inningsPitched(outs)} IP${details}`;
 }
 
 function formatPitchCount(state: GameState, isBrief: boolean): string {
-  const pitchCount = findPitchingLine(state)?.pitches ?? 0;
+  const pitchCount = getPitchingLine(state).pitches;
   return isBrief ? `${pitchCount} P` : counted(pitchCount, 'pitch', 'pitches');
 }
 
